@@ -1,0 +1,118 @@
+import { pageOf, pageQuery } from '../schemas/fields'
+import { alternativesQuery, alternativesSchema, availabilitySchema, rangeQuery } from '../schemas/search'
+import {
+  ownSpotSchema,
+  ownSpotsQuery,
+  photoQuery,
+  qrSchema,
+  spotBatchEditSchema,
+  spotBatchSchema,
+  spotDetailSchema,
+  spotInputSchema,
+  spotSchema,
+} from '../schemas/spot'
+import type { RouteGroup } from './definition'
+
+export const spotRoutes = {
+  readSpot: {
+    method: 'get',
+    path: '/spots/:id',
+    access: 'guest',
+    summary: 'A spot with its zone',
+    reply: spotDetailSchema,
+  },
+  readPhoto: {
+    method: 'get',
+    path: '/spots/:id/photo',
+    access: 'guest',
+    summary: "A spot's photo",
+    query: photoQuery,
+    gives: 'image/jpeg',
+  },
+  readAvailability: {
+    method: 'get',
+    path: '/spots/:id/availability',
+    access: 'guest',
+    summary: 'When a spot is taken',
+    query: rangeQuery,
+    reply: availabilitySchema,
+  },
+  findAlternatives: {
+    method: 'get',
+    path: '/spots/:id/alternatives',
+    access: 'guest',
+    summary: 'Another spot or another time for a stay',
+    query: alternativesQuery,
+    reply: alternativesSchema,
+  },
+
+  listOwnSpots: {
+    method: 'get',
+    path: '/me/spots',
+    access: 'user',
+    summary: 'My spots by zone and label',
+    query: ownSpotsQuery,
+    reply: pageOf(ownSpotSchema),
+  },
+  addSpot: {
+    method: 'post',
+    path: '/spots',
+    access: 'user',
+    summary: 'Create a spot in one of my zones',
+    status: 201,
+    body: spotInputSchema,
+    reply: spotSchema,
+  },
+  addSpots: {
+    method: 'post',
+    path: '/spots/batch',
+    access: 'user',
+    summary: 'Create a numbered row of spots, all or none',
+    status: 201,
+    body: spotBatchSchema,
+    reply: pageOf(spotSchema),
+  },
+  editSpots: {
+    method: 'patch',
+    path: '/spots/batch',
+    access: 'user',
+    summary: 'Change the price or state of several of my spots, all or none',
+    body: spotBatchEditSchema,
+    reply: pageOf(spotSchema),
+  },
+  editSpot: {
+    method: 'patch',
+    path: '/spots/:id',
+    access: 'host',
+    summary: 'Edit a spot',
+    body: spotInputSchema.partial(),
+    reply: spotSchema,
+  },
+  removeSpot: { method: 'delete', path: '/spots/:id', access: 'host', summary: 'Delete a spot' },
+  putPhoto: {
+    method: 'put',
+    path: '/spots/:id/photo',
+    access: 'host',
+    summary: "Set or replace a spot's photo",
+    takes: 'photo',
+    reply: spotSchema,
+  },
+  removePhoto: { method: 'delete', path: '/spots/:id/photo', access: 'host', summary: "Delete a spot's photo" },
+
+  readQr: { method: 'get', path: '/spots/:id/qr', access: 'host', summary: "A spot's code", reply: qrSchema },
+  regenerateQr: {
+    method: 'post',
+    path: '/spots/:id/qr/regenerate',
+    access: 'host',
+    summary: "Replace a spot's code; printed signs stop working",
+    reply: qrSchema,
+  },
+  listZoneQrs: {
+    method: 'get',
+    path: '/zones/:id/qr',
+    access: 'host',
+    summary: "The codes of a zone's spots, for its signs",
+    query: pageQuery,
+    reply: pageOf(qrSchema),
+  },
+} as const satisfies RouteGroup
