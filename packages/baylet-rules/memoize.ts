@@ -1,0 +1,11 @@
+/** For things that are slow to make and few in number, such as Intl formatters. Nothing is ever evicted. */
+export const memoize = <Keys extends string[], Value>(make: (...keys: Keys) => Value): ((...keys: Keys) => Value) => {
+  const made = new Map<string, Value>()
+  return (...keys) => {
+    const key = keys.join('|')
+    if (!made.has(key)) {
+      made.set(key, make(...keys))
+    }
+    return made.get(key) as Value
+  }
+}
