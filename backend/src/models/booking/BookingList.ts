@@ -1,0 +1,104 @@
+import { memoize } from '@baylet/rules'
+import {
+  type Booking,
+  bookingSchema,
+  type BookingTab,
+  fields,
+  type HostFilter,
+  normalizePlate,
+  type Page,
+  type Query,
+} from '@baylet/types'
+import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm'
+import type { PgColumn } from 'drizzle-orm/pg-core'
+import * as z from 'zod'
+import type { Db } from '../database'
+import { LOWEST_ID, readCursor, toPage } from '../paging'
+import { searchText } from '../searchText'
+import { selectList, statement } from '../statement'
+import { users } from '../tables/accounts'
+import { bookings, LIVE } from '../tables/bookings'
+
+const available = { ...getTableColumns(bookings), driverName: users.displayName }
+
+/** The contract's fields and no others. `users` is the driver. */
+export const bookingFields: Record<string, PgColumn> = Object.fromEntries(
+  bookingSchema.keyof().options.map((key) => [key, available[key]]),
+)
+
+const SELECT = sql`select ${selectList(bookingFields)} from bookings join users on users.id = driver_id`
+
+type View = BookingTab | HostFilter | 'all'
+
+const VIEWS: Record<View, (now: Placeholder) => SQL> = {
+  all: () => sql`true`,
+  upcoming: (now) =>
+    sql`status in ${LIVE} and (status = 'pending_payment' or status = 'confirmed' and start_at > ${now})`,
+  active: (now) => sql`status in ${LIVE} and (status = 'checked_in' or status = 'confirmed' and start_at <= ${now})`,
+  past: () => sql`status not in ${LIVE}`,
+  arriving: (now) => sql`status = 'confirmed' and start_at < ${now}::timestamptz + interval '24 hours'`,
+  parked: () => sql`status = 'checked_in'`,
+  overdue: (now) => sql`status = 'checked_in' and end_at <= ${now}`,
+  cash_due: () => sql`cash_due > 0`,
+}
+
+/** These run into the past without end, so they start at the latest; the others start at the soonest. */
+const LATEST_FIRST: View[] = ['all', 'past', 'cash_due']
+
+const isLatestFirst = (...views: View[]): boolean => views.every((view) => LATEST_FIRST.includes(view))
+
+interface ListArgs {
+  userId: string
+  now: string
+  startAt: string
+  id: string
+  limit: number
+  zoneId?: string
+  plate: string | null
+  name: string
+}
+
+const listing = memoize(
+  (side: 'driver' | 'host', tab: View, filter: View, zone: 'one' | 'any', search: 'text' | 'none') =>
+    statement<ListArgs, Booking>((arg) => {
+      const [beyond, direction] = isLatestFirst(tab, filter) ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`]
+      return sql`
+      ${SELECT} where ${bookings[`${side}Id`]} = ${arg.userId} and ${VIEWS[tab](arg.now)} and ${VIEWS[filter](arg.now)}
+        ${sql`and zone_id = ${arg.zoneId}`.if(zone === 'one')}
+        ${sql`and (strpos(plate, ${arg.plate}) > 0 or strpos(search_name, ${arg.name}) > 0)`.if(search === 'text')}
+        and (start_at, bookings.id) ${beyond} (${arg.startAt}, ${arg.id})
+      order by start_at ${direction}, bookings.id ${direction} limit ${arg.limit} + 1`
+    }),
+)
+
+const cursorSchema = z.tuple([fields.instant, fields.id])
+
+export const list = async (
+  db: Db,
+  side: 'driver' | 'host',
+  userId: string,
+  { tab, filter, zoneId, q = '', cursor, limit }: Query<'listHostBookings'>,
+  now: string,
+): Promise<Page<Booking>> => {
+  const views = [tab ?? 'all', filter ?? 'all'] as const
+  const [startAt, id] = readCursor(cursor, cursorSchema, [
+    isLatestFirst(...views) ? 'infinity' : '-infinity',
+    LOWEST_ID,
+  ])
+  const run = listing(side, ...views, zoneId ? 'one' : 'any', q ? 'text' : 'none')
+  const rows = await run(db, {
+    userId,
+    now,
+    startAt,
+    id,
+    limit,
+    zoneId,
+    plate: normalizePlate(q) || null,
+    name: searchText(q),
+  })
+  return toPage(rows, limit, (row) => [row.startAt, row.id])
+}
+
+export const listByIds = statement<{ ids: string[] }, Booking>(
+  (arg) => sql`${SELECT} where bookings.id = any(${arg.ids}) order by start_at`,
+)

@@ -1,0 +1,43 @@
+import { type Range, rangeOf, spanOf } from '@baylet/rules'
+import { and, eq, isNotNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import type { Db, Transaction } from '../database'
+import { statement } from '../statement'
+import { claims } from '../tables/claims'
+
+/** A table of the claims that hold a spot: its own, and those on its whole zone. */
+export const claimsOn = (spotId: SQLWrapper, zoneId: SQLWrapper): SQL => sql`(
+  select start_at, end_at, booking_id from claims where spot_id = ${spotId} and zone_id = ${zoneId}
+  union all
+  select start_at, end_at, booking_id from claims where spot_id is null and zone_id = ${zoneId})`
+
+const listOverlapping = statement<
+  { spotId: string; zoneId: string; startAt: string; endAt: string },
+  { startAt: string; endAt: string }
+>(
+  (arg) => sql`
+    select start_at as "startAt", end_at as "endAt" from ${claimsOn(arg.spotId, arg.zoneId)} held
+    where end_at > ${arg.startAt} and start_at < ${arg.endAt}`,
+)
+
+export const takenRanges = async (db: Db, spot: { id: string; zoneId: string }, within: Range): Promise<Range[]> =>
+  (await listOverlapping(db, { spotId: spot.id, zoneId: spot.zoneId, ...spanOf(within) })).map(rangeOf)
+
+/** An occurrence that would cover a booking is left out. */
+export const replaceForBlock = async (
+  tx: Transaction,
+  { id: blockId, zoneId, spotId }: { id: string; zoneId: string; spotId: string | null },
+  ranges: Range[],
+): Promise<void> => {
+  await tx.delete(claims).where(eq(claims.blockId, blockId))
+  if (ranges.length > 0) {
+    await tx
+      .insert(claims)
+      .values(ranges.map((range) => ({ blockId, zoneId, spotId, ...spanOf(range) })))
+      .onConflictDoNothing()
+  }
+}
+
+/** A booking's claim goes when the booking ends; a block's is left to this. */
+export const removePast = async (db: Db, now: string): Promise<void> => {
+  await db.delete(claims).where(and(isNotNull(claims.blockId), lte(claims.endAt, now)))
+}

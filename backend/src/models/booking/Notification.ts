@@ -1,0 +1,148 @@
+import type { RoomToExtend } from '@baylet/rules'
+import type { Language, NotificationKind, Page, PageQuery } from '@baylet/types'
+import { sql } from 'drizzle-orm'
+import * as z from 'zod'
+import type { Db, Transaction } from '../database'
+import * as Job from '../Job'
+import { readCursor, toPage } from '../paging'
+import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
+import { bookings, notifications } from '../tables/bookings'
+import type { BookingRow } from './Booking'
+import { roomToExtend } from './Surroundings'
+
+export interface Notice {
+  to: 'driver' | 'host'
+  kind: NotificationKind
+  amount?: number
+}
+
+/** These also go out by e-mail. */
+const MAILED: NotificationKind[] = [
+  'booking_confirmed',
+  'start_reminder',
+  'end_reminder',
+  'booking_cancelled',
+  'cancelled_after_access',
+]
+
+const { serial, id, userId, bookingId, kind, endAt, amount, read, createdAt } = notifications
+const written = { userId, bookingId, kind, endAt, amount, createdAt }
+
+const insertGiven = statement<{ json: string }>(
+  (arg) => sql`
+    with added as (
+      insert into notifications (${columnNames(written)}) select ${givenValues(written)} from ${givenRows(written, arg.json)}
+      returning serial, user_id, kind
+    )
+    select ${Job.queued('mail_notification', sql`serial`)} from added
+    where kind in ${MAILED} and (select email_confirmed and mail_enabled from users where id = user_id)`,
+)
+
+/** Writes the notifications, and queues their mail in the same transaction. */
+export const insert = async (
+  tx: Transaction,
+  news: { booking: BookingRow; notices: Notice[] }[],
+  now: string,
+): Promise<void> => {
+  const rows = news
+    .flatMap(({ booking, notices }) =>
+      notices.map((notice) => ({
+        ...notice,
+        userId: booking[`${notice.to}Id`],
+        bookingId: booking.id,
+        endAt: booking.endAt,
+        createdAt: now,
+      })),
+    )
+    .filter((row) => row.userId)
+  if (rows.length > 0) {
+    await insertGiven(tx, { json: JSON.stringify(rows) })
+  }
+}
+
+const {
+  driverId,
+  status,
+  unit,
+  rate,
+  currency,
+  startAt,
+  timeZone,
+  zoneName,
+  spotLabel,
+  plate,
+  cancelCause,
+  cancelReason,
+} = bookings
+const about = {
+  driverId,
+  status,
+  unit,
+  rate,
+  currency,
+  startAt,
+  timeZone,
+  zoneName,
+  spotLabel,
+  plate,
+  cancelCause,
+  cancelReason,
+}
+
+/** A notification with the facts that its text is made from. */
+export type NotificationFacts = typeof notifications.$inferSelect &
+  Pick<BookingRow, keyof typeof about> & {
+    driverName: string
+    /** Set for a reminder of an end that still stands. */
+    room: RoomToExtend | null
+  }
+
+const FACTS = selectList({
+  ...{ serial, id, read, ...written, ...about },
+  driverName: sql`(select display_name from users where id = driver_id)`,
+  room: sql`case when kind in ('end_reminder', 'extension_offer') and ${endAt} = bookings.end_at then ${roomToExtend} end`,
+})
+
+const WITH_BOOKING = sql`notifications join bookings on bookings.id = booking_id`
+
+const UNREAD_COUNT = sql`(select count(*) from (
+  select from notifications where user_id = ${sql.placeholder('userId')} and not read limit 100) unread) as "unreadCount"`
+
+const listBefore = statement<
+  { userId: string; before: number; limit: number },
+  NotificationFacts & { unreadCount: number }
+>(
+  (arg) => sql`
+    select ${FACTS}, ${UNREAD_COUNT} from ${WITH_BOOKING}
+    where user_id = ${arg.userId} and serial < ${arg.before} order by serial desc limit ${arg.limit} + 1`,
+)
+
+const cursorSchema = z.tuple([z.int()])
+
+export const list = async (
+  db: Db,
+  user: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<NotificationFacts> & { unreadCount: number }> => {
+  const [before] = readCursor(cursor, cursorSchema, [Number.MAX_SAFE_INTEGER])
+  const rows = await listBefore(db, { userId: user, before, limit })
+  return { ...toPage(rows, limit, (row) => [row.serial]), unreadCount: rows[0]?.unreadCount ?? 0 }
+}
+
+export const countUnread = statement<{ userId: string }, { unreadCount: number }>(() => sql`select ${UNREAD_COUNT}`)
+
+export const markRead = statement<{ userId: string; ids: string[] | null }>(
+  (arg) => sql`
+    update notifications set read = true
+    where user_id = ${arg.userId} and not read and (${arg.ids}::uuid[] is null or id = any(${arg.ids}))`,
+)
+
+/** Undefined if the notification has gone, or its reader no longer wants mail. */
+export const readForMail = lookup<
+  { serial: number },
+  NotificationFacts & { email: string; language: Language; address: string | null }
+>(
+  (arg) => sql`
+    select ${FACTS}, email, language, address from ${WITH_BOOKING} join users on users.id = user_id
+    where serial = ${arg.serial} and email_confirmed and mail_enabled`,
+)

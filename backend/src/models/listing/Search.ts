@@ -1,0 +1,104 @@
+import type { OpeningHours } from '@baylet/rules'
+import type { Spot, SpotSize, SpotType, Zone } from '@baylet/types'
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { spherePoint } from '../sphere'
+import { lookup, type Placeholders, selectList, statement } from '../statement'
+import { zones } from '../tables/listings'
+import { listByLabel, spotFields } from './Spot'
+import { zoneFields } from './Zone'
+
+/** The time for which a spot must be free. */
+export interface When {
+  from: string
+  to: string
+  /** Set if a car that is checked in counts too: the latest start that such a car's claim can have. */
+  parkedBy: string | null
+}
+
+export interface Wanted extends When {
+  type: SpotType | null
+  sizes: readonly SpotSize[]
+  byDay: boolean
+  maxRate: number | null
+}
+
+/** A claim on the whole zone has no spot, and its NULL keeps `not in` from being true of any spot. */
+const isFree = (zoneId: SQLWrapper, arg: Placeholders<When>): SQL => sql`(
+  spots.id not in (
+    select spot_id from claims
+    where claims.zone_id = ${zoneId} and start_at < greatest(${arg.to}::timestamptz, ${arg.parkedBy}::timestamptz)
+      and (start_at < ${arg.to} and end_at > ${arg.from} or parked and ${arg.parkedBy}::timestamptz is not null)
+  )) is true`
+
+const rate = (arg: Placeholders<Wanted>): SQL =>
+  sql`(case when ${arg.byDay} then price_per_day else price_per_hour end)`
+
+const matches = (arg: Placeholders<Wanted>): SQL => sql`
+  active and type = coalesce(${arg.type}, type) and size = any(${arg.sizes})
+  and (${arg.maxRate}::bigint is null or ${rate(arg)} <= ${arg.maxRate}::bigint)`
+
+interface Around extends Wanted {
+  lat: number
+  lng: number
+  maxChord: number
+  afterChord: number
+  afterId: string
+  covered: boolean
+  stepFree: boolean
+  /** Leave out the zones in which no spot matches. */
+  filtered: boolean
+  limit: number
+}
+
+export interface ZoneAround extends Zone {
+  chord: number
+  totalSpots: number
+  freeSpots: number
+  lowestRate: number | null
+}
+
+export const zonesAround = statement<Around, ZoneAround>((arg) => {
+  const centre = sql`(select ${spherePoint(arg.lat, arg.lng)})`
+  const chord = sql`(point <-> ${centre})`
+  return sql`
+    select ${selectList(zoneFields)}, chord, tally.* from (
+      select *, ${chord} as chord from zones
+      where point <@ cube_enlarge(${centre}, ${arg.maxChord}, 3) and ${chord} <= ${arg.maxChord}
+        and (${chord}, id) > (${arg.afterChord}, ${arg.afterId})
+        and hidden_by is null and covered >= ${arg.covered} and step_free >= ${arg.stepFree}
+        and (not ${arg.filtered} or (select true from spots where zone_id = zones.id and ${matches(arg)} limit 1))
+      order by chord fetch first (${arg.limit} + 1) rows with ties
+    ) zones, lateral (
+      select count(*) as "totalSpots", count(*) filter (where free) as "freeSpots",
+        coalesce(min(rate) filter (where free), min(rate)) as "lowestRate"
+      from (
+        select ${rate(arg)} as rate, ${isFree(sql`zones.id`, arg)} as free
+        from spots where zone_id = zones.id and ${matches(arg)} offset 0
+      ) matching
+    ) tally
+    order by chord, id limit ${arg.limit} + 1`
+})
+
+export type SpotInZone = Spot & OpeningHours & { free: boolean }
+
+const { openTime, closeTime, timeZone } = zones
+
+const inZone = (arg: Placeholders<Wanted & { zoneId: string }>): SQL => sql`
+  from spots join zones on zones.id = zone_id where zone_id = ${arg.zoneId} and hidden_by is null and ${matches(arg)}`
+
+export const spotsInZone = listByLabel<Wanted & { zoneId: string }, SpotInZone>(
+  (arg) =>
+    sql`select ${selectList({ ...spotFields, openTime, closeTime, timeZone, free: isFree(arg.zoneId, arg) })} ${inZone(arg)}`,
+)
+
+/** Among equals the smallest, so that large bays stay for the cars that need them. */
+export const cheapestFree = lookup<Wanted & { zoneId: string; exceptId: string | null }, Spot>(
+  (arg) => sql`
+    select ${selectList(spotFields)} ${inZone(arg)} and spots.id is distinct from ${arg.exceptId} and ${isFree(arg.zoneId, arg)}
+    order by ${rate(arg)}, array_position(${arg.sizes}::text[], size), label_key limit 1`,
+)
+
+export const spotWithState = lookup<When & { id: string }, Spot & { free: boolean }>(
+  (arg) =>
+    sql`select ${selectList({ ...spotFields, free: isFree(sql`spots.zone_id`, arg) })} from spots where id = ${arg.id}`,
+)

@@ -1,0 +1,116 @@
+import { labelKey, type OpeningHours } from '@baylet/rules'
+import { fields, type OwnSpot, type Page, type PageQuery, type Query, type Spot } from '@baylet/types'
+import { getTableColumns, inArray, type SQL, sql } from 'drizzle-orm'
+import * as z from 'zod'
+import type { Db, Transaction } from '../database'
+import { LOWEST_ID, readCursor, toPage } from '../paging'
+import { columnNames, givenRows, givenValues, lookup, type Placeholders, selectList, statement } from '../statement'
+import { spots, zones } from '../tables/listings'
+
+const { labelKey: _key, qrSecret, ...publicColumns } = getTableColumns(spots)
+const { id: _id, ...insertedColumns } = getTableColumns(spots)
+
+export const spotFields = publicColumns
+
+export type NewSpot = Omit<typeof spots.$inferSelect, 'id' | 'labelKey' | 'photoUrl'>
+
+const insertGiven = statement<{ json: string }, Spot>(
+  (arg) => sql`
+    insert into spots (${columnNames(insertedColumns)})
+    select ${givenValues(insertedColumns)} from ${givenRows(insertedColumns, arg.json)}
+    on conflict do nothing returning ${selectList(spotFields)}`,
+)
+
+/** Leaves out the spots whose label is taken. */
+export const insert = (tx: Transaction, added: NewSpot[]): Promise<Spot[]> =>
+  insertGiven(tx, { json: JSON.stringify(added.map((spot) => ({ ...spot, labelKey: labelKey(spot.label) }))) })
+
+export const update = (tx: Transaction, ids: string[], values: Partial<typeof spots.$inferSelect>): Promise<Spot[]> =>
+  tx
+    .update(spots)
+    .set({ ...values, labelKey: values.label && labelKey(values.label) })
+    .where(inArray(spots.id, ids))
+    .returning(spotFields)
+
+export const remove = statement<{ id: string }>((arg) => sql`delete from spots where id = ${arg.id}`)
+
+/** Whoever writes a claim, or changes a booking, holds its spot's lock. Spots are always locked in the order of their ids. */
+const locking = (where: SQL): SQL =>
+  sql`select id, owner_id as "ownerId" from spots where ${where} order by id for no key update`
+
+type Locked = Pick<Spot, 'id' | 'ownerId'>
+
+export const lock = statement<{ ids: (string | null)[] }, Locked>((arg) => locking(sql`id = any(${arg.ids})`))
+
+export const lockInZones = statement<{ zoneIds: (string | null)[] }, Locked>((arg) =>
+  locking(sql`zone_id = any(${arg.zoneIds})`),
+)
+
+/** What booking or blocking a spot needs to know of it and its zone. */
+export interface SpotTerms extends OpeningHours, Omit<Spot, 'photoUrl' | 'active' | 'createdAt' | 'updatedAt'> {
+  zoneName: string
+  address: string
+  currency: string
+  /** Active, in a zone that is not hidden. */
+  listed: boolean
+}
+
+const { id, zoneId, ownerId, label, type, size, pricePerHour, pricePerDay } = spots
+const { name: zoneName, address, openTime, closeTime, timeZone, currency } = zones
+
+export const listed = sql`(spots.active and zones.hidden_by is null)`
+
+const WITH_ZONE = sql`spots join zones on zones.id = spots.zone_id`
+
+export const readTerms = lookup<{ id: string | null }, SpotTerms>(
+  (arg) => sql`
+    select ${selectList({ id, zoneId, ownerId, label, type, size, pricePerHour, pricePerDay })},
+      ${selectList({ zoneName, address, openTime, closeTime, timeZone, currency, listed })}
+    from ${WITH_ZONE} where spots.id = ${arg.id}`,
+)
+
+const labelCursor = z.tuple([fields.storable])
+
+/** Pages a selection of one zone's spots in the natural order of their labels. */
+export const listByLabel = <Args extends object, Row extends { label: string }>(
+  select: (arg: Placeholders<Args>) => SQL,
+): ((db: Db, args: Args, query: PageQuery) => Promise<Page<Row>>) => {
+  const listAfter = statement<Args & { after: string; limit: number }, Row>(
+    (arg) => sql`${select(arg)} and label_key > ${arg.after} order by label_key limit ${arg.limit} + 1`,
+  )
+  return async (db, args, { cursor, limit }) => {
+    const [after] = readCursor(cursor, labelCursor, [''])
+    return toPage(await listAfter(db, { ...args, after: labelKey(after), limit }), limit, (row) => [row.label])
+  }
+}
+
+export interface SpotSecret extends Pick<SpotTerms, 'id' | 'ownerId' | 'label' | 'zoneName' | 'listed'> {
+  qrSecret: string
+}
+
+const SECRETS = sql`select ${selectList({ id, ownerId, label, zoneName, listed, qrSecret })} from ${WITH_ZONE}`
+
+export const readSecret = lookup<{ id: string | null }, SpotSecret>((arg) => sql`${SECRETS} where spots.id = ${arg.id}`)
+
+export const listSecrets = listByLabel<{ zoneId: string }, SpotSecret>(
+  (arg) => sql`${SECRETS} where zone_id = ${arg.zoneId}`,
+)
+
+const listOwnAfter = statement<
+  Omit<Query<'listOwnSpots'>, 'cursor'> & { userId: string; afterName: string; afterZone: string; afterKey: string },
+  OwnSpot
+>(
+  (arg) => sql`
+    select ${selectList({ ...spotFields, zoneName, currency })} from ${WITH_ZONE}
+    where zones.owner_id = ${arg.userId} and zones.id = coalesce(${arg.zoneId}, zones.id) and type = coalesce(${arg.type}, type)
+      and (lower(name), zones.id, label_key) > (lower(${arg.afterName}), ${arg.afterZone}, ${arg.afterKey})
+    order by lower(name), zones.id, label_key limit ${arg.limit} + 1`,
+)
+
+const ownCursor = z.tuple([fields.storable, fields.id, fields.storable])
+
+export const listOwn = async (db: Db, userId: string, query: Query<'listOwnSpots'>): Promise<Page<OwnSpot>> => {
+  const [afterName, afterZone, afterLabel] = readCursor(query.cursor, ownCursor, ['', LOWEST_ID, ''])
+  const rows = await listOwnAfter(db, { ...query, userId, afterName, afterZone, afterKey: labelKey(afterLabel) })
+  return toPage(rows, query.limit, (row) => [row.zoneName, row.zoneId, row.label])
+}

@@ -1,0 +1,54 @@
+import { type Column, Placeholder, type SQL, sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
+import { PgDialect } from 'drizzle-orm/pg-core'
+import type { Db } from './database'
+
+export type Placeholders<Args> = Record<keyof Args, Placeholder>
+export type Statement<Args, Row> = (db: Db, args: Args) => Promise<Row[]>
+
+const dialect = new PgDialect({ casing: 'snake_case' })
+const placeholders = new Proxy({}, { get: (_target, name: string) => sql.placeholder(name) })
+let count = 0
+
+/**
+ * SQL that is built once and prepared once per connection, in or out of a transaction. It is sent as soon as it is
+ * called, and its rows come straight from the driver. For what is hot, or beyond Drizzle's query builder.
+ */
+export const statement = <Args extends object, Row = never>(
+  build: (arg: Placeholders<Args>) => SQL,
+): Statement<Args, Row> => {
+  const name = `baylet_${++count}`
+  const { sql: text, params } = dialect.sqlToQuery(build(placeholders as Placeholders<Args>))
+  return async (db, args) => {
+    const values = params.map((param) => (param instanceof Placeholder ? args[param.name as keyof Args] : param))
+    return (await db.$client.query({ name, text, values })).rows
+  }
+}
+
+/** A statement that gives at most one row. */
+export const lookup = <Args extends object, Row>(
+  build: (arg: Placeholders<Args>) => SQL,
+): ((db: Db, args: Args) => Promise<Row | undefined>) => {
+  const run = statement<Args, Row>(build)
+  return async (db, args) => (await run(db, args))[0]
+}
+
+const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value: Value) => SQL): SQL =>
+  sql.join(
+    Object.entries(entries).map(([key, value]) => each(key, value)),
+    sql`, `,
+  )
+
+/** A select list whose rows have the keys of `fields`. */
+export const selectList = (fields: Record<string, Column | SQL>): SQL =>
+  listOf(fields, (key, field) => sql`${field} as ${sql.identifier(key)}`)
+
+export const columnNames = (columns: Record<string, Column>): SQL =>
+  listOf(columns, (key) => sql`${sql.identifier(toSnakeCase(key))}`)
+
+/** Reads a JSON array of objects as the table `given`, typed like `columns`. */
+export const givenRows = (columns: Record<string, Column>, json: Placeholder): SQL =>
+  sql`json_to_recordset(${json}::json) as given(${listOf(columns, (key, column) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`)})`
+
+export const givenValues = (columns: Record<string, Column>): SQL =>
+  listOf(columns, (key) => sql`given.${sql.identifier(key)}`)

@@ -1,0 +1,144 @@
+import { LIVE_STATUSES } from '@baylet/rules'
+import type {
+  BookingStatus,
+  CancelCause,
+  NotificationKind,
+  PaymentMethod,
+  PaymentStatus,
+  TakenOutcome,
+  Unit,
+} from '@baylet/types'
+import { sql } from 'drizzle-orm'
+import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { users } from './accounts'
+import { instant, money } from './columns'
+
+/** Spelled out, so that the planner can match it to the partial indexes. */
+export const LIVE = sql.raw(`(${LIVE_STATUSES.map((status) => `'${status}'`).join(', ')})`)
+
+/** A booking outlives its zone, spot and vehicle: it has its own copy of their facts, and no foreign key to them. */
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: uuid().primaryKey(),
+    spotId: uuid(),
+    zoneId: uuid(),
+    hostId: uuid(),
+    driverId: uuid()
+      .notNull()
+      .references(() => users.id),
+    vehicleId: uuid(),
+    seriesId: uuid(),
+    unit: text().$type<Unit>().notNull(),
+    quantity: integer().notNull(),
+    rate: integer().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    totalPrice: money().notNull(),
+    currency: text().notNull(),
+    paymentMethod: text().$type<PaymentMethod>().notNull(),
+    paymentStatus: text().$type<PaymentStatus>().notNull(),
+    status: text().$type<BookingStatus>().notNull(),
+    cashDue: money().notNull(),
+    cashReceived: money().notNull(),
+    checkedInAt: instant(),
+    checkedOutAt: instant(),
+    createdAt: instant().notNull(),
+    timeZone: text().notNull(),
+    zoneName: text(),
+    address: text(),
+    spotLabel: text(),
+    plate: text().notNull(),
+    cancelCause: text().$type<CancelCause>(),
+    cancelReason: text(),
+    takenOutcome: text().$type<TakenOutcome>(),
+    movedAt: instant(),
+    /** Where the end moves to once the pending extension is paid. */
+    extensionEndAt: instant(),
+    extensionExpiresAt: instant(),
+    /** When the last wrong short codes were typed. */
+    wrongCodes: jsonb().$type<number[]>(),
+    /** Reminders up to this time have been written or skipped. */
+    remindedUntil: instant().notNull(),
+    /** The next deadline or reminder. */
+    dueAt: instant(),
+  },
+  (table) => [
+    index('bookings_by_driver').on(table.driverId, table.startAt, table.id),
+    index('bookings_by_host').on(table.hostId, table.startAt, table.id),
+    index('bookings_by_zone').on(table.zoneId, table.endAt, table.startAt),
+    index('live_bookings_by_driver')
+      .on(table.driverId, table.startAt, table.id)
+      .where(sql`status in ${LIVE}`),
+    index('live_bookings_by_host')
+      .on(table.hostId, table.startAt, table.id)
+      .where(sql`status in ${LIVE}`),
+    index('live_bookings_by_spot')
+      .on(table.spotId, table.dueAt)
+      .where(sql`status in ${LIVE}`),
+    index('bookings_with_cash_due')
+      .on(table.hostId, table.startAt, table.id)
+      .where(sql`cash_due > 0`),
+    index('bookings_by_due')
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
+  ],
+)
+
+export const extensions = pgTable(
+  'extensions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id, { onDelete: 'cascade' }),
+    addedQuantity: integer().notNull(),
+    price: money().notNull(),
+    paymentStatus: text().$type<PaymentStatus>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('extensions_by_booking').on(table.bookingId)],
+)
+
+export const requestKeys = pgTable(
+  'request_keys',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** A hash of the route and the Idempotency-Key. */
+    key: text().notNull(),
+    bodyHash: text().notNull(),
+    /** What the request made or changed. */
+    bookingIds: uuid().array().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] }), index('request_keys_by_age').on(table.createdAt)],
+)
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    serial: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
+    id: uuid().notNull().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    kind: text().$type<NotificationKind>().notNull(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id, { onDelete: 'cascade' }),
+    /** The booking's end when this was written. If it has moved since, a reminder of it no longer holds. */
+    endAt: instant().notNull(),
+    amount: money(),
+    read: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('notifications_by_user').on(table.userId, table.serial),
+    index('unread_notifications')
+      .on(table.userId)
+      .where(sql`not read`),
+    index('notifications_by_booking').on(table.bookingId),
+  ],
+)

@@ -1,0 +1,19 @@
+import { customType } from 'drizzle-orm/pg-core'
+
+/** Connections are in UTC, where PostgreSQL's text is a few edits from ISO 8601; `Date` would be ten times slower. */
+export const parseInstant = (text: string): string =>
+  text.endsWith('+00')
+    ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`
+    : new Date(text).toISOString()
+
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp(3) with time zone',
+  fromDriver: parseInstant,
+})
+
+/** Minor units. */
+export const money = customType<{ data: number; driverData: string }>({ dataType: () => 'bigint', fromDriver: Number })
+
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
+
+export const cube = customType<{ data: string }>({ dataType: () => 'cube' })

@@ -1,0 +1,48 @@
+import type { PaymentMethod } from '@baylet/types'
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { instant, money } from './columns'
+
+/** One row: the currency that the stored prices are in. */
+export const deployment = pgTable('deployment', {
+  only: boolean().primaryKey().default(true),
+  currency: text().notNull(),
+})
+
+/** Payments outlive bookings, zones and people, so they have no foreign keys. */
+export const payments = pgTable(
+  'payments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    bookingId: uuid(),
+    extensionId: uuid(),
+    providerRef: text(),
+    method: text().$type<PaymentMethod>().notNull(),
+    status: text().$type<'paid' | 'failed' | 'refund_due' | 'refunded' | 'cash_received'>().notNull(),
+    amount: money().notNull(),
+    currency: text().notNull(),
+    /** Null for money that was never the host's: a payment that failed, or came late, twice or in the wrong amount. */
+    hostId: uuid(),
+    zoneId: uuid(),
+    zoneName: text(),
+    /** YYYY-MM-DD in the zone's time. */
+    localDate: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('one_payment_per_reference').on(table.providerRef),
+    index('payments_by_booking').on(table.bookingId),
+    index('payments_by_host').on(table.hostId, table.localDate),
+  ],
+)
+
+/** Bookings whose hold ended unpaid, about which the provider is asked again in case money comes late. */
+export const paymentWatches = pgTable(
+  'payment_watches',
+  {
+    bookingId: uuid().primaryKey(),
+    checks: integer().notNull().default(0),
+    nextAt: instant().notNull(),
+    endsAt: instant().notNull(),
+  },
+  (table) => [index('payment_watches_by_due').on(table.nextAt)],
+)
