@@ -1,0 +1,33 @@
+import { SERVER_TIME_HEADER } from '@baylet/types'
+import compression from 'compression'
+import cors from 'cors'
+import express from 'express'
+import helmet from 'helmet'
+import { answerRefusals } from './middlewares/refusals'
+import { REQUEST_ID_HEADER, requestLog } from './middlewares/requestLog'
+import { Refusal } from './refusal'
+import { mountRoutes } from './routes/apiRoutes'
+import type { Runtime } from './runtime'
+
+export const createApp = (runtime: Runtime, extraRoutes?: express.RequestHandler): express.Express => {
+  const { PROXY_HOPS, CORS_ORIGINS } = runtime.settings
+  const app = express()
+  app.set('trust proxy', PROXY_HOPS)
+  app.disable('x-powered-by')
+
+  app.use(requestLog(runtime))
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
+  if (CORS_ORIGINS.length > 0) {
+    app.use(cors({ origin: CORS_ORIGINS, exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER], maxAge: 7200 }))
+  }
+  // A smaller reply fits in TCP's first flight, so compressing it would save no round trip.
+  app.use(compression({ threshold: '14kb', level: 1 }))
+
+  mountRoutes(app, runtime)
+  if (extraRoutes) {
+    app.use(extraRoutes)
+  }
+  app.use((_request, _response, next) => next(new Refusal('not_found')))
+  app.use(answerRefusals(runtime))
+  return app
+}

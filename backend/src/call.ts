@@ -1,0 +1,24 @@
+import type { Body, Params, Query, Reply, RouteName, Routes } from '@baylet/types'
+import type { Request, Response } from 'express'
+import type { Runtime } from './runtime'
+
+/** A request, as far as every route has the same of it. */
+export interface Visit extends Runtime {
+  now: number
+  request: Request
+  response: Response
+}
+
+export interface SignedIn extends Visit {
+  userId: string
+  sessionId: string
+}
+
+/** A request to one route: authenticated if the route asks for that, and parsed by its schemas. */
+export type Call<Name extends RouteName> = (Routes[Name]['access'] extends 'guest' ? Visit : SignedIn) & {
+  params: Params<Name>
+  query: Query<Name>
+  body: Body<Name>
+}
+
+export type Handler<Name extends RouteName> = (call: Call<Name>) => Promise<Reply<Name>>

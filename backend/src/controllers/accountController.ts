@@ -1,0 +1,39 @@
+import type { User as UserReply } from '@baylet/types'
+import type { Handler, SignedIn } from '../call'
+import { networkOf } from '../middlewares/caller'
+import * as PersonalData from '../models/account/PersonalData'
+import * as User from '../models/account/User'
+import { found, Refusal } from '../refusal'
+import { redeemCode, requestCode } from '../services/account/codes'
+import { checkPassword, hashPassword } from '../services/account/passwords'
+import { removeAccount } from '../services/account/removeAccount'
+import { setPassword } from '../services/account/sessions'
+
+export const readMe = async ({ db, userId }: SignedIn): Promise<UserReply> => found(await User.read(db, { id: userId }))
+
+export const editMe: Handler<'editMe'> = async ({ db, userId, body }) => found(await User.update(db, userId, body))
+
+export const removeMe: Handler<'removeMe'> = (call) => removeAccount(call, call.userId)
+
+export const replacePassword: Handler<'replacePassword'> = async (call) => {
+  const { db, userId, sessionId, request, body } = call
+  const { user, passwordHash } = found(await User.readLogin(db, 'id', userId))
+  const attempt = { network: networkOf(request), email: user.email, password: body.currentPassword }
+  if (!(await checkPassword(call, attempt, passwordHash))) {
+    throw new Refusal('wrong_password', { field: 'currentPassword' })
+  }
+  return setPassword(call, userId, { passwordHash: await hashPassword(call, body.newPassword) }, sessionId)
+}
+
+export const requestEmailCode: Handler<'requestEmailCode'> = async (call) =>
+  requestCode(call, networkOf(call.request), (await readMe(call)).email, 'confirm_address')
+
+export const confirmAddress: Handler<'confirmAddress'> = async (call) => {
+  const userId = await redeemCode(call, (await readMe(call)).email, 'confirm_address', call.body.code)
+  return found(await User.update(call.db, userId, { emailConfirmed: true }))
+}
+
+export const exportMe: Handler<'exportMe'> = async (call) => {
+  await call.limits.spend('exports', call.userId)
+  return { user: await readMe(call), ...(await PersonalData.collect(call.db, call.userId)) }
+}

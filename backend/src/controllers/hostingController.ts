@@ -1,0 +1,46 @@
+import { dayRange, localDate, occurrencesOf, spanOf, toIso } from '@baylet/rules'
+import type { TimelineEntry } from '@baylet/types'
+import type { Handler } from '../call'
+import { earningsCsv } from '../documents/earningsCsv'
+import { voiceOf } from '../middlewares/caller'
+import * as Block from '../models/booking/Block'
+import * as Timeline from '../models/booking/Timeline'
+import * as Zone from '../models/listing/Zone'
+import * as Earnings from '../models/money/Earnings'
+import { owned } from '../refusal'
+import { scopeOf } from '../services/money/earnings'
+
+export { blockSpot, blockZone, removeBlock, removeBlockDate } from '../services/booking/blocks'
+export { readEarnings } from '../services/money/earnings'
+
+export const listBlocks: Handler<'listBlocks'> = async ({ db, userId, params, query, now }) =>
+  Block.listCurrent(db, owned(await Zone.readOwner(db, params), userId).id, query, toIso(now))
+
+export const readTimeline: Handler<'readTimeline'> = async ({ db, userId, params, query, now }) => {
+  const { id: zoneId, timeZone } = owned(await Zone.readOwner(db, params), userId)
+  const day = dayRange(query.date ?? localDate(now, timeZone), timeZone)
+  const page = await Timeline.listSpots(db, { zoneId }, query)
+  const rows = new Map(page.items.map((spot) => [spot.spotId, { ...spot, entries: [] as TimelineEntry[] }]))
+
+  const scope = { zoneId, spotIds: [...rows.keys()], ...spanOf(day) }
+  const [blocks, bookings] = await Promise.all([Block.listAround(db, scope), Timeline.listBookings(db, scope)])
+  const blocked = blocks.flatMap((block) =>
+    occurrencesOf(block, day).map(
+      (occurrence) => ({ kind: 'block', id: block.id, spotId: block.spotId, ...spanOf(occurrence) }) as const,
+    ),
+  )
+  for (const { spotId, ...entry } of [...blocked, ...bookings].sort((a, b) => (a.startAt < b.startAt ? -1 : 1))) {
+    for (const id of spotId ? [spotId] : scope.spotIds) {
+      rows.get(id)?.entries.push(entry)
+    }
+  }
+  return { ...page, items: [...rows.values()] }
+}
+
+export const exportEarnings: Handler<'exportEarnings'> = async (call) => {
+  await call.limits.spend('exports', call.userId)
+  const scope = await scopeOf(call)
+  const payments = await Earnings.listPayments(call.db, scope)
+  call.response.attachment(`baylet-earnings-${scope.month}.csv`)
+  return earningsCsv(payments, voiceOf(call.request).language)
+}

@@ -1,0 +1,54 @@
+import { toIso } from '@baylet/rules'
+import * as Booking from '../models/booking/Booking'
+import { transaction } from '../models/database'
+import * as Spot from '../models/listing/Spot'
+import * as Payment from '../models/money/Payment'
+import * as PaymentWatch from '../models/money/PaymentWatch'
+import type { Runtime } from '../runtime'
+import { settle } from '../services/booking/settle'
+import { checkProvider } from '../services/money/reconcile'
+
+const BATCH = 250
+/** Each of these is a call to the provider. */
+const PROVIDER_BATCH = 25
+
+/** Looks again under the locks, since another instance may have settled them meanwhile. */
+const settleAll = async ({ db }: Runtime, due: Booking.BookingKeys[], now: number): Promise<number> => {
+  if (due.length > 0) {
+    await transaction(db, async (tx) => {
+      await Spot.lock(tx, { ids: due.map((booking) => booking.spotId) })
+      await settle(tx, await Booking.lockDue(tx, { ids: due.map((booking) => booking.id), now: toIso(now) }), now)
+    })
+  }
+  return due.length
+}
+
+/** Reminders, no-shows and overstays. These never wait for the wallet. */
+export const settleDeadlines = async (runtime: Runtime): Promise<number> => {
+  const now = runtime.clock()
+  return settleAll(runtime, await Booking.listDue(runtime.db, { now: toIso(now), holding: false, limit: BATCH }), now)
+}
+
+/** Asks the provider before a hold lapses, in case it was paid and the app died before it could say so. */
+export const settleHolds = async (runtime: Runtime): Promise<number> => {
+  const now = runtime.clock()
+  const due = await Booking.listDue(runtime.db, { now: toIso(now), holding: true, limit: PROVIDER_BATCH })
+  await Promise.all(due.map(({ id }) => checkProvider(runtime, id)))
+  return settleAll(runtime, due, now)
+}
+
+export const watchPayments = async (runtime: Runtime): Promise<number> => {
+  const now = runtime.clock()
+  const due = await PaymentWatch.listDue(runtime.db, now, PROVIDER_BATCH)
+  await Promise.all(
+    due.map(async (watch) => {
+      const answered = await checkProvider(runtime, watch.bookingId)
+      await transaction(runtime.db, async (tx) => {
+        await Booking.lock(tx, { id: watch.bookingId })
+        await PaymentWatch.advance(tx, watch, answered, now)
+        await Payment.forgetDriver(tx, [watch.bookingId])
+      })
+    }),
+  )
+  return due.length
+}

@@ -1,0 +1,38 @@
+import { Logger, type RunnerOptions, type Task } from 'graphile-worker'
+import type pg from 'pg'
+import { describeError } from '../config/logger.config'
+import { openPool } from '../models/database'
+import type { JobName, JobPayloads } from '../models/Job'
+import type { Runtime } from '../runtime'
+import { mailCode } from '../services/account/codes'
+import { refund } from '../services/money/refund'
+import { mailNotification } from './mail'
+
+const WORK: { [Name in JobName]: (runtime: Runtime, id: JobPayloads[Name]['id']) => Promise<void> } = {
+  mail_notification: mailNotification,
+  mail_code: mailCode,
+  refund,
+}
+
+const taskOf =
+  (runtime: Runtime, name: JobName): Task =>
+  (payload, { job }) =>
+    WORK[name](runtime, (payload as { id: never }).id).catch((error) => {
+      runtime.logger.warn('Job failed', { job: name, attempt: job.attempts, error: describeError(error) })
+      // The queue stores the message, and the original may quote an address.
+      throw new Error('See the log')
+    })
+
+/** The caller ends the pool. */
+export const queueOptions = (runtime: Runtime): RunnerOptions & { pgPool: pg.Pool } => ({
+  pgPool: openPool(runtime.settings.DATABASE_URL, { max: 4 }),
+  taskList: Object.fromEntries((Object.keys(WORK) as JobName[]).map((name) => [name, taskOf(runtime, name)])),
+  concurrency: 4,
+  parsedCronItems: [],
+  noHandleSignals: true,
+  logger: new Logger(() => (level, message) => {
+    if (level === 'error' && !message.startsWith('Failed task')) {
+      runtime.logger.warn(message)
+    }
+  }),
+})

@@ -1,0 +1,83 @@
+import { fields, problemMessages, type RouteDefinition, type RouteName, routes, successStatus } from '@baylet/types'
+import type { IRouter, RequestHandler } from 'express'
+import * as z from 'zod'
+import type { Handler, Visit } from '../call'
+import * as accountController from '../controllers/accountController'
+import * as authController from '../controllers/authController'
+import * as bookingController from '../controllers/bookingController'
+import * as deletionPageController from '../controllers/deletionPageController'
+import * as hostingController from '../controllers/hostingController'
+import * as inboxController from '../controllers/inboxController'
+import * as searchController from '../controllers/searchController'
+import * as spotController from '../controllers/spotController'
+import * as vehicleController from '../controllers/vehicleController'
+import * as zoneController from '../controllers/zoneController'
+import { readBody } from '../middlewares/body'
+import { identify, voiceOf } from '../middlewares/caller'
+import { answerRefusals } from '../middlewares/refusals'
+import * as Deployment from '../models/Deployment'
+import { found, Refusal } from '../refusal'
+import type { Runtime } from '../runtime'
+
+const handlers: { [Name in RouteName]: Handler<Name> } = {
+  ...accountController,
+  ...authController,
+  ...bookingController,
+  ...deletionPageController,
+  ...hostingController,
+  ...inboxController,
+  ...searchController,
+  ...spotController,
+  ...vehicleController,
+  ...zoneController,
+  health: async ({ db, settings }) => {
+    await Deployment.ping(db)
+    return { status: 'ok', currency: settings.CURRENCY }
+  },
+}
+
+const paramsSchema = z.object({ id: fields.id.optional(), date: fields.calendarDate.optional() })
+
+const parse = (schema: z.ZodType, input: unknown, { request }: Visit): unknown => {
+  const result = schema.safeParse(input, { error: (issue) => problemMessages(voiceOf(request).language)(issue) })
+  if (result.success) {
+    return result.data
+  }
+  const firstPerField = result.error.issues.reverse().map(({ path, message }) => [path[0] ?? 'body', message])
+  throw new Refusal('invalid_input', { fields: Object.fromEntries(firstPerField) })
+}
+
+const serve =
+  (runtime: Runtime, route: RouteDefinition, handle: (call: never) => Promise<unknown>): RequestHandler =>
+  async (request, response) => {
+    const visit: Visit = { ...runtime, now: runtime.clock(), request, response }
+    response.setHeader('cache-control', 'no-store')
+
+    const caller = route.access === 'guest' ? {} : await identify(visit)
+    if (!caller) {
+      throw new Refusal('unauthenticated')
+    }
+    const parsed = {
+      params: found(paramsSchema.safeParse(request.params).data),
+      query: route.query && parse(route.query, request.query, visit),
+      body: route.body && parse(route.body, await readBody(visit, route.takes === 'form' ? 'form' : 'json'), visit),
+    }
+    const reply = await handle(Object.assign(visit, caller, parsed) as never)
+
+    response.statusCode = successStatus(route)
+    if (route.gives) {
+      response.type(route.gives).end(reply)
+    } else if (route.reply) {
+      response.setHeader('content-type', 'application/json; charset=utf-8').end(JSON.stringify(reply))
+    } else {
+      response.end()
+    }
+  }
+
+/** Mounts every route of the contract on its controller. */
+export const mountRoutes = (router: IRouter, runtime: Runtime): void => {
+  for (const [name, route] of Object.entries<RouteDefinition>(routes)) {
+    const asPage = route.gives === 'text/html' ? [answerRefusals(runtime, deletionPageController.presentRefusal)] : []
+    router[route.method](route.path, serve(runtime, route, handlers[name as RouteName]), ...asPage)
+  }
+}

@@ -1,0 +1,120 @@
+import { once } from 'node:events'
+import { createServer, type Server } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import type { RequestHandler } from 'express'
+import { createApp } from './app'
+import { createLogger } from './config/logger.config'
+import { type Settings, SetupError } from './config/settings.config'
+import { createAddressTable } from './geocoding/addressTable'
+import type { Geocoder } from './geocoding/Geocoder'
+import { catchUp, startJobs } from './jobs/schedule'
+import type { Mailer } from './mail/Mailer'
+import { createLimits } from './models/account/RateLimit'
+import { openDatabase } from './models/database'
+import * as Deployment from './models/Deployment'
+import { migrateDatabase } from './migrate'
+import type { PaymentProvider } from './payment/PaymentProvider'
+import { withTimeouts } from './payment/withTimeouts'
+import type { Clock, Runtime } from './runtime'
+import { createTokens } from './services/account/tokens'
+
+export { readSettings } from './config/settings.config'
+export { createSmtpMailer } from './mail/smtpMailer'
+
+export interface ServerOptions {
+  settings: Settings
+  mailer: Mailer
+  /** Without one, bookings are paid in cash. */
+  wallet?: PaymentProvider
+  /** The address table by default. */
+  geocoder?: Geocoder
+  clock?: Clock
+  /** Set to false for an instance that only answers requests. */
+  jobs?: boolean
+  /** Gets the requests that no route of the contract takes, such as a wallet's webhook. */
+  extraRoutes?: RequestHandler
+}
+
+export interface RunningServer {
+  port: number
+  runtime: Runtime
+  /** Does everything that is due now, queued jobs included. */
+  catchUp(): Promise<void>
+  /** Finishes the requests and jobs under way, then closes. */
+  stop(): Promise<void>
+}
+
+const DRAIN_LIMIT_MS = 20_000
+
+const drain = async (server: Server): Promise<void> => {
+  server.prependListener('request', (_request, response) => response.setHeader('connection', 'close'))
+  const sweep = setInterval(() => server.closeIdleConnections(), 100)
+  const limit = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT_MS)
+  await once(server.close(), 'close')
+  clearInterval(sweep)
+  clearTimeout(limit)
+}
+
+export const startServer = async (options: ServerOptions): Promise<RunningServer> => {
+  const { settings, mailer, wallet, clock = Date.now, jobs = true } = options
+  await migrateDatabase(settings.DATABASE_URL)
+
+  const db = openDatabase(settings.DATABASE_URL, {
+    max: settings.DATABASE_POOL_SIZE,
+    statement_timeout: settings.STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: 30_000,
+  })
+  const runtime: Runtime = {
+    settings,
+    db,
+    clock,
+    mailer,
+    logger: createLogger(settings.LOG_LEVEL),
+    tokens: createTokens(settings.BAYLET_SECRET),
+    limits: createLimits(db, settings),
+    geocoder: options.geocoder ?? createAddressTable(db),
+    wallet: wallet && withTimeouts(wallet),
+  }
+  // Longer than the minute for which proxies keep a connection, so that they never reuse one that is closing.
+  const server = createServer({ keepAliveTimeout: 65_000 }, createApp(runtime, options.extraRoutes))
+
+  try {
+    const currency = await Deployment.adoptCurrency(db, settings.CURRENCY)
+    if (currency !== settings.CURRENCY) {
+      throw new SetupError(`The stored prices are in ${currency}, but CURRENCY is ${settings.CURRENCY}.`)
+    }
+    await once(server.listen(settings.PORT, settings.HOST), 'listening').catch((error) => {
+      throw new SetupError(
+        `Cannot listen on ${settings.HOST}:${settings.PORT} (${error.code}). Stop what is there, or set PORT.`,
+      )
+    })
+  } catch (error) {
+    await db.$client.end()
+    throw error
+  }
+
+  const stopJobs = jobs ? startJobs(runtime) : undefined
+  const { port } = server.address() as AddressInfo
+  runtime.logger.info('Listening', { host: settings.HOST, port })
+  return {
+    port,
+    runtime,
+    catchUp: () => catchUp(runtime),
+    stop: async () => {
+      await Promise.all([drain(server), stopJobs?.()])
+      await db.$client.end()
+    },
+  }
+}
+
+/** Runs what `start` gives until SIGTERM or Ctrl-C. */
+export const runUntilStopped = async (start: () => Promise<Pick<RunningServer, 'stop'>>): Promise<void> => {
+  try {
+    const running = await start()
+    await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+    await running.stop()
+  } catch (error) {
+    console.error(error instanceof SetupError ? error.message : error)
+    process.exitCode = 1
+  }
+}

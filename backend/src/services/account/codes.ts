@@ -1,0 +1,51 @@
+import { createHmac } from 'node:crypto'
+import { MINUTE, toIso } from '@baylet/rules'
+import { MAILED_CODE_LENGTH } from '@baylet/types'
+import { customAlphabet } from 'nanoid'
+import type { Visit } from '../../call'
+import { translate } from '../../lang/i18n'
+import * as MailedCode from '../../models/account/MailedCode'
+import type { CodePurpose } from '../../models/tables/accounts'
+import { Refusal } from '../../refusal'
+import type { Runtime } from '../../runtime'
+
+const LIFETIME_MINUTES = 15
+const MAX_TRIES = 5
+
+const randomCode = customAlphabet('0123456789', MAILED_CODE_LENGTH)
+
+const hashCode = ({ settings }: Runtime, id: string, code: string): string =>
+  createHmac('sha256', settings.BAYLET_SECRET).update(`code ${id} ${code}`).digest('hex')
+
+/** Answers alike whether or not the address has an account. */
+export const requestCode = async (
+  { db, limits }: Visit,
+  network: string,
+  email: string,
+  purpose: CodePurpose,
+): Promise<void> => {
+  await limits.spend('codesByNetwork', network)
+  await limits.spend('codes', `${network} ${purpose} ${email}`)
+  await limits.spend('codesByAddress', `${purpose} ${email}`)
+  await MailedCode.request(db, { email, purpose })
+}
+
+export const mailCode = async (runtime: Runtime, id: string): Promise<void> => {
+  const code = randomCode()
+  const expiresAt = toIso(runtime.clock() + LIFETIME_MINUTES * MINUTE)
+  const armed = await MailedCode.arm(runtime.db, { id, codeHash: hashCode(runtime, id, code), expiresAt })
+  if (armed) {
+    const subject = translate(armed.language, `codeSubject.${armed.purpose}`)
+    const text = translate(armed.language, 'mail.code', { subject, code, minutes: LIFETIME_MINUTES })
+    await runtime.mailer.send({ to: armed.email, subject, text })
+  }
+}
+
+/** Uses the code up, and gives the id of the user it was sent to. */
+export const redeemCode = async (visit: Visit, email: string, purpose: CodePurpose, code: string): Promise<string> => {
+  const sent = await MailedCode.spendTry(visit.db, { email, purpose, maxTries: MAX_TRIES, now: toIso(visit.now) })
+  if (!sent || sent.codeHash !== hashCode(visit, sent.id, code) || !(await MailedCode.remove(visit.db, sent))) {
+    throw new Refusal('wrong_code', { field: 'code' })
+  }
+  return sent.userId
+}

@@ -1,0 +1,35 @@
+import { createHmac } from 'node:crypto'
+import bcrypt from 'bcrypt'
+import type { Visit } from '../../call'
+
+// bcrypt reads only 72 bytes, so it gets a digest of the whole password.
+const digest = (password: string): string =>
+  createHmac('sha256', 'baylet password').update(password.normalize('NFC')).digest('base64')
+
+export const hashPassword = ({ settings }: Pick<Visit, 'settings'>, password: string): Promise<string> =>
+  bcrypt.hash(digest(password), settings.PASSWORD_COST)
+
+/**
+ * Failures count against the account from this network and against the network, never against the account alone:
+ * a stranger must not be able to lock its owner out.
+ */
+export const checkPassword = async (
+  visit: Visit,
+  attempt: { network: string; email: string; password: string },
+  hash: string | undefined,
+): Promise<boolean> => {
+  const count = (step: 'check' | 'spend'): Promise<unknown> =>
+    Promise.all([
+      visit.limits[step]('wrongPasswords', `${attempt.network} ${attempt.email}`),
+      visit.limits[step]('failuresByNetwork', attempt.network),
+    ])
+
+  await count('check')
+  // An unknown address takes as long as a known one.
+  const right = hash
+    ? await bcrypt.compare(digest(attempt.password), hash)
+    : !(await hashPassword(visit, attempt.password))
+  // Checked again, or of many guesses sent at once the right one would still get through.
+  await count(right ? 'check' : 'spend')
+  return right
+}

@@ -1,0 +1,30 @@
+import { compactVerify, decodeJwt, SignJWT } from 'jose'
+import { LRUCache } from 'lru-cache'
+
+export interface Tokens {
+  sign(sessionId: string, expiresAt: number): Promise<string>
+  /** The session that a genuine token names. Whether it has expired or been revoked is for its row to say. */
+  verify(token: string): Promise<string | undefined>
+}
+
+export const createTokens = (secret: string): Tokens => {
+  const key = new TextEncoder().encode(secret)
+  // A signature stays good for ever, and checking one costs more than the rest of a read.
+  const verified = new LRUCache<string, string>({
+    max: 20_000,
+    fetchMethod: (token) =>
+      compactVerify(token, key, { algorithms: ['HS256'] }).then(
+        () => decodeJwt(token).jti,
+        () => undefined,
+      ),
+  })
+  return {
+    sign: (sessionId, expiresAt) =>
+      new SignJWT()
+        .setProtectedHeader({ alg: 'HS256' })
+        .setJti(sessionId)
+        .setExpirationTime(new Date(expiresAt))
+        .sign(key),
+    verify: (token) => verified.fetch(token),
+  }
+}

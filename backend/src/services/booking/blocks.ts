@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto'
+import {
+  DAY,
+  END_HORIZON,
+  HOUR,
+  hullOf,
+  type Occurrence,
+  occurrencesOf,
+  overlaps,
+  type Range,
+  rangeOf,
+  spanOf,
+  toIso,
+} from '@baylet/rules'
+import type { Block as BlockReply } from '@baylet/types'
+import type { Call, Handler, SignedIn } from '../../call'
+import * as Block from '../../models/booking/Block'
+import * as Booking from '../../models/booking/Booking'
+import * as Claim from '../../models/booking/Claim'
+import { transaction, type Transaction } from '../../models/database'
+import * as Spot from '../../models/listing/Spot'
+import * as Zone from '../../models/listing/Zone'
+import { found, invalidField, owned, Refusal } from '../../refusal'
+import type { Runtime } from '../../runtime'
+import { settleSpots, settleZone } from './settle'
+
+/** A weekly block's claims are topped up while they still reach a week past the latest end that can be booked. */
+const RENEW_WITHIN = END_HORIZON + 7 * DAY
+const CLAIM_AHEAD = RENEW_WITHIN + 7 * DAY
+const MAX_DAYS = 366
+const MAX_CLASHES_LISTED = 50
+
+type Draft = Omit<Block.BlockRow, 'claimedUntil'>
+type Place = Pick<Draft, 'zoneId' | 'spotId' | 'timeZone'>
+
+const toClaim = (block: Draft, now: number): Occurrence[] =>
+  occurrencesOf(block, { start: now, end: block.weekdays.length > 0 ? now + CLAIM_AHEAD : Infinity })
+
+const write = async (tx: Transaction, block: Draft, now: number): Promise<void> => {
+  await Block.save(tx, { ...block, claimedUntil: block.weekdays.length > 0 ? toIso(now + CLAIM_AHEAD) : null })
+  await Claim.replaceForBlock(tx, block, toClaim(block, now))
+}
+
+const draftOf = (place: Place, range: Range, weekdays: number[], now: number): Draft => ({
+  id: randomUUID(),
+  ...place,
+  ...spanOf(range),
+  weekdays: [...new Set(weekdays)].sort(),
+  skippedDates: [],
+  createdAt: toIso(now),
+})
+
+const placeOf = ({ id, zoneId, timeZone }: Spot.SpotTerms): Place => ({ spotId: id, zoneId, timeZone })
+
+const lockPlace = async (tx: Transaction, { zoneId, spotId }: Place, now: number): Promise<void> => {
+  await Zone.lock(tx, { id: zoneId })
+  await (spotId ? settleSpots(tx, [spotId], now) : settleZone(tx, zoneId, now))
+}
+
+/** For a spot that is locked, and free for that time. */
+export const blockOnce = (tx: Transaction, spot: Spot.SpotTerms, range: Range, now: number): Promise<void> =>
+  write(tx, draftOf(placeOf(spot), range, [], now), now)
+
+const checkLength = ({ start, end }: Range, weekly: boolean, now: number): void => {
+  // A whole local day lasts 25 hours when the clocks go back.
+  if (weekly && end - start > DAY + HOUR) {
+    throw invalidField('endAt', 'weeklyTooLong')
+  }
+  if (end - start > MAX_DAYS * DAY) {
+    throw invalidField('endAt', 'tooManyDays', MAX_DAYS)
+  }
+  if (!weekly && end <= now) {
+    throw invalidField('endAt', 'inThePast')
+  }
+}
+
+const add = async (tx: Transaction, { body, now }: Call<'blockSpot'>, place: Place): Promise<BlockReply> => {
+  const block = draftOf(place, rangeOf(body), body.weekdays ?? [], now)
+  const weekly = block.weekdays.length > 0
+  checkLength(rangeOf(block), weekly, now)
+
+  const occurrences = toClaim(block, now)
+  const holding = await Booking.listHolding(tx, { ...place, ...spanOf(hullOf([rangeOf(block), ...occurrences])) })
+  const hit = holding.map((booking) => ({ booking, range: rangeOf(booking) }))
+  const clashing = occurrences.filter((occurrence) => hit.some(({ range }) => overlaps(range, occurrence)))
+  if (clashing.length > 0 && !(weekly && body.skipClashes)) {
+    const clashes = hit
+      .filter(({ range }) => clashing.some((occurrence) => overlaps(range, occurrence)))
+      .map(({ booking }) => booking)
+    throw new Refusal('block_clash', {
+      values: { bookings: clashes.length },
+      clashes: clashes.slice(0, MAX_CLASHES_LISTED),
+    })
+  }
+
+  await write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, now)
+  return found(await Block.read(tx, block))
+}
+
+export const blockSpot: Handler<'blockSpot'> = (call) =>
+  transaction(call.db, async (tx) => {
+    await settleSpots(tx, [call.params.id], call.now)
+    return add(tx, call, placeOf(owned(await Spot.readTerms(tx, call.params), call.userId)))
+  })
+
+export const blockZone: Handler<'blockZone'> = (call) =>
+  transaction(call.db, async (tx) => {
+    const { id, timeZone } = owned(await Zone.lock(tx, call.params), call.userId)
+    await settleZone(tx, id, call.now)
+    return add(tx, call, { zoneId: id, spotId: null, timeZone })
+  })
+
+const lockBlock = async (tx: Transaction, id: string, now: number): Promise<BlockReply | undefined> => {
+  const block = await Block.read(tx, { id })
+  if (block) {
+    await lockPlace(tx, block, now)
+  }
+  return Block.read(tx, { id })
+}
+
+const lockOwnBlock = async (
+  tx: Transaction,
+  { params, userId, now }: SignedIn & { params: { id: string } },
+): Promise<BlockReply> => {
+  const block = found(await lockBlock(tx, params.id, now))
+  const zone = await Zone.read(tx, { id: block.zoneId })
+  return found(zone?.ownerId === userId && block)
+}
+
+export const removeBlock: Handler<'removeBlock'> = (call) =>
+  transaction(call.db, async (tx) => Block.remove(tx, (await lockOwnBlock(tx, call)).id))
+
+export const removeBlockDate: Handler<'removeBlockDate'> = (call) =>
+  transaction(call.db, async (tx) => {
+    const block = await lockOwnBlock(tx, call)
+    const { date } = call.params
+    const around = { start: Date.parse(date) - DAY, end: Date.parse(date) + 2 * DAY }
+    found(block.weekdays.length > 0 && occurrencesOf(block, around).some((occurrence) => occurrence.date === date))
+    await write(tx, { ...block, skippedDates: [...block.skippedDates, date].sort() }, call.now)
+  })
+
+/** Gives how many blocks it topped up. */
+export const renewBlocks = async ({ db, clock }: Runtime): Promise<number> => {
+  const now = clock()
+  const due = await Block.listRunningOut(db, { before: toIso(now + RENEW_WITHIN), limit: 100 })
+  for (const { id } of due) {
+    await transaction(db, async (tx) => {
+      const block = await lockBlock(tx, id, now)
+      return block && write(tx, block, now)
+    })
+  }
+  return due.length
+}

@@ -1,0 +1,75 @@
+import { allows } from '@baylet/rules'
+import type { RefusalCode } from '@baylet/types'
+import type { Handler } from '../../call'
+import * as Booking from '../../models/booking/Booking'
+import * as BookingList from '../../models/booking/BookingList'
+import type { Notice } from '../../models/booking/Notification'
+import { transaction, type Transaction } from '../../models/database'
+import * as Zone from '../../models/listing/Zone'
+import { onlyPage } from '../../models/paging'
+import { Refusal } from '../../refusal'
+import { changeBooking, findOwnBooking, lockOwnBooking } from './access'
+import { type Change, saveChanges, transition } from './changes'
+import { liveOnSpots } from './settle'
+
+const TELL_DRIVER: Notice = { to: 'driver', kind: 'booking_cancelled' }
+
+/** A host whose gate code the driver could already read is told so. */
+export const withdrawalNotices = async (
+  tx: Transaction,
+  booking: Booking.BookingRow,
+  now: number,
+): Promise<Notice[]> => {
+  const zone = allows(booking, 'read_access_notes', now) ? await Zone.read(tx, { id: booking.zoneId }) : undefined
+  return [TELL_DRIVER, { to: 'host', kind: zone?.accessNotes ? 'cancelled_after_access' : 'booking_cancelled' }]
+}
+
+const withdraw = async (tx: Transaction, booking: Booking.BookingRow, now: number): Promise<Change> =>
+  allows(booking, 'release', now)
+    ? transition(booking, 'release', now, { cancelCause: 'driver' })
+    : transition(booking, 'cancel', now, { cancelCause: 'driver' }, await withdrawalNotices(tx, booking, now))
+
+export const cancel: Handler<'cancel'> = (call) =>
+  changeBooking(call, async (tx) => withdraw(tx, await lockOwnBooking(tx, call, 'driver'), call.now))
+
+/** Cancels what can still be cancelled of the series, from this booking on. */
+export const cancelRest: Handler<'cancelRest'> = (call) =>
+  transaction(call.db, async (tx) => {
+    const { now, userId } = call
+    const first = await findOwnBooking(tx, call, 'driver')
+    const inRest = ({ id, seriesId, startAt }: Booking.BookingKeys): boolean =>
+      id === first.id || (seriesId !== null && seriesId === first.seriesId && startAt > first.startAt)
+
+    const spotIds = (await Booking.listLiveOf(tx, { driverId: userId })).filter(inRest).map((booking) => booking.spotId)
+    const rest = (await liveOnSpots(tx, spotIds, now)).filter(
+      (booking) => inRest(booking) && (allows(booking, 'release', now) || allows(booking, 'cancel', now)),
+    )
+    await saveChanges(tx, await Promise.all(rest.map((booking) => withdraw(tx, booking, now))), now)
+    return onlyPage(await BookingList.listByIds(tx, { ids: rest.map((booking) => booking.id) }))
+  })
+
+export const cancelAsHost: Handler<'cancelAsHost'> = (call) =>
+  changeBooking(call, async (tx) => {
+    const booking = await lockOwnBooking(tx, call, 'host')
+    return transition(booking, 'host_cancel', call.now, { cancelCause: 'host', cancelReason: call.body.reason }, [
+      TELL_DRIVER,
+    ])
+  })
+
+/** Before a zone, spot or vehicle is deleted: a firm booking refuses, and unpaid holds are cancelled. */
+export const clearForRemoval = async (
+  tx: Transaction,
+  live: Booking.BookingRow[],
+  refusal: RefusalCode,
+  now: number,
+): Promise<void> => {
+  const firm = live.filter((booking) => booking.status !== 'pending_payment')
+  if (firm.length > 0) {
+    throw new Refusal(refusal, { values: { bookings: firm.length } })
+  }
+  await saveChanges(
+    tx,
+    live.map((hold) => transition(hold, 'release', now, { cancelCause: 'removed' }, [TELL_DRIVER])),
+    now,
+  )
+}

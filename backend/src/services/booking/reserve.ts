@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto'
+import {
+  hullOf,
+  peakOverlap,
+  priceOf,
+  type Range,
+  rangeOf,
+  rateOf,
+  spanOf,
+  stayOf,
+  stayRefusal,
+  toIso,
+} from '@baylet/rules'
+import type { Body, PaymentMethod, PaymentStatus } from '@baylet/types'
+import type { Handler, SignedIn } from '../../call'
+import * as Vehicle from '../../models/account/Vehicle'
+import * as Booking from '../../models/booking/Booking'
+import * as BookingDetail from '../../models/booking/BookingDetail'
+import * as Notification from '../../models/booking/Notification'
+import type { Transaction } from '../../models/database'
+import * as Spot from '../../models/listing/Spot'
+import { found, Refusal } from '../../refusal'
+import { NO_EXTENSION, toBoth } from './changes'
+import { atMostOnce } from './idempotency'
+import { settleSpots } from './settle'
+
+type Order = Body<'reserveSeries'>
+
+/** The state in which a new charge starts. One for nothing needs no payment. */
+export const chargeStatus = ({ wallet }: SignedIn, method: PaymentMethod, price: number): PaymentStatus => {
+  if (price === 0) {
+    return 'paid'
+  }
+  if (method === 'wallet' && !wallet) {
+    throw new Refusal('wallet_unavailable', { field: 'paymentMethod' })
+  }
+  return method === 'cash' ? 'cash_due' : 'pending'
+}
+
+const checkTerms = ({ userId, now }: SignedIn, spot: Spot.SpotTerms, order: Order, stays: Range[]): void => {
+  if (spot.ownerId === userId) {
+    throw new Refusal('own_spot')
+  }
+  if (!spot.listed) {
+    throw new Refusal('spot_inactive')
+  }
+  for (const stay of stays) {
+    const refusal = stayRefusal(spot, order.unit, stay, now)
+    if (refusal) {
+      throw new Refusal(refusal, { field: 'startAt', values: { openTime: spot.openTime, closeTime: spot.closeTime } })
+    }
+  }
+  if (
+    order.expectedPrice !== undefined &&
+    order.expectedPrice !== priceOf(spot, order.unit, order.quantity) * stays.length
+  ) {
+    throw new Refusal('price_changed')
+  }
+}
+
+const checkUnpaid = ({ settings }: SignedIn, unpaid: Booking.UnpaidTally, stays: Range[]): void => {
+  if (unpaid.count + stays.length > settings.MAX_UNPAID_BOOKINGS) {
+    throw new Refusal('too_many_unpaid', { values: { limit: settings.MAX_UNPAID_BOOKINGS } })
+  }
+  const held = unpaid.spans?.map(rangeOf) ?? []
+  if (stays.some((stay) => peakOverlap(stay, held) >= settings.MAX_UNPAID_AT_ONCE)) {
+    throw new Refusal('too_many_at_once', { values: { limit: settings.MAX_UNPAID_AT_ONCE } })
+  }
+}
+
+const UNTOUCHED = {
+  ...NO_EXTENSION,
+  cashReceived: 0,
+  checkedInAt: null,
+  checkedOutAt: null,
+  cancelCause: null,
+  cancelReason: null,
+  takenOutcome: null,
+  movedAt: null,
+  wrongCodes: null,
+}
+
+/** Books every start of the order, or none. An overlap is for the database to refuse. */
+export const placeOrder = async (
+  tx: Transaction,
+  call: SignedIn,
+  order: Order,
+  seriesId: string | null,
+): Promise<string[]> => {
+  const { userId, now } = call
+  const { spotId, vehicleId, unit, quantity, paymentMethod } = order
+  const stays = order.starts.map((start) => stayOf(Date.parse(start), unit, quantity))
+
+  const [, terms, vehicle, [unpaid]] = await Promise.all([
+    settleSpots(tx, [spotId], now),
+    Spot.readTerms(tx, { id: spotId }),
+    Vehicle.readOwn(tx, { id: vehicleId, userId }),
+    Booking.tallyUnpaid(tx, { driverId: userId, ...spanOf(hullOf(stays)) }),
+  ])
+  const spot = found(terms)
+  checkTerms(call, spot, order, stays)
+  if (!vehicle) {
+    throw new Refusal('not_found', { field: 'vehicleId' })
+  }
+  const totalPrice = priceOf(spot, unit, quantity)
+  const paymentStatus = chargeStatus(call, paymentMethod, totalPrice)
+  checkUnpaid(call, unpaid, stays)
+
+  const status = paymentStatus === 'pending' ? 'pending_payment' : 'confirmed'
+  const createdAt = toIso(now)
+  const bookings = stays.map((stay): Booking.BookingRow => ({
+    id: randomUUID(),
+    driverId: userId,
+    hostId: spot.ownerId,
+    zoneId: spot.zoneId,
+    spotId,
+    vehicleId,
+    seriesId,
+    unit,
+    quantity,
+    rate: rateOf(spot, unit),
+    totalPrice,
+    currency: spot.currency,
+    paymentMethod,
+    paymentStatus,
+    status,
+    timeZone: spot.timeZone,
+    zoneName: spot.zoneName,
+    address: spot.address,
+    spotLabel: spot.label,
+    plate: vehicle.plate,
+    createdAt,
+    remindedUntil: createdAt,
+    ...spanOf(stay),
+    ...UNTOUCHED,
+  }))
+  const notices = status === 'confirmed' ? toBoth('booking_confirmed') : []
+  await Promise.all([
+    Booking.insert(tx, bookings),
+    Notification.insert(
+      tx,
+      bookings.map((booking) => ({ booking, notices })),
+      createdAt,
+    ),
+  ])
+  return bookings.map((booking) => booking.id)
+}
+
+export const reserve: Handler<'reserve'> = (call) =>
+  atMostOnce(
+    call,
+    (tx) => placeOrder(tx, call, { ...call.body, starts: [call.body.startAt] }, null),
+    (tx, [id]) => BookingDetail.readFor(tx, id, call.userId, call.now),
+  )

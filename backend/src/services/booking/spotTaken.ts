@@ -1,0 +1,72 @@
+import { HOUR, subtractRanges, toIso } from '@baylet/rules'
+import type { Handler } from '../../call'
+import * as Claim from '../../models/booking/Claim'
+import * as Surroundings from '../../models/booking/Surroundings'
+import * as Search from '../../models/listing/Search'
+import * as Spot from '../../models/listing/Spot'
+import { found, Refusal } from '../../refusal'
+import { likeSpot, parkedBy } from '../listing/wanted'
+import { changeBooking, findOwnBooking, lockOwnBooking } from './access'
+import { blockOnce } from './blocks'
+import { withdrawalNotices } from './cancel'
+import { requireEvent, saveChanges, toBoth, transition } from './changes'
+import { settleZone } from './settle'
+
+export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
+  changeBooking(call, async (tx) => {
+    const { now } = call
+    await settleZone(tx, (await findOwnBooking(tx, call, 'driver')).zoneId, now)
+    const booking = await lockOwnBooking(tx, call, 'driver')
+    requireEvent(booking, 'report_taken', now)
+    if (booking.movedAt) {
+      throw new Refusal('already_moved')
+    }
+
+    const taken = found(await Spot.readTerms(tx, { id: booking.spotId }))
+    const [{ otherCarUntil }] = await Surroundings.list(tx, { ids: [booking.id] })
+    // The driver's word alone earns neither a dearer spot nor a refund.
+    const overdue = otherCarUntil !== null && Date.parse(otherCarUntil) <= now
+    const rest = {
+      start: Math.max(now, Date.parse(booking.startAt)),
+      end: Date.parse(booking.extensionEndAt ?? booking.endAt),
+    }
+    const free = await Search.cheapestFree(tx, {
+      ...likeSpot(taken, booking.unit, rest),
+      parkedBy: parkedBy(now),
+      maxRate: overdue ? null : booking.rate,
+    })
+
+    if (!free) {
+      const takenOutcome = overdue ? 'refund_offered' : (booking.takenOutcome ?? 'no_spot')
+      return transition(
+        booking,
+        'report_taken',
+        now,
+        { takenOutcome },
+        booking.takenOutcome ? [] : [{ to: 'host', kind: 'spot_taken' }],
+      )
+    }
+
+    const moved = { spotId: free.id, spotLabel: free.label, movedAt: toIso(now), takenOutcome: 'moved' } as const
+    await saveChanges(tx, [transition(booking, 'report_taken', now, moved, toBoth('booking_moved'))], now)
+    const nextHour = { start: now, end: now + HOUR }
+    for (const gap of subtractRanges(nextHour, await Claim.takenRanges(tx, taken, nextHour))) {
+      await blockOnce(tx, taken, gap, now)
+    }
+    return null
+  })
+
+export const acceptTakenRefund: Handler<'acceptTakenRefund'> = (call) =>
+  changeBooking(call, async (tx) => {
+    const booking = await lockOwnBooking(tx, call, 'driver')
+    if (booking.takenOutcome !== 'refund_offered') {
+      throw new Refusal('refund_not_offered')
+    }
+    return transition(
+      booking,
+      'refund_taken',
+      call.now,
+      { cancelCause: 'spot_taken' },
+      await withdrawalNotices(tx, booking, call.now),
+    )
+  })

@@ -1,0 +1,46 @@
+import { toIso } from '@baylet/rules'
+import { fillPath, routes, type Spot as SpotReply } from '@baylet/types'
+import { nanoid } from 'nanoid'
+import sharp from 'sharp'
+import type { Call, Handler } from '../../call'
+import * as Photo from '../../models/listing/Photo'
+import * as Spot from '../../models/listing/Spot'
+import { Refusal } from '../../refusal'
+import { withOwnSpot } from './spots'
+
+const MAX_SIDE = 1280
+const MAX_PIXELS = 64_000_000
+
+// Each upload is read once, and only the decoders of photo formats should ever see one.
+sharp.cache(false)
+sharp.block({ operation: ['VipsForeignLoad'] })
+sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] })
+
+/** Upright, at most `MAX_SIDE` across, and without metadata, which sharp drops unless asked to keep it. */
+const reencode = async (upload: Buffer): Promise<Buffer> => {
+  try {
+    return await sharp(upload, { autoOrient: true, limitInputPixels: MAX_PIXELS, failOn: 'error' })
+      .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: '#fff' })
+      .jpeg({ quality: 80 })
+      .toBuffer()
+  } catch {
+    throw new Refusal('not_an_image', { field: 'photo' })
+  }
+}
+
+export const storePhoto = async (call: Call<'putPhoto'>, upload: Buffer): Promise<SpotReply> => {
+  const jpeg = await reencode(upload)
+  return withOwnSpot(call, async (tx, { id }) => {
+    const version = nanoid()
+    await Photo.put(tx, { spotId: id, version, jpeg })
+    const photoUrl = `${fillPath(routes.readPhoto.path, { id })}?v=${version}`
+    return (await Spot.update(tx, [id], { photoUrl, updatedAt: toIso(call.now) }))[0]
+  })
+}
+
+export const removePhoto: Handler<'removePhoto'> = (call) =>
+  withOwnSpot(call, async (tx, { id }) => {
+    await Photo.remove(tx, id)
+    await Spot.update(tx, [id], { photoUrl: null, updatedAt: toIso(call.now) })
+  })

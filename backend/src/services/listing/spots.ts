@@ -1,0 +1,102 @@
+import { labelRange, QR_ALPHABET, QR_SECRET_LENGTH, toIso } from '@baylet/rules'
+import { type Body, MAX_SPOTS_AT_ONCE, type Spot as SpotReply } from '@baylet/types'
+import { customAlphabet } from 'nanoid'
+import type { Handler, SignedIn } from '../../call'
+import * as Block from '../../models/booking/Block'
+import { databaseErrorOf, transaction, type Transaction } from '../../models/database'
+import * as Spot from '../../models/listing/Spot'
+import * as Zone from '../../models/listing/Zone'
+import { onlyPage } from '../../models/paging'
+import { found, invalidField, owned, Refusal } from '../../refusal'
+import { clearForRemoval } from '../booking/cancel'
+import { liveOnSpots } from '../booking/settle'
+
+export const randomQrSecret = customAlphabet(QR_ALPHABET, QR_SECRET_LENGTH)
+
+const labelTaken = (field: string, labels: string[]): Refusal =>
+  new Refusal('label_taken', {
+    field,
+    values: { labels: labels.slice(0, 5).join(', ') + (labels.length > 5 ? '…' : '') },
+  })
+
+const insertAll = (
+  { db, userId, now }: SignedIn,
+  shared: Omit<Body<'addSpot'>, 'label'>,
+  labels: string[],
+  field: string,
+): Promise<SpotReply[]> =>
+  transaction(db, async (tx) => {
+    owned(await Zone.lock(tx, { id: shared.zoneId }), userId)
+    const alike = {
+      ...shared,
+      active: shared.active ?? true,
+      ownerId: userId,
+      createdAt: toIso(now),
+      updatedAt: toIso(now),
+    }
+    const added = await Spot.insert(
+      tx,
+      labels.map((label) => ({ ...alike, label, qrSecret: randomQrSecret() })),
+    )
+    if (added.length < labels.length) {
+      const free = new Set(added.map((spot) => spot.label))
+      throw labelTaken(
+        field,
+        labels.filter((label) => !free.has(label)),
+      )
+    }
+    return added
+  })
+
+export const addSpot: Handler<'addSpot'> = async (call) =>
+  (await insertAll(call, call.body, [call.body.label], 'label'))[0]
+
+export const addSpots: Handler<'addSpots'> = async (call) => {
+  const { firstLabel, lastLabel, ...shared } = call.body
+  const labels = labelRange(firstLabel, lastLabel)
+  if (typeof labels === 'string') {
+    throw invalidField('lastLabel', labels, MAX_SPOTS_AT_ONCE)
+  }
+  return onlyPage(await insertAll(call, shared, labels, 'firstLabel'))
+}
+
+/** Runs `work` with the caller's spot locked. */
+export const withOwnSpot = <Result>(
+  { db, userId, params }: SignedIn & { params: { id: string } },
+  work: (tx: Transaction, spot: Spot.SpotTerms) => Promise<Result>,
+): Promise<Result> =>
+  transaction(db, async (tx) => {
+    const [, spot] = await Promise.all([Spot.lock(tx, { ids: [params.id] }), Spot.readTerms(tx, params)])
+    return work(tx, owned(spot, userId))
+  })
+
+export const editSpot: Handler<'editSpot'> = (call) =>
+  withOwnSpot(call, async (tx, { id, zoneId, label }) => {
+    const { body, now } = call
+    if (body.zoneId && body.zoneId !== zoneId) {
+      owned(await Zone.lock(tx, { id: body.zoneId }), call.userId)
+      if ((await liveOnSpots(tx, [id], now)).length > 0) {
+        throw new Refusal('cannot_move_booked', { field: 'zoneId' })
+      }
+      await Block.followSpot(tx, id, body.zoneId)
+    }
+    const [spot] = await Spot.update(tx, [id], { ...body, updatedAt: toIso(now) }).catch((error) => {
+      throw databaseErrorOf(error)?.constraint === 'one_label_per_zone'
+        ? labelTaken('label', [body.label ?? label])
+        : error
+    })
+    return spot
+  })
+
+export const editSpots: Handler<'editSpots'> = ({ db, userId, body: { ids, ...values }, now }) =>
+  transaction(db, async (tx) => {
+    const own = (await Spot.lock(tx, { ids })).filter((spot) => spot.ownerId === userId)
+    found(own.length === new Set(ids).size)
+    return onlyPage(await Spot.update(tx, ids, { ...values, updatedAt: toIso(now) }))
+  })
+
+export const removeSpot: Handler<'removeSpot'> = (call) =>
+  withOwnSpot(call, async (tx, spot) => {
+    await clearForRemoval(tx, await liveOnSpots(tx, [spot.id], call.now), 'spot_has_bookings', call.now)
+    await Spot.remove(tx, spot)
+  })

@@ -1,0 +1,55 @@
+import { toIso } from '@baylet/rules'
+import { find as findTimeZones, setCache } from 'geo-tz/all'
+import { LRUCache } from 'lru-cache'
+import type { Handler } from '../../call'
+import * as User from '../../models/account/User'
+import type { BookingRow } from '../../models/booking/Booking'
+import { transaction, type Transaction } from '../../models/database'
+import * as Spot from '../../models/listing/Spot'
+import * as Zone from '../../models/listing/Zone'
+import { found, owned, Refusal } from '../../refusal'
+import { clearForRemoval } from '../booking/cancel'
+import { liveOnSpots } from '../booking/settle'
+
+// Left to itself, the library keeps every border that it has ever read.
+setCache({ store: new LRUCache({ max: 200 }) })
+
+const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise<BookingRow[]> =>
+  liveOnSpots(
+    tx,
+    (await Spot.lockInZones(tx, { zoneIds: [zoneId] })).map((spot) => spot.id),
+    now,
+  )
+
+export const addZone: Handler<'addZone'> = ({ db, settings, userId, body, now }) =>
+  transaction(db, async (tx) => {
+    await User.lock(tx, { id: userId })
+    const [timeZone] = findTimeZones(body.lat, body.lng)
+    return Zone.insert(tx, {
+      ...body,
+      ownerId: userId,
+      timeZone,
+      currency: settings.CURRENCY,
+      createdAt: toIso(now),
+      updatedAt: toIso(now),
+    })
+  })
+
+export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now }) =>
+  transaction(db, async (tx) => {
+    const zone = owned(await Zone.lock(tx, params), userId)
+    const { lat = zone.lat, lng = zone.lng } = body
+    const moved = lat !== zone.lat || lng !== zone.lng
+    if (moved && (await liveInZone(tx, zone.id, now)).length > 0) {
+      throw new Refusal('cannot_move_booked')
+    }
+    const timeZone = moved ? findTimeZones(lat, lng)[0] : zone.timeZone
+    return found(await Zone.update(tx, zone.id, { ...body, timeZone, updatedAt: toIso(now) }))
+  })
+
+export const removeZone: Handler<'removeZone'> = ({ db, userId, params, now }) =>
+  transaction(db, async (tx) => {
+    const { id } = owned(await Zone.lock(tx, params), userId)
+    await clearForRemoval(tx, await liveInZone(tx, id, now), 'zone_has_bookings', now)
+    await Zone.remove(tx, [id])
+  })

@@ -1,0 +1,129 @@
+import { allows } from '@baylet/rules'
+import type { Handler } from '../../call'
+import { describeError } from '../../config/logger.config'
+import * as Booking from '../../models/booking/Booking'
+import { walletDueOf } from '../../models/booking/BookingDetail'
+import * as Extension from '../../models/booking/Extension'
+import { transaction, type Transaction } from '../../models/database'
+import * as Payment from '../../models/money/Payment'
+import type { ProviderPayment } from '../../payment/PaymentProvider'
+import { found, Refusal } from '../../refusal'
+import type { Runtime } from '../../runtime'
+import { changeBooking, findOwnBooking, lockBooking } from '../booking/access'
+import { type Change, NO_EXTENSION, saveChanges, toBoth, transition } from '../booking/changes'
+import { lengthenedTo } from '../booking/extend'
+
+const rowOf = (
+  bookingId: string,
+  { providerRef, amount, currency }: ProviderPayment,
+  status: 'paid' | 'failed',
+): Payment.NewPayment => ({
+  bookingId,
+  providerRef,
+  amount,
+  currency,
+  status,
+  method: 'wallet',
+})
+
+const pays = (payment: ProviderPayment, booking: Booking.BookingRow, now: number): boolean =>
+  (booking.extensionEndAt !== null || allows(booking, 'pay', now)) &&
+  payment.amount === walletDueOf(booking) &&
+  payment.currency === booking.currency
+
+const accept = async (
+  tx: Transaction,
+  booking: Booking.BookingRow,
+  payment: ProviderPayment,
+  now: number,
+): Promise<Change> => {
+  const [extension] = await Extension.changeStatus(tx, { bookingIds: [booking.id], from: 'pending', to: 'paid' })
+  found(await Payment.insert(tx, { ...rowOf(booking.id, payment, 'paid'), extensionId: extension?.id }, now, booking))
+  return booking.extensionEndAt
+    ? transition(booking, 'extend', now, lengthenedTo(booking, booking.extensionEndAt))
+    : transition(booking, 'pay', now, { paymentStatus: 'paid' }, toBoth('booking_confirmed'))
+}
+
+/** Counts each paid reference once: one that fits the open hold pays it, and any other is refunded. */
+const reconcile = async (
+  tx: Transaction,
+  bookingId: string,
+  booking: Booking.BookingRow | undefined,
+  payments: ProviderPayment[],
+  now: number,
+): Promise<{ change: Change | null; strays: ProviderPayment[] }> => {
+  const paid = payments.filter((payment) => payment.status === 'paid')
+  const known = await Payment.knownReferences(
+    tx,
+    paid.map((payment) => payment.providerRef),
+  )
+  const fresh = paid.filter((payment) => !known.includes(payment.providerRef))
+  const fitting = booking && fresh.find((payment) => pays(payment, booking, now))
+
+  const strays = fresh.filter((payment) => payment !== fitting)
+  for (const stray of strays) {
+    const row = await Payment.insert(tx, rowOf(bookingId, stray, 'paid'), now)
+    await Payment.queueRefunds(tx, { ids: row ? [row.id] : [], bookingIds: [] })
+  }
+  return { change: fitting ? await accept(tx, booking, fitting, now) : null, strays }
+}
+
+/** Null if the provider does not answer. */
+const askProvider = async ({ wallet, logger }: Runtime, bookingId: string): Promise<ProviderPayment[] | null> => {
+  try {
+    return wallet ? await wallet.listPayments(bookingId) : null
+  } catch (error) {
+    logger.warn('The wallet did not list payments', { bookingId, error: describeError(error) })
+    return null
+  }
+}
+
+/** Picks up payments that were never reported. False if the provider does not answer. */
+export const checkProvider = async (runtime: Runtime, bookingId: string): Promise<boolean> => {
+  const payments = await askProvider(runtime, bookingId)
+  if (payments?.some((payment) => payment.status === 'paid')) {
+    await transaction(runtime.db, async (tx) => {
+      const now = runtime.clock()
+      const keys = await Booking.readKeys(tx, { id: bookingId })
+      const { change } = await reconcile(tx, bookingId, keys && (await lockBooking(tx, keys)), payments, now)
+      await saveChanges(tx, change ? [change] : [], now)
+    })
+  }
+  return payments !== null
+}
+
+const fail = (booking: Booking.BookingRow, now: number): Change | null => {
+  if (allows(booking, 'fail_payment', now)) {
+    return transition(booking, 'fail_payment', now, { cancelCause: 'payment_failed' })
+  }
+  return booking.extensionEndAt ? transition(booking, 'extend', now, NO_EXTENSION) : null
+}
+
+export const reportPayment: Handler<'reportPayment'> = async (call) => {
+  const { now, body } = call
+  const keys = await findOwnBooking(call.db, call, 'driver')
+  const payments = await askProvider(call, keys.id)
+  if (!payments) {
+    throw new Refusal(call.wallet ? 'wallet_down' : 'wallet_unavailable')
+  }
+  const reported = payments.find((payment) => payment.providerRef === body.providerRef)
+  if (!reported) {
+    throw new Refusal('payment_unknown', { field: 'providerRef' })
+  }
+
+  let wrongAmount = false
+  const result = await changeBooking(call, async (tx) => {
+    const booking = found(await lockBooking(tx, keys, now))
+    const reportedFirst = [reported, ...payments.filter((payment) => payment !== reported)]
+    const { change, strays } = await reconcile(tx, booking.id, booking, reportedFirst, now)
+    wrongAmount = !change && strays.includes(reported) && walletDueOf(booking) > 0
+    const newlyFailed =
+      reported.status === 'failed' && (await Payment.insert(tx, rowOf(booking.id, reported, 'failed'), now))
+    return change ?? (newlyFailed ? fail(booking, now) : null)
+  })
+  // Refused only now, so that the refund has been committed.
+  if (wrongAmount) {
+    throw new Refusal('payment_mismatch')
+  }
+  return result
+}
