@@ -1,0 +1,81 @@
+import { type LeafletMouseEvent, Map } from 'leaflet'
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
+import type { MapViewProps, Region } from '@/types/map'
+import { Marker } from './Marker'
+import { createStreetLayer, MAP_COLOURS, STREET_BOUNDS } from './streetLayer'
+import { readRegion, showRegion } from './viewport'
+import 'leaflet/dist/leaflet.css'
+import './map.css'
+
+const NO_INSETS = { top: 0, bottom: 0 }
+
+export const MapView = ({
+  focus,
+  markers,
+  label,
+  dark,
+  insets = NO_INSETS,
+  onRegionChange,
+  onPress,
+}: MapViewProps): ReactElement => {
+  const canvas = useRef<HTMLDivElement>(null)
+  const shownFocus = useRef<Region>(null)
+  const [map, setMap] = useState<Map>()
+  const [inTown, setInTown] = useState(true)
+  const colours = MAP_COLOURS[dark ? 'dark' : 'light']
+
+  const fit = useEffectEvent((target: Map) => {
+    // A screen that lies under another has no size, so its move waits until it is back.
+    if (target.getContainer().clientHeight > 0) {
+      target.invalidateSize()
+      if (shownFocus.current !== focus) {
+        shownFocus.current = focus
+        showRegion(target, focus, insets)
+      }
+    }
+  })
+  const moved = useEffectEvent((target: Map) => {
+    setInTown(target.getBounds().intersects(STREET_BOUNDS))
+    onRegionChange?.(readRegion(target, insets))
+  })
+  const pressed = useEffectEvent(({ latlng }: LeafletMouseEvent) =>
+    onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
+  )
+
+  useEffect(() => {
+    const created = new Map(canvas.current!, {
+      zoomControl: false,
+      attributionControl: false,
+      minZoom: 2,
+      maxZoom: 18,
+      trackResize: false,
+      worldCopyJump: true,
+    })
+    created.on('moveend', () => moved(created)).on('click', (event) => pressed(event))
+    const observer = new ResizeObserver(() => fit(created))
+    observer.observe(created.getContainer())
+    setMap(created)
+    return () => {
+      observer.disconnect()
+      shownFocus.current = null
+      created.off('moveend').remove()
+    }
+  }, [])
+
+  useEffect(() => map && fit(map), [map, focus])
+
+  useEffect(() => {
+    const layer = map && createStreetLayer(colours).addTo(map)
+    return () => void layer?.remove()
+  }, [map, colours])
+
+  return (
+    <div className="map" style={{ background: colours.land }}>
+      <div ref={canvas} role="group" aria-label={label} />
+      {map && markers.map(({ key, ...marker }) => <Marker key={key} map={map} {...marker} />)}
+      <small style={{ bottom: insets.bottom }}>
+        {inTown ? '© OpenStreetMap contributors © Mapbox' : 'The preview has streets for Chicago only'}
+      </small>
+    </div>
+  )
+}

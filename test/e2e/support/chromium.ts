@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezoneId: 'America/Chicago' }
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+export const findChromium = () => {
+  const { CHROMIUM_PATH, PATH = '' } = process.env
+  const onPath = NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)))
+  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync)
+  if (!found) {
+    throw new Error(
+      `The browser tests need Chromium, and there is none ${CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH'}.\n` +
+        'Install it, or set CHROMIUM_PATH to its executable.',
+    )
+  }
+  return found
+}
+
+export const launchOptionsWith = (args = []) => ({
+  executablePath: findChromium(),
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', ...args],
+})

@@ -1,0 +1,7 @@
+import { findChromium } from './chromium'
+import { buildPreview } from './previewBuild'
+
+export default () => {
+  findChromium()
+  buildPreview()
+}
