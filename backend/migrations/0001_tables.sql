@@ -44,6 +44,48 @@ CREATE TABLE "vehicles" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"street_id" uuid NOT NULL,
+	"number_key" text NOT NULL,
+	"number" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "addresses_street_id_number_key_pk" PRIMARY KEY("street_id","number_key")
+);
+--> statement-breakpoint
+CREATE TABLE "localities" (
+	"city" text NOT NULL,
+	"postcode" text NOT NULL,
+	"style" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"houses" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"point" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "spellings" (
+	"stem" text NOT NULL,
+	"word" text NOT NULL,
+	CONSTRAINT "spellings_stem_word_pk" PRIMARY KEY("stem","word")
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"city_words" "tsvector" NOT NULL,
+	"postcode_words" "tsvector" NOT NULL,
+	"city" text NOT NULL,
+	"postcode" text NOT NULL,
+	"style" text NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"houses" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"point" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])) STORED
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"spot_id" uuid,
@@ -250,6 +292,12 @@ ALTER TABLE "zones" ADD CONSTRAINT "zones_owner_id_users_id_fk" FOREIGN KEY ("ow
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "vehicles_by_user" ON "vehicles" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "addresses_by_place" ON "addresses" USING btree (floor(lat * 1000),"lng");--> statement-breakpoint
+CREATE INDEX "localities_by_word" ON "localities" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "localities_by_place" ON "localities" USING gist ("point");--> statement-breakpoint
+CREATE INDEX "streets_by_word" ON "streets" USING gin ("words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "streets_by_place" ON "streets" USING gist ("point");--> statement-breakpoint
+CREATE INDEX "streets_without_city" ON "streets" USING btree ("name_key","lat") WHERE city = '';--> statement-breakpoint
 CREATE INDEX "bookings_by_driver" ON "bookings" USING btree ("driver_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_host" ON "bookings" USING btree ("host_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_zone" ON "bookings" USING btree ("zone_id","end_at","start_at");--> statement-breakpoint

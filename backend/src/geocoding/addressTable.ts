@@ -1,0 +1,101 @@
+import type { Place } from '@baylet/types'
+import * as Address from '../models/address/Address'
+import * as Gazetteer from '../models/address/Gazetteer'
+import type { Database } from '../models/database'
+import { chordOf } from '../models/sphere'
+import type { Geocoder, Position } from './Geocoder'
+import { labelOf } from './labels'
+import { isStreetKind } from './matching/abbreviations'
+import { type Match, matchesOf, withHouse } from './matching/ranking'
+import { exactQuery, looseQuery, readingsOf, type Term, termsOf } from './matching/readings'
+import { withCorrections } from './matching/typos'
+
+const CLOSE_METRES = 150
+const MIN_SHORTLIST = 24
+
+const findMatches = async (db: Database, terms: Term[], near: Position | null, limit: number): Promise<Match[]> => {
+  const readings = readingsOf(terms)
+  const entries = await Gazetteer.matching(db, {
+    loose: looseQuery(readings),
+    exact: exactQuery(readings),
+    lat: near?.lat ?? null,
+    lng: near?.lng ?? null,
+    limit: Math.max(limit, MIN_SHORTLIST),
+  })
+  return entries.flatMap((entry) => matchesOf(entry, readings))
+}
+
+/** Without "Avenue" for what is a Street, then without more and more of an ending such as "Apt 4, IL, USA". */
+const shortenings = (terms: Term[]): Term[][] =>
+  [terms.filter((term) => !isStreetKind(term.typed)), ...terms.map((_term, at) => terms.slice(0, -1 - at))].filter(
+    (kept) => kept.length < terms.length && kept.some((term) => /\D/.test(term.typed)),
+  )
+
+/** Takes the words as typed, then with typos mended, then with some left out, until something matches. */
+const findLeniently = async (
+  db: Database,
+  terms: Term[],
+  find: (terms: Term[]) => Promise<Match[]>,
+): Promise<Match[]> => {
+  let matches = await find(terms)
+  if (matches.length > 0) {
+    return matches
+  }
+  const corrected = await withCorrections(db, terms)
+  if (corrected.some((term) => term.corrections.length > 0)) {
+    matches = await find(corrected)
+  }
+  for (const kept of shortenings(corrected)) {
+    if (matches.length > 0) {
+      break
+    }
+    matches = (await find(kept)).filter((match) => match.named)
+  }
+  return matches
+}
+
+const findHouses = async (db: Database, matches: Match[]): Promise<Match[]> => {
+  if (!matches.some((match) => match.numberKey)) {
+    return matches
+  }
+  const houses = await Address.around(db, {
+    streetIds: matches.map((match) => match.entry.id),
+    numberKeys: matches.map((match) => match.numberKey),
+  })
+  return matches.map((match, place) =>
+    withHouse(
+      match,
+      houses.filter((house) => house.place === place),
+    ),
+  )
+}
+
+const bestPlaces = (matches: Match[], limit: number): Place[] => {
+  const places = new Map<string, Place>()
+  const seen = new Set<Gazetteer.Entry>()
+  for (const { entry, house } of matches.toSorted((one, other) => other.score - one.score)) {
+    const label = labelOf({ ...entry, number: house?.number })
+    const { lat, lng } = house ?? entry
+    if (!seen.has(entry) && !places.has(label) && places.set(label, { label, lat, lng }).size === limit) {
+      break
+    }
+    seen.add(entry)
+  }
+  return [...places.values()]
+}
+
+export const createAddressTable = (db: Database): Geocoder => ({
+  search: async (text, near, limit) => {
+    const terms = termsOf(text)
+    if (terms.length === 0) {
+      return []
+    }
+    const matches = await findLeniently(db, terms, (kept) => findMatches(db, kept, near, limit))
+    return bestPlaces(await findHouses(db, matches), limit)
+  },
+
+  reverse: async ({ lat, lng }) => {
+    const address = await Address.nearest(db, { lat, lng, maxChord: chordOf(CLOSE_METRES) })
+    return address ? { label: labelOf(address), lat: address.lat, lng: address.lng } : null
+  },
+})

@@ -1,0 +1,63 @@
+import { meaningsOf } from './abbreviations'
+import { numberKeyOf, wordsOf } from './words'
+
+export interface Term {
+  typed: string
+  meanings: string[]
+  corrections: string[]
+  /** The last word, which may be the start of a longer one. */
+  unfinished: boolean
+}
+
+/** One way to split what was typed into a house number and the words of a place. */
+export interface Reading {
+  numberKey: string | null
+  terms: Term[]
+}
+
+const MAX_TERMS = 14
+const MAX_NUMBERS = 3
+const HOUSE_NUMBER = /^\d+([a-z]|bis|ter)?$/
+const NUMBER_SUFFIX = /^([a-z]|bis|ter|quater|\d{1,3})$/
+
+export const termsOf = (text: string): Term[] =>
+  wordsOf(text)
+    .slice(0, MAX_TERMS)
+    .map((typed, at, all) => ({
+      typed,
+      meanings: meaningsOf(typed),
+      corrections: [],
+      unfinished: at === all.length - 1,
+    }))
+
+/** A number may be a house, a postcode or part of a name, and the W of "20 W Lake" may belong to either side. */
+export const readingsOf = (terms: Term[]): Reading[] => {
+  const numbered = (at: number, length: number): Reading => ({
+    numberKey: terms
+      .slice(at, at + length)
+      .map((term) => numberKeyOf(term.typed))
+      .join(''),
+    terms: terms.toSpliced(at, length),
+  })
+  const withNumber = terms
+    .flatMap((term, at) => (HOUSE_NUMBER.test(term.typed) ? [at] : []))
+    .slice(0, MAX_NUMBERS)
+    .flatMap((at) => [numbered(at, 1), ...(NUMBER_SUFFIX.test(terms[at + 1]?.typed ?? '') ? [numbered(at, 2)] : [])])
+  return [{ numberKey: null, terms }, ...withNumber].filter((reading) => reading.terms.length > 0)
+}
+
+// Words hold only letters and digits, so none can be taken for an operator.
+const tsquery = (readings: Reading[], choices: (term: Term) => string[]): string =>
+  readings.map(({ terms }) => terms.map((term) => `(${choices(term).join('|')})`).join('&')).join('|')
+
+export const exactQuery = (readings: Reading[]): string => tsquery(readings, (term) => term.meanings)
+
+const asksMoreThan = (reading: Reading, other: Reading): boolean =>
+  reading !== other && other.terms.every((term) => reading.terms.includes(term))
+
+export const looseQuery = (readings: Reading[]): string =>
+  tsquery(
+    readings.filter((reading) => !readings.some((other) => asksMoreThan(reading, other))),
+    ({ typed, meanings, corrections, unfinished }) =>
+      [...meanings, ...corrections].map((word) => (unfinished && word === typed ? `${word}:*` : word)),
+  )

@@ -1,0 +1,65 @@
+import { sql } from 'drizzle-orm'
+import { chordOf, spherePoint } from '../sphere'
+import { lookup, statement } from '../statement'
+import { BANDS_PER_DEGREE } from '../tables/addresses'
+import type { Entry } from './Gazetteer'
+
+export interface House {
+  number: string
+  numberKey: string
+  lat: number
+  lng: number
+}
+
+const SAME_STREET_METRES = 1500
+
+/**
+ * For each street and number, the houses on either side of that number, its own included. `place` counts the pairs
+ * from 0. Files often name the town for only a part of a street, so the rest of it is searched too.
+ */
+export const around = statement<
+  { streetIds: (string | null)[]; numberKeys: (string | null)[] },
+  House & { place: number }
+>(
+  (arg) => sql`
+    select wanted.place::int - 1 as place, house.number, house.number_key as "numberKey", house.lat, house.lng
+    from unnest(${arg.streetIds}::uuid[], ${arg.numberKeys}::text[]) with ordinality wanted(id, key, place),
+      lateral (
+        select wanted.id
+        union all
+        select rest.id from streets street join streets rest using (name_key)
+        where street.id = wanted.id and street.city <> '' and rest.city = ''
+          and rest.lat between street.lat - 0.02 and street.lat + 0.02
+          and rest.point <-> street.point < ${chordOf(SAME_STREET_METRES)}
+      ) part,
+      lateral (
+        (select * from addresses where street_id = part.id and number_key >= wanted.key order by number_key limit 1)
+        union all
+        (select * from addresses where street_id = part.id and number_key < wanted.key order by number_key desc limit 1)
+      ) house
+    where wanted.key is not null`,
+)
+
+export const nearest = lookup<
+  { lat: number; lng: number; maxChord: number },
+  Omit<House, 'numberKey'> & Pick<Entry, 'street' | 'city' | 'postcode' | 'style'>
+>((arg) => {
+  const [lat, lng, reach] = [sql`${arg.lat}::float8`, sql`${arg.lng}::float8`, sql`degrees(${arg.maxChord}::float8)`]
+  const width = sql`least(180, ${reach} / greatest(cosd(abs(${lat}) + ${reach}), 1e-9))`
+  // A turn each way finds what lies across the 180th meridian.
+  return sql`
+    select house.number, name as street, city, postcode, style, house.lat, house.lng
+    from generate_series(
+        floor((${lat} - ${reach}) * ${BANDS_PER_DEGREE})::int, floor((${lat} + ${reach}) * ${BANDS_PER_DEGREE})::int
+      ) band,
+      unnest(array[-360, 0, 360]) turn,
+      lateral (
+        select *, ${spherePoint(sql`lat`, sql`lng`)} <-> ${spherePoint(lat, lng)} as chord
+        from addresses
+        where floor(lat * ${BANDS_PER_DEGREE}) = band and lng between ${lng} + turn - ${width} and ${lng} + turn + ${width}
+        order by chord limit 1
+      ) house,
+      lateral (select * from streets where id = house.street_id limit 1) street
+    where chord <= ${arg.maxChord}
+    order by chord limit 1`
+})

@@ -1,0 +1,59 @@
+import { type SQL, sql } from 'drizzle-orm'
+import { spherePoint } from '../sphere'
+import { type Placeholders, statement } from '../statement'
+import type { LabelStyle } from '../tables/addresses'
+
+/** A street or, with no id and no street name, a town or a postcode. */
+export interface Entry {
+  id: string | null
+  street: string
+  city: string
+  postcode: string
+  style: LabelStyle
+  houses: number
+  lat: number
+  lng: number
+  /** From the searcher, if their position is known. */
+  chord: number | null
+}
+
+interface Wanted {
+  /** A tsquery that every entry must match. */
+  loose: string
+  /** The same without prefixes and corrections. */
+  exact: string
+  lat: number | null
+  lng: number | null
+  limit: number
+}
+
+// These two bound the work for a text, such as "s", that a large part of the table matches.
+const MAX_MATCHES = sql.raw('600')
+const MAX_NEIGHBOURS = sql.raw('1000')
+
+const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL => {
+  const here = sql`(select ${spherePoint(sql`${arg.lat}::float8`, sql`${arg.lng}::float8`)})`
+  const columns = sql`${identity}, city, postcode, style, houses, lat, lng, words, point <-> ${here} as chord`
+  const shown = sql`id, street, city, postcode, style, houses, lat, lng, chord`
+  // The matches are listed in a subquery of their own, lest the limit tempt the planner to scan the table.
+  return sql`(
+    with indexed as materialized (select ${columns} from ${table} where words @@ ${arg.loose}::tsquery),
+    matches as (select * from indexed limit ${MAX_MATCHES})
+    (select ${shown} from matches order by chord, houses desc limit ${arg.limit})
+    union
+    (select ${shown} from matches where words @@ ${arg.exact}::tsquery
+      order by length(words), chord, houses desc limit ${arg.limit})
+    union
+    (select ${shown} from (select ${columns} from ${table} order by chord limit ${MAX_NEIGHBOURS}) neighbours
+      where ${arg.lat}::float8 is not null and (select count(*) from matches) = ${MAX_MATCHES}
+        and words @@ ${arg.loose}::tsquery
+      limit ${arg.limit}))`
+}
+
+/** The nearest or largest matches, and those with the least left untyped, in no order. */
+export const matching = statement<Wanted, Entry>(
+  (arg) => sql`
+    ${shortlist(sql`streets`, sql`id, name as street`, arg)}
+    union all
+    ${shortlist(sql`localities`, sql`null::uuid as id, '' as street`, arg)}`,
+)
