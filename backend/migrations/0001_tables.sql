@@ -3,7 +3,7 @@ CREATE TABLE "mailed_codes" (
 	"user_id" uuid NOT NULL,
 	"purpose" text NOT NULL,
 	"code_hash" text,
-	"tries" integer DEFAULT 0 NOT NULL,
+	"tries" text[] DEFAULT '{}' NOT NULL,
 	"expires_at" timestamp(3) with time zone,
 	CONSTRAINT "one_code_per_purpose" UNIQUE("user_id","purpose")
 );

@@ -18,7 +18,13 @@ export const createApp = (runtime: Runtime, extraRoutes?: express.RequestHandler
   app.use(requestLog(runtime))
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
   if (CORS_ORIGINS.length > 0) {
-    app.use(cors({ origin: CORS_ORIGINS, exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER], maxAge: 7200 }))
+    app.use(
+      cors({
+        origin: CORS_ORIGINS,
+        exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER, 'retry-after'],
+        maxAge: 7200,
+      }),
+    )
   }
   // A smaller reply fits in TCP's first flight, so compressing it would save no round trip.
   app.use(compression({ threshold: '14kb', level: 1 }))

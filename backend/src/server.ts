@@ -10,7 +10,7 @@ import type { Geocoder } from './geocoding/Geocoder'
 import { catchUp, startJobs } from './jobs/schedule'
 import type { Mailer } from './mail/Mailer'
 import { createLimits } from './models/account/RateLimit'
-import { openDatabase } from './models/database'
+import { isPassingTrouble, openDatabase } from './models/database'
 import * as Deployment from './models/Deployment'
 import { migrateDatabase } from './migrate'
 import type { PaymentProvider } from './payment/PaymentProvider'
@@ -109,6 +109,12 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
 
 /** Runs what `start` gives until SIGTERM or Ctrl-C. */
 export const runUntilStopped = async (start: () => Promise<Pick<RunningServer, 'stop'>>): Promise<void> => {
+  // The queue does not await the statement that ends a job. If that is cut off, the job is released and run again.
+  process.on('unhandledRejection', (error) => {
+    if (!isPassingTrouble(error)) {
+      throw error
+    }
+  })
   try {
     const running = await start()
     await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))

@@ -4,8 +4,10 @@ import { SetupError } from '@baylet/backend/src/config/settings.config'
 import pg from 'pg'
 
 const NO_SUCH_DATABASE = '3D000'
+const NOT_ALLOWED = '42501'
 /** No such role, wrong password, not allowed to create databases. */
-const NOT_LET_IN = ['28000', '28P01', '42501']
+const NOT_LET_IN = ['28000', '28P01', NOT_ALLOWED]
+const CREATED_MEANWHILE = ['42P04', '23505']
 
 /** A database on the server at DATABASE_URL or, without that, on this machine's server as the current user. */
 export const databaseUrlFor = (name: string, server = process.env.DATABASE_URL): string => {
@@ -56,9 +58,14 @@ export const ensureDatabase = async (url: string): Promise<void> => {
         : Promise.reject(error),
     )
   } catch (error) {
-    throw explain(error as NodeJS.ErrnoException)
+    if (!CREATED_MEANWHILE.includes(Object(error).code)) {
+      throw explain(error as NodeJS.ErrnoException)
+    }
   }
 }
 
 export const dropDatabase = (url: string): Promise<void> =>
-  administer(url, (name) => `drop database if exists ${name} with (force)`)
+  administer(url, (name) => `drop database if exists ${name} with (force)`).catch((error) =>
+    // Only a superuser may force autovacuum out, but a plain drop stops it.
+    error.code === NOT_ALLOWED ? administer(url, (name) => `drop database ${name}`) : Promise.reject(error),
+  )

@@ -8,7 +8,9 @@ const required = z.string({ error: 'is required' })
 const settingsSchema = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
   BAYLET_SECRET: required.min(32, 'must have at least 32 characters; try `openssl rand -hex 32`'),
-  SMTP_URL: required.regex(/^smtps?:\/\//, 'must look like smtps://user:password@host'),
+  SMTP_URL: required.pipe(
+    z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtps://user:password@host' }),
+  ),
   MAIL_FROM: required.includes('@', 'must be an e-mail address'),
   CURRENCY: z
     .string()

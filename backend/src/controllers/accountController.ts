@@ -16,20 +16,26 @@ export const editMe: Handler<'editMe'> = async ({ db, userId, body }) => found(a
 export const removeMe: Handler<'removeMe'> = (call) => removeAccount(call, call.userId)
 
 export const replacePassword: Handler<'replacePassword'> = async (call) => {
-  const { db, userId, sessionId, request, body } = call
+  const { db, userId, sessionId, body } = call
   const { user, passwordHash } = found(await User.readLogin(db, 'id', userId))
-  const attempt = { network: networkOf(request), email: user.email, password: body.currentPassword }
+  const attempt = { source: sessionId, email: user.email, password: body.currentPassword }
   if (!(await checkPassword(call, attempt, passwordHash))) {
     throw new Refusal('wrong_password', { field: 'currentPassword' })
   }
-  return setPassword(call, userId, { passwordHash: await hashPassword(call, body.newPassword) }, sessionId)
+  return setPassword(
+    call,
+    userId,
+    { passwordHash: await hashPassword(call, body.newPassword) },
+    { sessionId, passwordHash },
+  )
 }
 
 export const requestEmailCode: Handler<'requestEmailCode'> = async (call) =>
   requestCode(call, networkOf(call.request), (await readMe(call)).email, 'confirm_address')
 
 export const confirmAddress: Handler<'confirmAddress'> = async (call) => {
-  const userId = await redeemCode(call, (await readMe(call)).email, 'confirm_address', call.body.code)
+  const { email } = await readMe(call)
+  const userId = await redeemCode(call, 'confirm_address', { ...call.body, email, network: networkOf(call.request) })
   return found(await User.update(call.db, userId, { emailConfirmed: true }))
 }
 

@@ -25,7 +25,7 @@ export const signUp: Handler<'signUp'> = async (call) => {
 
 export const signIn: Handler<'signIn'> = async (call) => {
   const login = await User.readLogin(call.db, 'email', call.body.email)
-  const right = await checkPassword(call, { ...call.body, network: networkOf(call.request) }, login?.passwordHash)
+  const right = await checkPassword(call, { ...call.body, source: networkOf(call.request) }, login?.passwordHash)
   if (!login || !right) {
     throw new Refusal('wrong_credentials')
   }
@@ -38,8 +38,7 @@ export const requestPasswordCode: Handler<'requestPasswordCode'> = (call) =>
   requestCode(call, networkOf(call.request), call.body.email, 'reset_password')
 
 export const recoverPassword: Handler<'recoverPassword'> = async (call) => {
-  const { email, code, password } = call.body
-  const userId = await redeemCode(call, email, 'reset_password', code)
-  const passwordHash = await hashPassword(call, password)
+  const userId = await redeemCode(call, 'reset_password', { ...call.body, network: networkOf(call.request) })
+  const passwordHash = await hashPassword(call, call.body.password)
   return openSession(call, await setPassword(call, userId, { passwordHash, emailConfirmed: true }), passwordHash)
 }

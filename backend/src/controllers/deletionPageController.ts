@@ -3,7 +3,7 @@ import type { Request, Response } from 'express'
 import type { Handler } from '../call'
 import { deletionPage } from '../documents/deletionPage'
 import { networkOf, voiceOf } from '../middlewares/caller'
-import { redeemCode, requestCode } from '../services/account/codes'
+import { checkCode, requestCode } from '../services/account/codes'
 import { removeAccount } from '../services/account/removeAccount'
 
 export const showDeletionPage: Handler<'showDeletionPage'> = async ({ request }) =>
@@ -15,7 +15,9 @@ export const requestDeletionCode: Handler<'requestDeletionCode'> = async (call) 
 }
 
 export const deleteAccountByCode: Handler<'deleteAccountByCode'> = async (call) => {
-  await removeAccount(call, await redeemCode(call, call.body.email, 'delete_account', call.body.code))
+  // The code goes with the account, so it still works after a refusal for live bookings.
+  const { userId } = await checkCode(call, 'delete_account', { ...call.body, network: networkOf(call.request) })
+  await removeAccount(call, userId)
   return deletionPage(voiceOf(call.request).language, 'done')
 }
 

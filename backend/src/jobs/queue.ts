@@ -1,6 +1,7 @@
 import { Logger, type RunnerOptions, type Task } from 'graphile-worker'
 import type pg from 'pg'
 import { describeError } from '../config/logger.config'
+import { MailRefused } from '../mail/Mailer'
 import { openPool } from '../models/database'
 import type { JobName, JobPayloads } from '../models/Job'
 import type { Runtime } from '../runtime'
@@ -14,20 +15,30 @@ const WORK: { [Name in JobName]: (runtime: Runtime, id: JobPayloads[Name]['id'])
   refund,
 }
 
+const CONCURRENCY = 4
+/** About four days of the queue's back-off. */
+const TRIES_OF_DEFERRED_MAIL = 25
+
 const taskOf =
   (runtime: Runtime, name: JobName): Task =>
   (payload, { job }) =>
     WORK[name](runtime, (payload as { id: never }).id).catch((error) => {
-      runtime.logger.warn('Job failed', { job: name, attempt: job.attempts, error: describeError(error) })
+      const details = { job: name, attempt: job.attempts, error: describeError(error) }
+      if (error instanceof MailRefused && (error.permanent || job.attempts >= TRIES_OF_DEFERRED_MAIL)) {
+        runtime.logger.warn('Mail refused and dropped', details)
+        return
+      }
+      runtime.logger.warn('Job failed', details)
       // The queue stores the message, and the original may quote an address.
       throw new Error('See the log')
     })
 
 /** The caller ends the pool. */
 export const queueOptions = (runtime: Runtime): RunnerOptions & { pgPool: pg.Pool } => ({
-  pgPool: openPool(runtime.settings.DATABASE_URL, { max: 4 }),
+  // One more for the queue's listener: a job that had to wait for a connection at shutdown would never be marked done.
+  pgPool: openPool(runtime.settings.DATABASE_URL, { max: CONCURRENCY + 1 }),
   taskList: Object.fromEntries((Object.keys(WORK) as JobName[]).map((name) => [name, taskOf(runtime, name)])),
-  concurrency: 4,
+  concurrency: CONCURRENCY,
   parsedCronItems: [],
   noHandleSignals: true,
   logger: new Logger(() => (level, message) => {

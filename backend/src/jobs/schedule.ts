@@ -12,12 +12,14 @@ import { queueOptions } from './queue'
 /** Does one batch of what the runtime's clock says is due. If it gives a count above 0, there may be more. */
 type Sweep = (runtime: Runtime) => Promise<number | void>
 
+const releaseAbandonedJobs: Sweep = ({ db, settings }) => Job.releaseAbandoned(db, settings.JOB_LOCK_SECONDS)
+
 const SWEEPS: [sweep: Sweep, everySeconds: number][] = [
   [renewBlocks, 60],
   [settleHolds, 1],
   [settleDeadlines, 1],
   [watchPayments, 5],
-  [({ db, settings }) => Job.releaseAbandoned(db, settings.JOB_LOCK_SECONDS), 10],
+  [releaseAbandonedJobs, 10],
   [removeStaleRows, 300],
 ]
 

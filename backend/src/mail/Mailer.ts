@@ -5,7 +5,17 @@ export interface Mail {
   text: string
 }
 
+/** The mail server works, and has said no to this recipient or this message. */
+export class MailRefused extends Error {
+  constructor(
+    readonly permanent: boolean,
+    options: ErrorOptions,
+  ) {
+    super('The mail was refused', options)
+  }
+}
+
 export interface Mailer {
-  /** Rejects if the mail should be tried again. */
+  /** Any rejection but `MailRefused` counts as an outage, and the mail is tried again until it goes. */
   send(mail: Mail): Promise<void>
 }

@@ -1,8 +1,9 @@
 import { createTransport } from 'nodemailer'
 import type { Settings } from '../config/settings.config'
-import type { Mailer } from './Mailer'
+import { type Mailer, MailRefused } from './Mailer'
 
 const TIMEOUT_MS = 20_000
+const CLOSING_OR_LOGIN_NEEDED = [421, 530]
 
 export const createSmtpMailer = ({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer => {
   const transport = createTransport({
@@ -13,7 +14,11 @@ export const createSmtpMailer = ({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_U
   })
   return {
     send: async ({ to, subject, text }) => {
-      await transport.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text })
+      await transport.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text }).catch((error) => {
+        const { command, responseCode } = error
+        const aboutThisMail = ['RCPT TO', 'DATA'].includes(command) && !CLOSING_OR_LOGIN_NEEDED.includes(responseCode)
+        throw aboutThisMail ? new MailRefused(responseCode >= 500, { cause: error }) : error
+      })
     },
   }
 }

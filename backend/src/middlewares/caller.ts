@@ -33,6 +33,6 @@ export const voiceOf = (request: Request): Voice => {
 /** The caller's IPv4 address, or the IPv6 /64 that one subscriber has to themselves. */
 export const networkOf = ({ ip = '' }: Request): string => {
   // Some proxies add the client's port.
-  const bare = ip.replace(/^([\d.]+):\d+$/, '$1')
+  const bare = ip.replace(/^(?:([\d.]+)|\[(.+)\])(?::\d+)?$/, '$1$2')
   return ipaddr.isValid(bare) ? ipaddr.process(bare).toByteArray().slice(0, 8).join('.') : bare
 }

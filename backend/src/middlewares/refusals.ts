@@ -2,21 +2,19 @@ import { describeProblem, type Language, REFUSAL_STATUS, type RefusalBody } from
 import type { ErrorRequestHandler, Request, Response } from 'express'
 import { describeError } from '../config/logger.config'
 import { translate } from '../lang/i18n'
-import { databaseErrorOf } from '../models/database'
+import { databaseErrorOf, isPassingTrouble } from '../models/database'
 import { Refusal } from '../refusal'
 import type { Runtime } from '../runtime'
 import { voiceOf } from './caller'
 import { REQUEST_ID_HEADER } from './requestLog'
 
 const FOREIGN_KEY_VIOLATION = '23503'
-/** SQLSTATE classes: connection lost, rolled back, out of resources, timed out or shut down. */
-const PASSING_TROUBLE = /^(08|40|53|57)/
 
 const toRefusal = (error: unknown): Refusal => {
   if (error instanceof Refusal) {
     return error
   }
-  const { code = '', constraint } = databaseErrorOf(error) ?? {}
+  const { code, constraint } = databaseErrorOf(error) ?? {}
   if (constraint === 'no_overlap') {
     return new Refusal('spot_unavailable')
   }
@@ -24,7 +22,7 @@ const toRefusal = (error: unknown): Refusal => {
   if (code === FOREIGN_KEY_VIOLATION || error instanceof URIError) {
     return new Refusal('not_found')
   }
-  return new Refusal(PASSING_TROUBLE.test(code) ? 'busy' : 'server_error')
+  return new Refusal(isPassingTrouble(error) ? 'busy' : 'server_error')
 }
 
 const word = ({ code, particulars }: Refusal, language: Language): RefusalBody => {

@@ -14,12 +14,12 @@ export const requestLog =
     const started = performance.now()
     response.setHeader(REQUEST_ID_HEADER, requestId)
     response.setHeader(SERVER_TIME_HEADER, toIso(clock()))
-    response.on('finish', () =>
+    response.on('close', () =>
       logger.log({
         level: 'info',
         message: `${request.method} ${request.route?.path ?? 'unknown route'}`,
         requestId,
-        status: response.statusCode,
+        status: response.headersSent ? response.statusCode : 'abandoned',
         ms: Math.round(performance.now() - started),
       }),
     )

@@ -39,7 +39,46 @@ export const openDatabase = (url: string, config: pg.PoolConfig = {}): Database 
 export const databaseErrorOf = (error: unknown): pg.DatabaseError | undefined =>
   [error, Object(error).cause].find((each) => each instanceof pg.DatabaseError)
 
-const sessions = new WeakMap<pg.PoolClient, Transaction>()
+/** SQLSTATE classes: connection lost, rolled back, out of resources, timed out or shut down. */
+const PASSING_STATES = /^(08|40|53|57)/
+const SOCKET_FAULTS = /^E(CONN\w+|PIPE|TIMEDOUT|(HOST|NET)(UNREACH|DOWN)|NOTFOUND|AI_AGAIN)$/
+// The driver gives its own errors no code.
+const DRIVER_FAULTS = /^(Connection terminated|Client .+ is not queryable|timeout exceeded when trying to connect)/
+
+/** The database is out of reach or overloaded, so the same work may succeed later. */
+export const isPassingTrouble = (error: unknown): boolean =>
+  [error, Object(error).cause].some((each) => {
+    const { code, severity, syscall, message } = Object(each)
+    return each instanceof pg.DatabaseError
+      ? severity === 'FATAL' || PASSING_STATES.test(code)
+      : syscall === 'connect' || SOCKET_FAULTS.test(code) || DRIVER_FAULTS.test(message)
+  })
+
+interface Session {
+  tx: Transaction
+  open: boolean
+}
+
+const sessions = new WeakMap<pg.PoolClient, Session>()
+
+/** When one of several parallel steps fails, the others run on. What they send after the rollback must not be stored. */
+const createSession = (client: pg.PoolClient): Session => {
+  const query = (...args: Parameters<pg.PoolClient['query']>): unknown =>
+    session.open ? client.query(...args) : Promise.reject(new Error('The transaction has ended'))
+  const guarded: pg.PoolClient = Object.create(client, { query: { value: query } })
+  const session = { tx: drizzle({ client: guarded, casing: 'snake_case' }), open: false }
+  sessions.set(client, session)
+  return session
+}
+
+const runOpen = async <Result>(session: Session, work: (tx: Transaction) => Promise<Result>): Promise<Result> => {
+  session.open = true
+  try {
+    return await work(session.tx)
+  } finally {
+    session.open = false
+  }
+}
 
 /** `work` runs again after a deadlock, so it must touch nothing but the database. */
 export const transaction = async <Result>(
@@ -48,10 +87,9 @@ export const transaction = async <Result>(
 ): Promise<Result> => {
   for (let attempt = 1; ; attempt++) {
     const client = await db.$client.connect()
-    const tx = sessions.get(client) ?? drizzle({ client, casing: 'snake_case' })
-    sessions.set(client, tx)
+    const session = sessions.get(client) ?? createSession(client)
     try {
-      const [, result] = await Promise.all([client.query('begin'), work(tx)])
+      const [, result] = await Promise.all([client.query('begin'), runOpen(session, work)])
       await client.query('commit')
       client.release()
       return result

@@ -39,7 +39,11 @@ const handlers: { [Name in RouteName]: Handler<Name> } = {
 const paramsSchema = z.object({ id: fields.id.optional(), date: fields.calendarDate.optional() })
 
 const parse = (schema: z.ZodType, input: unknown, { request }: Visit): unknown => {
-  const result = schema.safeParse(input, { error: (issue) => problemMessages(voiceOf(request).language)(issue) })
+  // The language is worked out at most once, however many faults the input has.
+  let word: z.core.$ZodErrorMap | undefined
+  const result = schema.safeParse(input, {
+    error: (issue) => (word ??= problemMessages(voiceOf(request).language))(issue),
+  })
   if (result.success) {
     return result.data
   }

@@ -33,10 +33,16 @@ const quoted = (value: unknown): string => JSON.stringify(value).replace(/[\u007
 const listReports = async (db: Database): Promise<string> =>
   (await Report.listOpen(db, MAX_REPORTS)).map(quoted).join('\n') || 'No open reports.'
 
-const setHidden = async (db: Database, id: string, hidden: boolean): Promise<string> => {
-  const zone = existing(await Zone.update(db, id, { hiddenBy: hidden ? 'operator' : null }), `zone ${id}`)
-  return `${quoted(zone.name)} is ${hidden ? 'hidden. The bookings that it has still stand' : 'shown'}.`
-}
+const setHidden = (db: Database, id: string, hidden: boolean): Promise<string> =>
+  transaction(db, async (tx) => {
+    const { ownerId } = existing(await Zone.readOwner(tx, { id }), `zone ${id}`)
+    const host = await User.lock(tx, { id: ownerId })
+    if (!hidden && host?.suspended) {
+      throw new SetupError('Its host is suspended. Reinstate them first.')
+    }
+    const zone = existing(await Zone.update(tx, id, { hiddenBy: hidden ? 'operator' : null }), `zone ${id}`)
+    return `${quoted(zone.name)} is ${hidden ? 'hidden. The bookings that it has still stand' : 'shown'}.`
+  })
 
 const setSuspended = (db: Database, email: string, suspended: boolean): Promise<string> =>
   transaction(db, async (tx) => {

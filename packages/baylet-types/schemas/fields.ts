@@ -11,8 +11,12 @@ export const MAX_PRICE = 100_000_000
 // PostgreSQL cannot store NUL, and half a surrogate pair would be stored as another character.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u
 const LINE_BREAK_OR_CONTROL = /[\u0001-\u001F\u007F-\u009F\u2028\u2029]/
+// No script piles up this many marks, and the time to normalize a pile grows with its square.
+const PILE_OF_MARKS = /[\p{M}\uFF9E\uFF9F]{31}/u
 
-export const storable = z.string().refine((value) => !UNSTORABLE.test(value), problem('characters'))
+export const storable = z
+  .string()
+  .refine((value) => !UNSTORABLE.test(value) && !PILE_OF_MARKS.test(value), { ...problem('characters'), abort: true })
 
 /** Free text that may span lines. */
 export const paragraph = (min: number, max: number): z.ZodString => storable.trim().normalize('NFC').min(min).max(max)

@@ -10,7 +10,7 @@ export const request = statement<{ email: string; purpose: CodePurpose }>(
     with code as (
       insert into mailed_codes (user_id, purpose)
       select id, ${arg.purpose} from users where email = ${arg.email} for key share
-      on conflict (user_id, purpose) do update set id = excluded.id, code_hash = null, expires_at = null, tries = 0
+      on conflict (user_id, purpose) do update set id = excluded.id, code_hash = null, expires_at = null, tries = '{}'
       returning id
     )
     select ${Job.queued('mail_code', sql`id`)} from code`,
@@ -28,13 +28,14 @@ export const arm = lookup<
 
 /** Uses up a try before the code is compared, so that guesses sent together all count. */
 export const spendTry = lookup<
-  { email: string; purpose: CodePurpose; maxTries: number; now: string },
+  { email: string; purpose: CodePurpose; source: string; maxEach: number; maxInAll: number; now: string },
   { id: string; userId: string; codeHash: string }
 >(
   (arg) => sql`
-    update mailed_codes set tries = tries + 1
+    update mailed_codes set tries = array_append(tries, ${arg.source}::text)
     where user_id = (select id from users where email = ${arg.email})
-      and purpose = ${arg.purpose} and tries < ${arg.maxTries} and expires_at > ${arg.now}
+      and purpose = ${arg.purpose} and expires_at > ${arg.now} and cardinality(tries) < ${arg.maxInAll}
+      and cardinality(array_positions(tries, ${arg.source}::text)) < ${arg.maxEach}
     returning id, user_id as "userId", code_hash as "codeHash"`,
 )
 

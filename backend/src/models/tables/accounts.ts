@@ -41,7 +41,8 @@ export const mailedCodes = pgTable(
     purpose: text().$type<CodePurpose>().notNull(),
     /** Null until the mail goes out: the code is made then, so that no queue ever holds it. */
     codeHash: text(),
-    tries: integer().notNull().default(0),
+    /** For each try, a keyed hash of the network that it came from. */
+    tries: text().array().notNull().default([]),
     expiresAt: instant(),
   },
   (table) => [unique('one_code_per_purpose').on(table.userId, table.purpose)],

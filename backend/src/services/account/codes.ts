@@ -10,12 +10,13 @@ import { Refusal } from '../../refusal'
 import type { Runtime } from '../../runtime'
 
 const LIFETIME_MINUTES = 15
-const MAX_TRIES = 5
+/** Per network and in all, so that one stranger's guesses cannot use up the owner's. */
+const TRIES = { maxEach: 5, maxInAll: 10 }
 
 const randomCode = customAlphabet('0123456789', MAILED_CODE_LENGTH)
 
-const hashCode = ({ settings }: Runtime, id: string, code: string): string =>
-  createHmac('sha256', settings.BAYLET_SECRET).update(`code ${id} ${code}`).digest('hex')
+const keyedHash = ({ settings }: Runtime, salt: string, text: string): string =>
+  createHmac('sha256', settings.BAYLET_SECRET).update(`code ${salt} ${text}`).digest('hex')
 
 /** Answers alike whether or not the address has an account. */
 export const requestCode = async (
@@ -33,7 +34,7 @@ export const requestCode = async (
 export const mailCode = async (runtime: Runtime, id: string): Promise<void> => {
   const code = randomCode()
   const expiresAt = toIso(runtime.clock() + LIFETIME_MINUTES * MINUTE)
-  const armed = await MailedCode.arm(runtime.db, { id, codeHash: hashCode(runtime, id, code), expiresAt })
+  const armed = await MailedCode.arm(runtime.db, { id, codeHash: keyedHash(runtime, id, code), expiresAt })
   if (armed) {
     const subject = translate(armed.language, `codeSubject.${armed.purpose}`)
     const text = translate(armed.language, 'mail.code', { subject, code, minutes: LIFETIME_MINUTES })
@@ -41,11 +42,33 @@ export const mailCode = async (runtime: Runtime, id: string): Promise<void> => {
   }
 }
 
+interface CodeAttempt {
+  network: string
+  email: string
+  code: string
+}
+
+const wrongCode = (): Refusal => new Refusal('wrong_code', { field: 'code' })
+
+/** Costs a try, and leaves a right code in force. */
+export const checkCode = async (
+  visit: Visit,
+  purpose: CodePurpose,
+  { network, email, code }: CodeAttempt,
+): Promise<{ id: string; userId: string }> => {
+  const source = keyedHash(visit, email, network)
+  const sent = await MailedCode.spendTry(visit.db, { email, purpose, source, ...TRIES, now: toIso(visit.now) })
+  if (!sent || sent.codeHash !== keyedHash(visit, sent.id, code)) {
+    throw wrongCode()
+  }
+  return sent
+}
+
 /** Uses the code up, and gives the id of the user it was sent to. */
-export const redeemCode = async (visit: Visit, email: string, purpose: CodePurpose, code: string): Promise<string> => {
-  const sent = await MailedCode.spendTry(visit.db, { email, purpose, maxTries: MAX_TRIES, now: toIso(visit.now) })
-  if (!sent || sent.codeHash !== hashCode(visit, sent.id, code) || !(await MailedCode.remove(visit.db, sent))) {
-    throw new Refusal('wrong_code', { field: 'code' })
+export const redeemCode = async (visit: Visit, purpose: CodePurpose, attempt: CodeAttempt): Promise<string> => {
+  const sent = await checkCode(visit, purpose, attempt)
+  if (!(await MailedCode.remove(visit.db, sent))) {
+    throw wrongCode()
   }
   return sent.userId
 }

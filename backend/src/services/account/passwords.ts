@@ -10,18 +10,18 @@ export const hashPassword = ({ settings }: Pick<Visit, 'settings'>, password: st
   bcrypt.hash(digest(password), settings.PASSWORD_COST)
 
 /**
- * Failures count against the account from this network and against the network, never against the account alone:
- * a stranger must not be able to lock its owner out.
+ * Failures count against their source (a network, or a signed-in device) and against the account from that source,
+ * never against the account alone: a stranger must not be able to lock its owner out.
  */
 export const checkPassword = async (
   visit: Visit,
-  attempt: { network: string; email: string; password: string },
+  attempt: { source: string; email: string; password: string },
   hash: string | undefined,
 ): Promise<boolean> => {
   const count = (step: 'check' | 'spend'): Promise<unknown> =>
     Promise.all([
-      visit.limits[step]('wrongPasswords', `${attempt.network} ${attempt.email}`),
-      visit.limits[step]('failuresByNetwork', attempt.network),
+      visit.limits[step]('wrongPasswords', `${attempt.source} ${attempt.email}`),
+      visit.limits[step]('failuresByNetwork', attempt.source),
     ])
 
   await count('check')

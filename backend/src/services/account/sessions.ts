@@ -26,15 +26,18 @@ export const openSession = async (
   return { accessToken: await tokens.sign(sessionId, expiresAt), user }
 }
 
-/** Signs out every device but the one named. */
+/** Signs out every device but that of `changer`, whose proof is void if the password has changed meanwhile. */
 export const setPassword = (
   { db }: Visit,
   userId: string,
   values: { passwordHash: string; emailConfirmed?: true },
-  keptSessionId?: string,
+  changer?: { sessionId: string; passwordHash: string },
 ): Promise<UserReply> =>
   transaction(db, async (tx) => {
+    if (changer && (await User.lock(tx, { id: userId }))?.passwordHash !== changer.passwordHash) {
+      throw new Refusal('wrong_password', { field: 'currentPassword' })
+    }
     const user = found(await User.update(tx, userId, values))
-    await Session.removeAllOf(tx, userId, keptSessionId)
+    await Session.removeAllOf(tx, userId, changer?.sessionId)
     return user
   })
