@@ -39,4 +39,4 @@ export const readable = (name: string): string =>
     : lower(name)
         .replace(/(?<=^|[^\p{L}\p{M}\p{N}'’]|(?:^|[ -])(?:[dlo]['’]|mc))\p{L}/gu, upper)
         .replace(/(?<=^| )([NS][ew]|Us|X{0,2}(i[ixv]|iii|vi{0,3})|Xx?i?)(?= |$)/gi, upper)
-        .replace(/(?<=[ -])(De La|De|Del|Des|Du|Der|Of|The|Sur|En)(?=[ -]\S{3})|(?<= )[DL](?=['’])/g, lower)
+        .replace(/(?<=[ -])(De L[ao]s|De La|De|Del|Des|Du|Der|Of|The|Sur|En)(?=[ -]\S{3})|(?<= )[DL](?=['’])/g, lower)

@@ -17,7 +17,7 @@ const STREET_KINDS = [
   'expressway expy',
   'highway hwy',
   'impasse imp',
-  'lane ln',
+  'lane la ln',
   'loop lp',
   'parkway pkwy pw',
   'paseo po',

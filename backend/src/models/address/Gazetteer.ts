@@ -32,7 +32,8 @@ const MAX_MATCHES = sql.raw('600')
 const MAX_NEIGHBOURS = sql.raw('1000')
 
 const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL => {
-  const here = sql`(select ${spherePoint(sql`${arg.lat}::float8`, sql`${arg.lng}::float8`)})`
+  const located = sql`${arg.lat}::float8 is not null`
+  const here = sql`(select ${spherePoint(sql`${arg.lat}::float8`, sql`${arg.lng}::float8`)} where ${located})`
   const columns = sql`${identity}, city, postcode, style, houses, lat, lng, words, point <-> ${here} as chord`
   const shown = sql`id, street, city, postcode, style, houses, lat, lng, chord`
   // The matches are listed in a subquery of their own, lest the limit tempt the planner to scan the table.
@@ -45,7 +46,7 @@ const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL =>
       order by length(words), chord, houses desc limit ${arg.limit})
     union
     (select ${shown} from (select ${columns} from ${table} order by chord limit ${MAX_NEIGHBOURS}) neighbours
-      where ${arg.lat}::float8 is not null and (select count(*) from matches) = ${MAX_MATCHES}
+      where ${located} and (select count(*) from matches) = ${MAX_MATCHES}
         and words @@ ${arg.loose}::tsquery
       limit ${arg.limit}))`
 }

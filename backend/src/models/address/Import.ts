@@ -72,8 +72,8 @@ const mergeHouses = sql`
     order by street_id, number_key
     returning 1
   )
-  select (select count(*) from given) as distinct, (select count(*) from added) as added,
-    (select count(*) from updated) as updated`
+  select (select count(*)::int from given) as distinct, (select count(*)::int from added) as added,
+    (select count(*)::int from updated) as updated`
 
 // A street is placed at its middle house: the mean of a bend would lie off the road.
 const mergeStreets = sql`
