@@ -1,8 +1,8 @@
 import { found } from '@baylet/backend/src/refusal'
-import { qrContent, shortCodeOf } from '@baylet/rules'
 import { fields } from '@baylet/types'
 import express from 'express'
 import type { DevBackend } from '../backend/devBackend'
+import { readSign } from './signs'
 import { TILE_FOLDER } from './tileFolder'
 
 /** What the browser preview needs beside the API: map tiles, the QR decoder, and the sign that stands at a spot. */
@@ -13,10 +13,7 @@ export const mountPreviewRoutes = ({ router, runtime }: Pick<DevBackend, 'router
     response.sendFile(require.resolve('zxing-wasm/reader/zxing_reader.wasm'), { dotfiles: 'allow' }),
   )
 
-  router.get('/dev/spots/:id/sign', async (request, response) => {
-    const id = found(fields.id.safeParse(request.params.id).data)
-    const { rows } = await runtime.db.$client.query('select qr_secret as secret from spots where id = $1', [id])
-    const { secret } = found(rows[0])
-    response.json({ content: qrContent(id, secret), shortCode: shortCodeOf(secret) })
-  })
+  router.get('/dev/spots/:id/sign', async (request, response) =>
+    response.json(await readSign(runtime, found(fields.id.safeParse(request.params.id).data))),
+  )
 }
