@@ -35,13 +35,17 @@ const DEV_SETTINGS = {
 /** Also waits for the jobs that other workers have taken, and tries again at once those that had failed. */
 const finishJobs = async ({ runtime, catchUp }: RunningServer): Promise<void> => {
   const pool = runtime.db.$client
+  const untilNone = async (condition: string): Promise<void> => {
+    while ((await pool.query(`select from graphile_worker.jobs where ${condition}`)).rowCount) {
+      await sleep(20)
+    }
+  }
+  await untilNone('locked_at is not null')
   await pool.query(
     'select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
   )
   await catchUp()
-  while ((await pool.query('select from graphile_worker.jobs where locked_at is not null or attempts = 0')).rowCount) {
-    await sleep(20)
-  }
+  await untilNone('locked_at is not null or attempts = 0')
 }
 
 /** The real server on loopback, with a local wallet, a movable clock and, unless SMTP_URL is set, a mail outbox. */

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { Logger, type RunnerOptions, type Task } from 'graphile-worker'
 import type pg from 'pg'
 import { describeError } from '../config/logger.config'
@@ -33,10 +34,8 @@ const taskOf =
       throw new Error('See the log')
     })
 
-/** The caller ends the pool. */
-export const queueOptions = (runtime: Runtime): RunnerOptions & { pgPool: pg.Pool } => ({
-  // One more for the queue's listener: a job that had to wait for a connection at shutdown would never be marked done.
-  pgPool: openPool(runtime.settings.DATABASE_URL, { max: CONCURRENCY + 1 }),
+const queueOptions = (runtime: Runtime): RunnerOptions & { pgPool: pg.Pool } => ({
+  pgPool: openPool(runtime.settings.DATABASE_URL, { max: CONCURRENCY }),
   taskList: Object.fromEntries((Object.keys(WORK) as JobName[]).map((name) => [name, taskOf(runtime, name)])),
   concurrency: CONCURRENCY,
   parsedCronItems: [],
@@ -47,3 +46,17 @@ export const queueOptions = (runtime: Runtime): RunnerOptions & { pgPool: pg.Poo
     }
   }),
 })
+
+/** Gives `work` the queue's options, with connections of its own. */
+export const withQueue = async (runtime: Runtime, work: (options: RunnerOptions) => Promise<void>): Promise<void> => {
+  const options = queueOptions(runtime)
+  try {
+    await work(options)
+  } finally {
+    // The queue does not await the statement that ends a job, and a pool that ends forgets who is waiting for it.
+    while (options.pgPool.waitingCount > 0) {
+      await sleep(10)
+    }
+    await options.pgPool.end()
+  }
+}

@@ -7,7 +7,7 @@ import type { Runtime } from '../runtime'
 import { renewBlocks } from '../services/booking/blocks'
 import { settleDeadlines, settleHolds, watchPayments } from './deadlines'
 import { removeStaleRows } from './housekeeping'
-import { queueOptions } from './queue'
+import { withQueue } from './queue'
 
 /** Does one batch of what the runtime's clock says is due. If it gives a count above 0, there may be more. */
 type Sweep = (runtime: Runtime) => Promise<number | void>
@@ -40,16 +40,12 @@ export const startJobs = (runtime: Runtime): (() => Promise<unknown>) => {
   }
 
   // Under the same loop as the sweeps, since the queue's runner gives up when it loses the database for long.
-  const workQueue = async (): Promise<void> => {
-    const options = queueOptions(runtime)
-    try {
+  const workQueue = (): Promise<void> =>
+    withQueue(runtime, async (options) => {
       const runner = await run(options)
       await Promise.race([runner.promise, aborted(signal, runner)])
       await runner.stop()
-    } finally {
-      await options.pgPool.end()
-    }
-  }
+    })
 
   const running = [keepRunning(workQueue, 1), ...SWEEPS.map((entry) => keepRunning(...entry))]
   return () => {
@@ -64,6 +60,5 @@ export const catchUp = async (runtime: Runtime): Promise<void> => {
       // Until nothing more is due.
     }
   }
-  const options = queueOptions(runtime)
-  await runOnce(options).finally(() => options.pgPool.end())
+  await withQueue(runtime, runOnce)
 }

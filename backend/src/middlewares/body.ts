@@ -11,9 +11,8 @@ const parsers = {
   // Whatever the Content-Type says: there are no cookies, so a page on another site gains nothing by it.
   json: promisify(express.json({ limit, type: () => true })),
   form: promisify(express.urlencoded({ limit })),
-  // The parser gives up on reaching its limit, hence the extra byte.
   photo: promisify(
-    multer({ limits: { fileSize: MAX_PHOTO_BYTES + 1, files: 1, fields: 5, fieldSize: 1024 } }).single('photo'),
+    multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1024 } }).single('photo'),
   ),
 }
 

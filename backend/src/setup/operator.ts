@@ -58,10 +58,9 @@ const setSuspended = (db: Database, email: string, suspended: boolean): Promise<
 const refund = async (db: Database, id: string): Promise<string> => {
   const { booking, amount } = existing(await refundBooking(db, id, Date.now()), `booking ${id}`)
   const money = (minor: number): string => formatMoney(minor, booking.currency, 'en')
+  const queued = amount > 0 ? `A refund of ${money(amount)} is queued.` : 'There is nothing more to refund.'
   const outcome =
-    booking.paymentMethod === 'cash'
-      ? `It is a cash booking: the host holds ${money(booking.cashReceived)}.`
-      : `A refund of ${money(amount)} is queued.`
+    booking.paymentMethod === 'cash' ? `It is a cash booking: the host holds ${money(booking.cashReceived)}.` : queued
   return `The booking is ${booking.status.replace('_', ' ')}. ${outcome}`
 }
 
