@@ -29,7 +29,10 @@ const textOf = (cell: Cell): string => {
 }
 
 /** Spreadsheets and data frames write 24 as 24.0. */
-const codeOf = (cell: Cell): string => textOf(cell).replace(/^(\d+)\.0+$/, '$1')
+const codeOf = (cell: Cell): string => textOf(cell).replace(/^(\d+)\.00?$/, '$1')
+
+/** They also write 98000 as 98,000. */
+const postcodeOf = (cell: Cell): string => codeOf(cell).replace(/^(\d\d?)[., ](\d{3})$/, '$1$2')
 
 /** Degrees never reach a thousand, so a comma can only be the decimal mark. */
 const degreesOf = (text: string): number => {
@@ -43,7 +46,7 @@ export const cleanRow = (row: AddressRow): CleanRow | string => {
     codeOf(row.number),
     textOf(row.street),
     textOf(row.city),
-    codeOf(row.postcode),
+    postcodeOf(row.postcode),
   ]
   const [latText, lngText] = [textOf(row.lat), textOf(row.lng)]
   const [lat, lng] = [degreesOf(latText), degreesOf(lngText)]

@@ -12,6 +12,7 @@ import { withCorrections } from './matching/typos'
 
 const CLOSE_METRES = 150
 const MIN_SHORTLIST = 24
+const SAME_STREET_DEGREES = 0.01
 
 const findMatches = async (db: Database, terms: Term[], near: Position | null, limit: number): Promise<Match[]> => {
   const readings = readingsOf(terms)
@@ -70,18 +71,31 @@ const findHouses = async (db: Database, matches: Match[]): Promise<Match[]> => {
   )
 }
 
+/** The same street as a better match, from rows that lacked its town or postcode. */
+const repeats = ({ entry, house }: Match, better: Match): boolean =>
+  entry === better.entry ||
+  (entry.street.toLowerCase() === better.entry.street.toLowerCase() &&
+    ['', better.house?.number].includes(house?.number ?? '') &&
+    ['', better.entry.city].includes(entry.city) &&
+    ['', better.entry.postcode].includes(entry.postcode) &&
+    Math.hypot(entry.lat - better.entry.lat, entry.lng - better.entry.lng) < SAME_STREET_DEGREES)
+
 const bestPlaces = (matches: Match[], limit: number): Place[] => {
-  const places = new Map<string, Place>()
-  const seen = new Set<Gazetteer.Entry>()
-  for (const { entry, house } of matches.toSorted((one, other) => other.score - one.score)) {
-    const label = labelOf({ ...entry, number: house?.number })
-    const { lat, lng } = house ?? entry
-    if (!seen.has(entry) && !places.has(label) && places.set(label, { label, lat, lng }).size === limit) {
+  const byLabel = new Map<string, Match>()
+  for (const match of matches.toSorted((one, other) => other.score - one.score)) {
+    if (byLabel.size === limit) {
       break
     }
-    seen.add(entry)
+    const label = labelOf({ ...match.entry, number: match.house?.number })
+    if (!byLabel.has(label) && ![...byLabel.values()].some((better) => repeats(match, better))) {
+      byLabel.set(label, match)
+    }
   }
-  return [...places.values()]
+  return [...byLabel].map(([label, { entry, house }]) => ({
+    label,
+    lat: (house ?? entry).lat,
+    lng: (house ?? entry).lng,
+  }))
 }
 
 export const createAddressTable = (db: Database): Geocoder => ({

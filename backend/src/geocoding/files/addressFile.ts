@@ -7,6 +7,8 @@ import { geoJsonRows } from './geoJson'
 
 export type FileOptions = ColumnNames & { encoding: string }
 
+const JSON_LINE = /^[ \t[\x1E]*\{/m
+
 const causeOf = (error: NodeJS.ErrnoException, encoding: string): string =>
   ({
     ENOENT: 'There is no such file.',
@@ -48,7 +50,7 @@ export const readAddressFile = async function* (
       yield start
       yield* chunks
     }
-    yield* (/^\W*\{/.test(start) ? geoJsonRows : csvRows)(start, whole(), names)
+    yield* (JSON_LINE.test(start) ? geoJsonRows : csvRows)(start, whole(), names)
   } finally {
     await chunks.return(undefined)
   }

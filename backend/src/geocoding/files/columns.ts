@@ -36,3 +36,6 @@ export const rowOf = (cells: unknown[], layout: Layout, line: number): AddressRo
   }
   return row
 }
+
+export const listFields = (fields: AddressField[], names: ColumnNames): string =>
+  fields.map((field) => (names[field] ? `${field} ("${names[field]}")` : field)).join(', ')

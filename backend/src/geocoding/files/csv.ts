@@ -3,7 +3,7 @@ import { CsvError, type Options, parse } from 'csv-parse'
 import { parse as parseAll } from 'csv-parse/sync'
 import { SetupError } from '../../config/settings.config'
 import { ADDRESS_FIELDS, type AddressField, type AddressRow } from '../addressRow'
-import { type ColumnNames, type Layout, layoutOf, rowOf } from './columns'
+import { type ColumnNames, type Layout, layoutOf, listFields, rowOf } from './columns'
 
 interface Header {
   delimiter: string
@@ -45,7 +45,7 @@ const findHeader = (start: string, names: ColumnNames): Header => {
   if (best.missing.length > 0) {
     throw new SetupError(
       [
-        `It has no column for: ${best.missing.map((field) => (names[field] ? `${field} ("${names[field]}")` : field)).join(', ')}.`,
+        `It has no column for: ${listFields(best.missing, names)}.`,
         `Its columns are: ${JSON.stringify(best.cells).slice(1, -1).slice(0, 1000)}`,
         `Name the right ones with ${best.missing.map((field) => `--${field} COLUMN`).join(' ')}.`,
       ].join('\n'),

@@ -3,8 +3,8 @@ import { Readable } from 'node:stream'
 import { LRUCache } from 'lru-cache'
 import * as z from 'zod'
 import { SetupError } from '../../config/settings.config'
-import type { AddressRow } from '../addressRow'
-import { type ColumnNames, type Layout, layoutOf, rowOf } from './columns'
+import { ADDRESS_FIELDS, type AddressRow } from '../addressRow'
+import { type ColumnNames, type Layout, layoutOf, listFields, rowOf } from './columns'
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -30,6 +30,7 @@ export const geoJsonRows = async function* (
     throw new SetupError("It is one FeatureCollection. Write it as one feature a line: jq -c '.features[]' FILE")
   }
   const layouts = new LRUCache<string, Layout>({ max: 1000, memoMethod: (keys) => layoutOf(JSON.parse(keys), names) })
+  let unseen = ADDRESS_FIELDS.filter((field) => names[field])
   let line = 0
   for await (const raw of createInterface({ input: Readable.from(text), crlfDelay: Infinity })) {
     line++
@@ -38,16 +39,17 @@ export const geoJsonRows = async function* (
     if (json) {
       const { properties, geometry } = featureIn(json, line)
       const [lng, lat] = (geometry?.coordinates ?? []).map(String)
-      const row = rowOf(
-        Object.values(properties ?? {}),
-        layouts.memo(JSON.stringify(Object.keys(properties ?? {}))),
-        line,
-      )
+      const layout = layouts.memo(JSON.stringify(Object.keys(properties ?? {})))
+      unseen = unseen.filter((field) => layout[field].includes(-1))
+      const row = rowOf(Object.values(properties ?? {}), layout, line)
       if (!geometry) {
         yield row
       } else {
         yield geometry.type === 'Point' ? { ...row, lat, lng } : { line, fault: 'a geometry that is not a point' }
       }
     }
+  }
+  if (unseen.length > 0) {
+    throw new SetupError(`No feature has a property for: ${listFields(unseen, names)}.`)
   }
 }

@@ -31,6 +31,8 @@ const WEIGHT = {
   noHouseAsked: 2.5,
   /** Of two parts of a street that both lack the number, prefers the one that comes closer. */
   neighbour: 0.5,
+  /** For each of town and postcode that the label can show. */
+  detail: 0.1,
   logKilometres: -0.4,
   logHouses: 0.03,
 }
@@ -60,7 +62,9 @@ export const matchesOf = (entry: Entry, readings: Reading[]): Match[] => {
   const words = [entry.street, entry.postcode, entry.city].flatMap((text) => forms.memo(text))
   const weights = name.map((word) => (isMinor(word) ? WEIGHT.minorWord : 1))
   const prominence =
-    WEIGHT.logKilometres * Math.log1p(metresOf(entry.chord ?? 0) / 1000) + WEIGHT.logHouses * Math.log(entry.houses)
+    WEIGHT.logKilometres * Math.log1p(metresOf(entry.chord ?? 0) / 1000) +
+    WEIGHT.logHouses * Math.log(entry.houses) +
+    WEIGHT.detail * (entry.id ? [entry.city, entry.postcode].filter(Boolean).length : 2)
 
   return readings.flatMap(({ terms, numberKey }) => {
     const fits = terms.map((term) => Math.max(...words.map((word) => fitOf(term, word))))

@@ -7,11 +7,11 @@ const COMPOUND = /^(.{3,})(strasse|gasse|platz|allee|weg|straat)$/
 const ORDINAL = /^(\d+)(?:st|nd|rd|th|er|eme)$/
 const NUMBER_DIGITS = 8
 
-/** Runs of letters and digits, in lower case and without accents. */
+/** Runs of letters and digits, in lower case and without accents. PostgreSQL refuses very long ones. */
 export const wordsOf = (text: string): string[] =>
   searchText(text)
     .replace(/[œæøłđðþß]/g, (letter) => PLAIN_LETTERS[letter])
-    .match(/[\p{L}\p{N}]+/gu) ?? []
+    .match(/[\p{L}\p{N}]{1,100}/gu) ?? []
 
 const partsOf = (word: string): string[] => (COMPOUND.exec(word) ?? ORDINAL.exec(word))?.slice(1) ?? []
 
