@@ -1,0 +1,82 @@
+import { once } from 'node:events'
+import { cp, mkdtemp, rm, symlink } from 'node:fs/promises'
+import net from 'node:net'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { pipeline } from 'node:stream'
+import { dropDatabase, ensureDatabase } from '@baylet/dev/backend/localDatabase'
+import pg from 'pg'
+import { launch, productionSettings, ROOT } from '../../support/instance'
+import { startSmtp } from '../../support/smtp'
+import { freshDatabaseUrl, peopleOf } from '../../support/world'
+
+export const succeed = async (...args) => {
+  const { code, output } = await launch(...args).ended
+  if (code !== 0) {
+    throw new Error(output)
+  }
+}
+
+/** Builds the backend in a folder that has no dev/ or test/. `clear` ends and drops what a test has started. */
+export const buildRelease = async () => {
+  const cwd = await mkdtemp(path.join(tmpdir(), 'baylet-'))
+  const filter = (file) => !['node_modules', 'dist', '.env'].includes(path.basename(file))
+  for (const name of ['package.json', 'tsconfig.base.json', 'backend']) {
+    await cp(path.join(ROOT, name), path.join(cwd, name), { recursive: true, filter })
+  }
+  for (const name of ['node_modules', 'backend/node_modules']) {
+    await symlink(path.join(ROOT, name), path.join(cwd, name))
+  }
+  await succeed(['npm', 'run', 'build'], {}, { cwd })
+
+  const smtp = await startSmtp()
+  const settings = productionSettings(smtp)
+  const [instances, databases] = [[], []]
+  return {
+    cwd,
+    smtp,
+    settings,
+    newDatabase: async () => {
+      const url = freshDatabaseUrl()
+      databases.push(url)
+      await ensureDatabase(url)
+      return url
+    },
+    start: async (DATABASE_URL, command = ['node', 'backend/dist/index.js']) => {
+      const instance = launch(command, { ...settings, DATABASE_URL }, { cwd })
+      instances.push(instance)
+      const url = await instance.listening()
+      return { ...instance, ...peopleOf(url), url }
+    },
+    run: (script, values, ...args) => launch(['node', `backend/dist/${script}.js`, ...args], values, { cwd }).ended,
+    clear: async () => {
+      await Promise.all(instances.splice(0).map((instance) => instance.stop()))
+      await Promise.all(databases.splice(0).map(dropDatabase))
+    },
+    remove: () => Promise.all([smtp.stop(), rm(cwd, { recursive: true })]),
+  }
+}
+
+/** A way to a database that can be cut, which to its client is PostgreSQL going down. */
+export const openLineTo = async (databaseUrl) => {
+  const { host, port } = new pg.Client({ connectionString: databaseUrl })
+  const sockets = []
+  const relay = net.createServer((near) => {
+    const far = host.startsWith('/') ? net.connect(`${host}/.s.PGSQL.${port}`) : net.connect(port, host)
+    sockets.push(near, far)
+    pipeline(near, far, near, () => {})
+  })
+  const listen = (at) => once(relay.listen(at, '127.0.0.1').unref(), 'listening')
+  await listen(0)
+  const relayPort = relay.address().port
+  const url = Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relayPort}` })
+  url.searchParams.delete('host')
+  return {
+    url: url.href,
+    cut: () => {
+      relay.close()
+      sockets.forEach((socket) => socket.destroy())
+    },
+    mend: () => listen(relayPort),
+  }
+}
