@@ -28,9 +28,7 @@ const adapters: Adapters = {
 
 const Preview = (): ReactElement => (
   <Stage>
-    <App {...adapters}>
-      <DevPanel />
-    </App>
+    <App {...adapters}>{settings.panel && <DevPanel />}</App>
   </Stage>
 )
 

@@ -2,7 +2,7 @@ import { type LeafletMouseEvent, Map } from 'leaflet'
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { MapViewProps, Region } from '@/types/map'
 import { Marker } from './Marker'
-import { createStreetLayer, MAP_COLOURS, STREET_BOUNDS } from './streetLayer'
+import { createStreetLayer, MAP_COLOURS, MAX_ZOOM, STREET_BOUNDS } from './streetLayer'
 import { readRegion, showRegion } from './viewport'
 import 'leaflet/dist/leaflet.css'
 import './map.css'
@@ -47,7 +47,7 @@ export const MapView = ({
       zoomControl: false,
       attributionControl: false,
       minZoom: 2,
-      maxZoom: 18,
+      maxZoom: MAX_ZOOM,
       trackResize: false,
       worldCopyJump: true,
     })

@@ -1,4 +1,4 @@
-import { latLngBounds, type Layer } from 'leaflet'
+import { latLngBounds, type Layer, layerGroup, rectangle } from 'leaflet'
 import {
   CenteredTextSymbolizer,
   exp,
@@ -50,6 +50,10 @@ const dark: MapColours = {
 export const MAP_COLOURS = { light, dark }
 
 export const STREET_BOUNDS = latLngBounds([TILES.south, TILES.west], [TILES.north, TILES.east])
+export const MAX_ZOOM = 18
+
+/** The tiles end just offshore. */
+const OPEN_LAKE = latLngBounds([41.8, TILES.east], [TILES.north, -87.2])
 
 const ofClass =
   (...classes: string[]): Filter =>
@@ -95,12 +99,13 @@ const paintRules = (colours: MapColours): PaintRule[] => {
   ]
 }
 
-const labelRules = (colours: MapColours): LabelRule[] => [
+const labelRules = (colours: MapColours, placeNameSize: number): LabelRule[] => [
   {
     dataLayer: 'place_label',
     maxzoom: 15,
+    filter: (_zoom, { props }) => props.type !== 'city',
     symbolizer: new CenteredTextSymbolizer({
-      font: `10px ${FONTS.semibold}`,
+      font: `${placeNameSize}px ${FONTS.semibold}`,
       textTransform: 'uppercase',
       lineHeight: 1.3,
       fill: colours.placeName,
@@ -122,14 +127,24 @@ const labelRules = (colours: MapColours): LabelRule[] => [
   })),
 ]
 
-export const createStreetLayer = (colours: MapColours): Layer =>
+const tileLayer = (colours: MapColours, minZoom: number, maxZoom: number, placeNameSize: number): Layer =>
   leafletLayer({
     sources: {
       '': { url: `${settings.apiUrl}/dev/assets/tiles/{z}-{x}-{y}.mvt`, maxDataZoom: TILES.zoom, levelDiff: 0 },
     },
     bounds: STREET_BOUNDS,
+    minZoom,
+    maxZoom,
     minNativeZoom: TILES.zoom,
     backgroundColor: colours.land,
     paintRules: paintRules(colours),
-    labelRules: labelRules(colours),
+    labelRules: labelRules(colours, placeNameSize),
   }) as unknown as Layer
+
+export const createStreetLayer = (colours: MapColours): Layer =>
+  layerGroup([
+    tileLayer(colours, TILES.zoom, MAX_ZOOM, 10),
+    // Further out the same tiles are shrunk, so their names start larger.
+    tileLayer(colours, TILES.zoom - 4, TILES.zoom - 1, 18),
+    rectangle(OPEN_LAKE, { color: colours.water, weight: 2, fillOpacity: 1, interactive: false }),
+  ])

@@ -6,14 +6,10 @@ import { useDevAction } from './devRequests'
 import { Section } from './Section'
 
 export const Accounts = (): ReactElement => {
-  const { user, enter, leave } = useAuth()
-  const signIn = useDevAction(async ({ email, password }: Login) => {
-    const session = await call('signIn', { body: { email, password } })
-    if (user) {
-      await leave()
-    }
-    await enter(session)
-  })
+  const { user, enter } = useAuth()
+  const signIn = useDevAction(async ({ email, password }: Login) =>
+    enter(await call('signIn', { body: { email, password } })),
+  )
 
   return (
     <Section title="Sign in as" note={`Now: ${user?.email ?? 'a guest'}`} error={signIn.error}>

@@ -1,6 +1,7 @@
 import { DAY, formatTime, HOUR, MINUTE, remindersAfter, toIso } from '@baylet/rules'
 import type { Booking } from '@baylet/types'
-import { type ReactElement, useEffect, useState } from 'react'
+import type { ReactElement } from 'react'
+import { useNow } from '@/hooks/useNow'
 import { call } from '@/services/apiClient'
 import { serverNow } from '@/services/ClockService'
 import { queryClient } from '@/services/queryClient'
@@ -15,20 +16,15 @@ const STEPS = { '+15 min': 15 * MINUTE, '+1 hour': HOUR, '+1 day': DAY }
 const setClock = async (time: number): Promise<void> => {
   await callDevRoute(settings.apiUrl, 'clock', { now: toIso(time) })
   // The app takes its time from any reply.
-  await call('health', {})
+  await call('health')
   await queryClient.invalidateQueries()
 }
 
 export const Clock = ({ booking }: { booking?: Booking }): ReactElement => {
-  const [now, setNow] = useState(serverNow)
+  const now = useNow(1000)
   const { mutate: moveTo, error } = useDevAction(setClock)
   const start = booking?.status === 'confirmed' ? Date.parse(booking.startAt) : 0
   const reminder = booking && remindersAfter(booking, now).find(({ kind }) => kind === 'end_reminder')
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), 500)
-    return () => clearInterval(timer)
-  }, [])
 
   return (
     <Section title="Clock" note={`${formatTime(now, 'dateTime', TOWN.timeZone, 'en-US')} in Chicago`} error={error}>

@@ -6,12 +6,13 @@ export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', t
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
 export const findChromium = () => {
-  const { CHROMIUM_PATH, PATH = '' } = process.env
-  const onPath = NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)))
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync)
+  const named = process.env.CHROMIUM_PATH
+  const folders = process.env.PATH.split(path.delimiter)
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)))
+  const found = (named ? [named] : onPath).find(existsSync)
   if (!found) {
     throw new Error(
-      `The browser tests need Chromium, and there is none ${CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH'}.\n` +
+      `The browser tests need Chromium, and there is none ${named ? `at ${named}` : 'on PATH'}.\n` +
         'Install it, or set CHROMIUM_PATH to its executable.',
     )
   }

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from its first parameter's pattern. */
 import { test as base, expect } from '@playwright/test'
 import { mountPreviewRoutes } from '@baylet/dev/town/previewRoutes'
 import { startWorld } from '../../support/world'
