@@ -1,19 +1,27 @@
 import type { Booking } from '@baylet/types'
 import { memoize } from './memoize'
 
-const currencyFormat = memoize(
-  (locale: string, currency: string, fraction: 'always' | 'none') =>
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-      ...(fraction === 'none' && { minimumFractionDigits: 0, maximumFractionDigits: 0 }),
-    }),
-)
+const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ')
+const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ')
 
-export const decimalsOf = memoize(
-  (currency: string): number => currencyFormat('en', currency, 'always').resolvedOptions().maximumFractionDigits ?? 0,
-)
+/** By ISO 4217. What Intl says changes between its releases, so the phone and the server could disagree. */
+export const decimalsOf = (currency: string): number => {
+  if (NO_DECIMALS.includes(currency)) {
+    return 0
+  }
+  return THREE_DECIMALS.includes(currency) ? 3 : 2
+}
+
+const currencyFormat = memoize((locale: string, currency: string, fraction: 'always' | 'none') => {
+  const decimals = fraction === 'none' ? 0 : decimalsOf(currency)
+  return new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  })
+})
 
 export const toMajor = (amount: number, currency: string): number => amount / 10 ** decimalsOf(currency)
 

@@ -28,11 +28,15 @@ export const openWindows = (hours: OpeningHours, range: Range): Range[] => {
   ) {
     windows.push(windowOn(date, hours))
   }
-  return windows.filter((window) => overlaps(window, range))
+  // A clock change can skip a short opening altogether.
+  return windows.filter((window) => window.start < window.end && overlaps(window, range))
 }
 
-/** The whole stay must lie in one opening, and may end at closing time. */
+/** The zone must be open throughout the stay, which may end at closing time. */
 export const fitsHours = (hours: OpeningHours, stay: Range): boolean =>
-  openWindows(hours, { start: stay.start, end: stay.start + 1 }).some((window) => stay.end <= window.end)
+  openWindows(hours, { start: stay.start, end: stay.start + 1 }).some(({ end: closes }) =>
+    // One opening runs into the next if a clock change skips the time between them.
+    stay.end > closes ? fitsHours(hours, { ...stay, start: closes }) : true,
+  )
 
 export const isOpenAt = (hours: OpeningHours, time: number): boolean => fitsHours(hours, { start: time, end: time + 1 })
