@@ -44,12 +44,15 @@ export interface UseRow {
   booked: number
 }
 
+/** A stay that was checked out early counts until then, as the rest of its time may have been booked again. */
 export const listUse = statement<Scope, UseRow>(
   (arg) => sql`
     select id as "zoneId", name as "zoneName",
       (select count(*) from spots where zone_id = zones.id) * date_part('epoch', closes - opens) as offered,
-      (select coalesce(date_part('epoch', sum(least(end_at, closes) - greatest(start_at, opens))), 0) from bookings
-       where zone_id = zones.id and end_at > opens and start_at < closes and status not in ('cancelled', 'pending_payment')) as booked
+      (select coalesce(date_part('epoch', sum(used)), 0)
+       from bookings, lateral (select least(end_at, checked_out_at, closes) - greatest(start_at, opens) as used) stay
+       where zone_id = zones.id and end_at > opens and start_at < closes and used > '0'
+         and status not in ('cancelled', 'pending_payment')) as booked
     from zones, timezone(time_zone, ${arg.from}::timestamp) as opens, timezone(time_zone, ${arg.to}::timestamp) as closes
     where owner_id = ${arg.hostId} and id = coalesce(${arg.zoneId}, id)`,
 )

@@ -13,6 +13,10 @@ export const start = async (tx: Transaction, bookingIds: string[], now: number):
     .onConflictDoUpdate({ target: paymentWatches.bookingId, set: schedule })
 }
 
+/** False if the booking is not being watched. */
+export const lock = async (tx: Transaction, bookingId: string): Promise<boolean> =>
+  (await tx.select().from(paymentWatches).where(eq(paymentWatches.bookingId, bookingId)).for('update')).length > 0
+
 export const listDue = (db: Db, now: number, limit: number): Promise<Watch[]> =>
   db
     .select()

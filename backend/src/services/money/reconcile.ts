@@ -6,6 +6,7 @@ import { walletDueOf } from '../../models/booking/BookingDetail'
 import * as Extension from '../../models/booking/Extension'
 import { transaction, type Transaction } from '../../models/database'
 import * as Payment from '../../models/money/Payment'
+import * as PaymentWatch from '../../models/money/PaymentWatch'
 import type { ProviderPayment } from '../../payment/PaymentProvider'
 import { found, Refusal } from '../../refusal'
 import type { Runtime } from '../../runtime'
@@ -65,6 +66,10 @@ const reconcile = async (
     const row = await Payment.insert(tx, rowOf(bookingId, stray, 'paid'), now)
     await Payment.queueRefunds(tx, { ids: row ? [row.id] : [], bookingIds: [] })
   }
+  // Another try that is still under way may yet go through, and nobody would report it.
+  if (fitting && payments.some((payment) => payment.status === 'pending')) {
+    await PaymentWatch.start(tx, [bookingId], now)
+  }
   return { change: fitting ? await accept(tx, booking, fitting, now) : null, strays }
 }
 
@@ -85,18 +90,23 @@ export const checkProvider = async (runtime: Runtime, bookingId: string): Promis
     await transaction(runtime.db, async (tx) => {
       const now = runtime.clock()
       const keys = await Booking.readKeys(tx, { id: bookingId })
-      const { change } = await reconcile(tx, bookingId, keys && (await lockBooking(tx, keys)), payments, now)
-      await saveChanges(tx, change ? [change] : [], now)
+      const booking = keys && (await lockBooking(tx, keys))
+      // Once a deleted booking's watch has ended its references are forgotten, and money counted would look new.
+      if (booking || (await PaymentWatch.lock(tx, bookingId))) {
+        const { change } = await reconcile(tx, bookingId, booking, payments, now)
+        await saveChanges(tx, change ? [change] : [], now)
+      }
     })
   }
   return payments !== null
 }
 
-const fail = (booking: Booking.BookingRow, now: number): Change | null => {
+const fail = (booking: Booking.BookingRow, payment: ProviderPayment, now: number): Change | null => {
   if (allows(booking, 'fail_payment', now)) {
     return transition(booking, 'fail_payment', now, { cancelCause: 'payment_failed' })
   }
-  return booking.extensionEndAt ? transition(booking, 'extend', now, NO_EXTENSION) : null
+  // A failure that would not have paid for the pending extension is a late one, of something earlier.
+  return pays(payment, booking, now) ? transition(booking, 'extend', now, NO_EXTENSION) : null
 }
 
 export const reportPayment: Handler<'reportPayment'> = async (call) => {
@@ -119,7 +129,7 @@ export const reportPayment: Handler<'reportPayment'> = async (call) => {
     wrongAmount = !change && strays.includes(reported) && walletDueOf(booking) > 0
     const newlyFailed =
       reported.status === 'failed' && (await Payment.insert(tx, rowOf(booking.id, reported, 'failed'), now))
-    return change ?? (newlyFailed ? fail(booking, now) : null)
+    return change ?? (newlyFailed ? fail(booking, reported, now) : null)
   })
   // Refused only now, so that the refund has been committed.
   if (wrongAmount) {
