@@ -118,6 +118,7 @@ CREATE TABLE "bookings" (
 	"cancel_reason" text,
 	"taken_outcome" text,
 	"moved_at" timestamp(3) with time zone,
+	"moved_from" text,
 	"extension_end_at" timestamp(3) with time zone,
 	"extension_expires_at" timestamp(3) with time zone,
 	"wrong_codes" jsonb,

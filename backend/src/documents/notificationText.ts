@@ -43,6 +43,7 @@ export const wordNotification = (
     plate: facts.plate,
     reason: facts.cancelReason ?? '',
     place: () => placeName(facts, language),
+    taken: () => placeName({ ...facts, spotLabel: facts.movedFrom ?? facts.spotLabel }, language),
     when: () => formatRange(rangeOf(facts), timeZone, locale),
     start: () => formatTime(facts.startAt, 'time', timeZone, locale),
     end: () => formatTime(facts.endAt, 'time', timeZone, locale),

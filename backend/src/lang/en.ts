@@ -69,7 +69,7 @@ export const en = {
     cancelled_by_host: 'The host cancelled %{place}, %{when}: “%{reason}”',
     booking_moved: 'You have been moved to %{place}, at no extra cost.',
     previous_car_present:
-      'The previous car has not checked out of %{place}. If it is still there, tap “My spot is taken”.',
+      'The previous car has not checked out of %{taken}. If it is still there, tap “My spot is taken”.',
     payment_refunded: '%{amount} for %{place} has been refunded.',
   },
   host: {
@@ -80,8 +80,8 @@ export const en = {
     cancelled_after_access:
       '%{driver} (%{plate}) cancelled %{place}, %{when}, after your access notes were shared. You may want to change any code.',
     booking_moved:
-      '%{driver} (%{plate}) found their spot taken and was moved to %{place}. The old spot is blocked for an hour.',
-    spot_taken: '%{driver} (%{plate}) found %{place} taken, and no other spot is free.',
+      '%{driver} (%{plate}) found %{taken} taken and was moved to %{place}. The old spot is blocked for an hour.',
+    spot_taken: '%{driver} (%{plate}) found %{taken} taken, and no other spot is free.',
   },
   extension: {
     hour: 'Extend +1 hour for %{amount}.',

@@ -71,7 +71,7 @@ export const es: typeof en = {
     cancelled_by_host: 'El anfitrión canceló %{place}, %{when}: «%{reason}»',
     booking_moved: 'Te hemos cambiado a %{place}, sin coste adicional.',
     previous_car_present:
-      'El vehículo anterior no ha registrado su salida de %{place}. Si sigue ahí, toca «Mi plaza está ocupada».',
+      'El vehículo anterior no ha registrado su salida de %{taken}. Si sigue ahí, toca «Mi plaza está ocupada».',
     payment_refunded: 'Se han reembolsado %{amount} por %{place}.',
   },
   host: {
@@ -82,8 +82,8 @@ export const es: typeof en = {
     cancelled_after_access:
       '%{driver} (%{plate}) canceló %{place}, %{when}, tras recibir tus indicaciones de acceso. Quizá quieras cambiar el código.',
     booking_moved:
-      '%{driver} (%{plate}) encontró su plaza ocupada y pasó a %{place}. La anterior queda bloqueada una hora.',
-    spot_taken: '%{driver} (%{plate}) encontró ocupada su plaza (%{place}) y no hay otra libre.',
+      '%{driver} (%{plate}) encontró su plaza ocupada (%{taken}) y pasó a %{place}. La anterior queda bloqueada una hora.',
+    spot_taken: '%{driver} (%{plate}) encontró ocupada su plaza (%{taken}) y no hay otra libre.',
   },
   extension: {
     hour: 'Amplía 1 hora por %{amount}.',

@@ -72,7 +72,7 @@ export const fr: typeof en = {
     cancelled_by_host: 'L’hôte a annulé %{place}, %{when} : « %{reason} »',
     booking_moved: 'Votre nouvelle place, sans supplément : %{place}.',
     previous_car_present:
-      'Le véhicule précédent n’a pas signalé son départ (%{place}). S’il est encore là, touchez « Ma place est occupée ».',
+      'Le véhicule précédent n’a pas signalé son départ (%{taken}). S’il est encore là, touchez « Ma place est occupée ».',
     payment_refunded: 'Remboursement de %{amount} effectué pour %{place}.',
   },
   host: {
@@ -83,8 +83,8 @@ export const fr: typeof en = {
     cancelled_after_access:
       '%{driver} (%{plate}) a annulé %{place}, %{when}, après avoir reçu vos consignes d’accès. Pensez à changer votre code.',
     booking_moved:
-      '%{driver} (%{plate}) a trouvé sa place occupée. Nouvelle place : %{place}. L’ancienne est bloquée pour une heure.',
-    spot_taken: '%{driver} (%{plate}) a trouvé sa place occupée (%{place}) et aucune autre n’est libre.',
+      '%{driver} (%{plate}) a trouvé sa place occupée (%{taken}). Nouvelle place : %{place}. L’ancienne est bloquée pour une heure.',
+    spot_taken: '%{driver} (%{plate}) a trouvé sa place occupée (%{taken}) et aucune autre n’est libre.',
   },
   extension: {
     hour: 'Prolongez d’une heure pour %{amount}.',

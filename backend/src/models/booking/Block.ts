@@ -48,6 +48,12 @@ export const listRunningOut = statement<{ before: string; limit: number }, { id:
   (arg) => sql`select id from blocks where claimed_until < ${arg.before} limit ${arg.limit}`,
 )
 
+/** The weekly blocks that follow another clock than their zone's. */
+export const listOffLocalTime = statement<{ zoneId: string; timeZone: string }, Block>(
+  (arg) =>
+    sql`${SELECT} where blocks.zone_id = ${arg.zoneId} and claimed_until is not null and time_zone <> ${arg.timeZone}`,
+)
+
 export const followSpot = async (tx: Transaction, spotId: string, zoneId: string): Promise<void> => {
   await tx.update(blocks).set({ zoneId }).where(eq(blocks.spotId, spotId))
   await tx.update(claims).set({ zoneId }).where(eq(claims.spotId, spotId))

@@ -92,11 +92,13 @@ export interface UnpaidTally {
   spans: { startAt: string; endAt: string }[] | null
 }
 
-export const tallyUnpaid = statement<{ driverId: string; startAt: string; endAt: string }, UnpaidTally>(
+/** Leaves out the holds that have run out, which on other spots may not have been settled yet. */
+export const tallyUnpaid = statement<{ driverId: string; now: string; startAt: string; endAt: string }, UnpaidTally>(
   (arg) => sql`
     select count(*), json_agg(json_build_object('startAt', start_at, 'endAt', end_at))
       filter (where start_at < ${arg.endAt} and end_at > ${arg.startAt}) as spans
-    from bookings where driver_id = ${arg.driverId} and status in ${LIVE} and payment_status in ('pending', 'cash_due')`,
+    from bookings where driver_id = ${arg.driverId} and status in ${LIVE}
+      and (payment_status = 'cash_due' or payment_status = 'pending' and due_at > ${arg.now})`,
 )
 
 /** The bookings that hold a spot, or any spot of a zone, in a time. */
@@ -124,6 +126,7 @@ export const forgetHost = async (tx: Transaction, userId: string): Promise<void>
       zoneName: null,
       address: null,
       spotLabel: null,
+      movedFrom: null,
       cancelReason: null,
     })
     .where(eq(hostId, userId))

@@ -71,6 +71,7 @@ export const readFor = async (db: Db, id: string, userId: string, now: number): 
   const readsNotes = booking.driverId === userId && allows(booking, 'read_access_notes', now)
   return Object.assign(booking, {
     accessNotes: (readsNotes && accessNotes) || undefined,
+    extensions: booking.extensions.map((added) => ({ ...added, createdAt: toIso(Date.parse(added.createdAt)) })),
     hasAccessNotes: accessNotes !== null,
     walletDue: walletDueOf(stored),
     holdExpiresAt: booking.status === 'pending_payment' ? toIso(opensAt(booking, 'lapse')) : booking.holdExpiresAt,

@@ -1,12 +1,20 @@
+import type { Reply } from '@baylet/types'
 import { desc, eq, isNull } from 'drizzle-orm'
 import type { Db } from '../database'
 import { users } from '../tables/accounts'
 import { reports, zones } from '../tables/listings'
 
 /** A second report of a zone by the same person replaces the first. */
-export const file = async (db: Db, values: typeof reports.$inferInsert): Promise<typeof reports.$inferSelect> => {
-  const target = [reports.reporterId, reports.zoneId]
-  return (await db.insert(reports).values(values).onConflictDoUpdate({ target, set: values }).returning())[0]
+export const file = async (db: Db, values: typeof reports.$inferInsert): Promise<Reply<'reportZone'>> => {
+  const { id, zoneId, reason, createdAt } = reports
+  const target = [reports.reporterId, zoneId]
+  return (
+    await db
+      .insert(reports)
+      .values(values)
+      .onConflictDoUpdate({ target, set: values })
+      .returning({ id, zoneId, reason, createdAt })
+  )[0]
 }
 
 /** Reports of zones that are still shown, newest first. */

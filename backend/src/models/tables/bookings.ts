@@ -53,6 +53,8 @@ export const bookings = pgTable(
     cancelReason: text(),
     takenOutcome: text().$type<TakenOutcome>(),
     movedAt: instant(),
+    /** The label of the spot that was found taken. */
+    movedFrom: text(),
     /** Where the end moves to once the pending extension is paid. */
     extensionEndAt: instant(),
     extensionExpiresAt: instant(),

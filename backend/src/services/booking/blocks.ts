@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import {
+  atLocal,
   DAY,
   END_HORIZON,
-  HOUR,
   hullOf,
+  localClock,
+  localDate,
   type Occurrence,
   occurrencesOf,
+  offsetAt,
   overlaps,
   type Range,
   rangeOf,
@@ -61,9 +64,25 @@ const lockPlace = async (tx: Transaction, { zoneId, spotId }: Place, now: number
 export const blockOnce = (tx: Transaction, spot: Spot.SpotTerms, range: Range, now: number): Promise<void> =>
   write(tx, draftOf(placeOf(spot), range, [], now), now)
 
-const checkLength = ({ start, end }: Range, weekly: boolean, now: number): void => {
+/** After a zone has moved, or taken a spot in, its weekly blocks keep their local times. Their spots must be locked. */
+export const keepBlocksLocal = async (
+  tx: Transaction,
+  zoneId: string,
+  timeZone: string,
+  now: number,
+): Promise<void> => {
+  for (const block of await Block.listOffLocalTime(tx, { zoneId, timeZone })) {
+    const [start, end] = [block.startAt, block.endAt]
+      .map(Date.parse)
+      .map((time) => atLocal(localDate(time, block.timeZone), localClock(time, block.timeZone), timeZone))
+    await write(tx, { ...block, ...spanOf({ start, end }), timeZone }, now)
+  }
+}
+
+const checkLength = (block: Draft, weekly: boolean, now: number): void => {
+  const { start, end } = rangeOf(block)
   // A whole local day lasts 25 hours when the clocks go back.
-  if (weekly && end - start > DAY + HOUR) {
+  if (weekly && end - start > DAY + offsetAt(start, block.timeZone) - offsetAt(end, block.timeZone)) {
     throw invalidField('endAt', 'weeklyTooLong')
   }
   if (end - start > MAX_DAYS * DAY) {
@@ -77,7 +96,7 @@ const checkLength = ({ start, end }: Range, weekly: boolean, now: number): void 
 const add = async (tx: Transaction, { body, now }: Call<'blockSpot'>, place: Place): Promise<BlockReply> => {
   const block = draftOf(place, rangeOf(body), body.weekdays ?? [], now)
   const weekly = block.weekdays.length > 0
-  checkLength(rangeOf(block), weekly, now)
+  checkLength(block, weekly, now)
 
   const occurrences = toClaim(block, now)
   const holding = await Booking.listHolding(tx, { ...place, ...spanOf(hullOf([rangeOf(block), ...occurrences])) })

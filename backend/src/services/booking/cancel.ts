@@ -1,6 +1,7 @@
 import { allows } from '@baylet/rules'
 import type { RefusalCode } from '@baylet/types'
 import type { Handler } from '../../call'
+import * as User from '../../models/account/User'
 import * as Booking from '../../models/booking/Booking'
 import * as BookingList from '../../models/booking/BookingList'
 import type { Notice } from '../../models/booking/Notification'
@@ -36,6 +37,7 @@ export const cancel: Handler<'cancel'> = (call) =>
 export const cancelRest: Handler<'cancelRest'> = (call) =>
   transaction(call.db, async (tx) => {
     const { now, userId } = call
+    await User.lock(tx, { id: userId })
     const first = await findOwnBooking(tx, call, 'driver')
     const inRest = ({ id, seriesId, startAt }: Booking.BookingKeys): boolean =>
       id === first.id || (seriesId !== null && seriesId === first.seriesId && startAt > first.startAt)

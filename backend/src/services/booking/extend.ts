@@ -1,7 +1,7 @@
-import { extensionRefusal, HOLD_LENGTH, quantityOf, rangeOf, stayOf, toIso } from '@baylet/rules'
+import { extensionRefusal, HOLD_LENGTH, quantityOf, rangeOf, spanOf, stayOf, toIso } from '@baylet/rules'
 import { MAX_QUANTITY } from '@baylet/types'
 import type { Call, Handler } from '../../call'
-import type { BookingRow } from '../../models/booking/Booking'
+import * as Booking from '../../models/booking/Booking'
 import * as BookingDetail from '../../models/booking/BookingDetail'
 import * as Extension from '../../models/booking/Extension'
 import * as Surroundings from '../../models/booking/Surroundings'
@@ -10,10 +10,13 @@ import { found, invalidField, Refusal } from '../../refusal'
 import { changeBooking, lockOwnBooking } from './access'
 import { NO_EXTENSION, requireEvent, saveChanges, transition } from './changes'
 import { atMostOnce } from './idempotency'
-import { chargeStatus } from './reserve'
+import { chargeStatus, checkUnpaidAtOnce } from './unpaid'
 
 /** What changes when an extension takes effect. It is priced at the booked rate. */
-export const lengthenedTo = ({ startAt, unit, rate }: BookingRow, endAt: string): Partial<BookingRow> => {
+export const lengthenedTo = (
+  { startAt, unit, rate }: Booking.BookingRow,
+  endAt: string,
+): Partial<Booking.BookingRow> => {
   const quantity = quantityOf(rangeOf({ startAt, endAt }), unit)
   return { ...NO_EXTENSION, endAt, quantity, totalPrice: rate * quantity }
 }
@@ -39,6 +42,10 @@ const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<string[]>
 
   const price = booking.rate * body.quantity
   const paymentStatus = chargeStatus(call, booking.paymentMethod, price)
+  if (paymentStatus === 'cash_due') {
+    const [unpaid] = await Booking.tallyUnpaid(tx, { driverId: call.userId, now: toIso(now), ...spanOf(added) })
+    checkUnpaidAtOnce(call, unpaid, [added])
+  }
   const values =
     paymentStatus === 'pending'
       ? { extensionEndAt: toIso(added.end), extensionExpiresAt: toIso(now + HOLD_LENGTH) }

@@ -1,17 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import {
-  hullOf,
-  peakOverlap,
-  priceOf,
-  type Range,
-  rangeOf,
-  rateOf,
-  spanOf,
-  stayOf,
-  stayRefusal,
-  toIso,
-} from '@baylet/rules'
-import type { Body, PaymentMethod, PaymentStatus } from '@baylet/types'
+import { hullOf, priceOf, type Range, rateOf, spanOf, stayOf, stayRefusal, toIso } from '@baylet/rules'
+import type { Body } from '@baylet/types'
 import type { Handler, SignedIn } from '../../call'
 import * as Vehicle from '../../models/account/Vehicle'
 import * as Booking from '../../models/booking/Booking'
@@ -23,19 +12,9 @@ import { found, Refusal } from '../../refusal'
 import { NO_EXTENSION, toBoth } from './changes'
 import { atMostOnce } from './idempotency'
 import { settleSpots } from './settle'
+import { chargeStatus, checkUnpaid } from './unpaid'
 
 type Order = Body<'reserveSeries'>
-
-/** The state in which a new charge starts. One for nothing needs no payment. */
-export const chargeStatus = ({ wallet }: SignedIn, method: PaymentMethod, price: number): PaymentStatus => {
-  if (price === 0) {
-    return 'paid'
-  }
-  if (method === 'wallet' && !wallet) {
-    throw new Refusal('wallet_unavailable', { field: 'paymentMethod' })
-  }
-  return method === 'cash' ? 'cash_due' : 'pending'
-}
 
 const checkTerms = ({ userId, now }: SignedIn, spot: Spot.SpotTerms, order: Order, stays: Range[]): void => {
   if (spot.ownerId === userId) {
@@ -58,16 +37,6 @@ const checkTerms = ({ userId, now }: SignedIn, spot: Spot.SpotTerms, order: Orde
   }
 }
 
-const checkUnpaid = ({ settings }: SignedIn, unpaid: Booking.UnpaidTally, stays: Range[]): void => {
-  if (unpaid.count + stays.length > settings.MAX_UNPAID_BOOKINGS) {
-    throw new Refusal('too_many_unpaid', { values: { limit: settings.MAX_UNPAID_BOOKINGS } })
-  }
-  const held = unpaid.spans?.map(rangeOf) ?? []
-  if (stays.some((stay) => peakOverlap(stay, held) >= settings.MAX_UNPAID_AT_ONCE)) {
-    throw new Refusal('too_many_at_once', { values: { limit: settings.MAX_UNPAID_AT_ONCE } })
-  }
-}
-
 const UNTOUCHED = {
   ...NO_EXTENSION,
   cashReceived: 0,
@@ -77,6 +46,7 @@ const UNTOUCHED = {
   cancelReason: null,
   takenOutcome: null,
   movedAt: null,
+  movedFrom: null,
   wrongCodes: null,
 }
 
@@ -95,7 +65,7 @@ export const placeOrder = async (
     settleSpots(tx, [spotId], now),
     Spot.readTerms(tx, { id: spotId }),
     Vehicle.readOwn(tx, { id: vehicleId, userId }),
-    Booking.tallyUnpaid(tx, { driverId: userId, ...spanOf(hullOf(stays)) }),
+    Booking.tallyUnpaid(tx, { driverId: userId, now: toIso(now), ...spanOf(hullOf(stays)) }),
   ])
   const spot = found(terms)
   checkTerms(call, spot, order, stays)

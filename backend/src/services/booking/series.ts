@@ -21,15 +21,20 @@ export const previewSeries: Handler<'previewSeries'> = async ({
   }
   const stays = starts.map((start) => stayOf(Date.parse(start), unit, quantity))
   const taken = await Claim.takenRanges(db, spot, hullOf(stays))
-  const clashOf = (stay: Range): SeriesClash | null => {
+  const place = (stay: Range): SeriesClash | null => {
     const refusal = stayRefusal(spot, unit, stay, now)
     if (refusal) {
       return refusal === 'outside_hours' ? 'closed' : 'out_of_range'
     }
-    return taken.some((range) => overlaps(range, stay)) ? 'taken' : null
+    if (taken.some((range) => overlaps(range, stay))) {
+      return 'taken'
+    }
+    // A long stay can run into the next one of the series.
+    taken.push(stay)
+    return null
   }
   const price = priceOf(spot, unit, quantity)
-  const dates = stays.map((stay) => ({ ...spanOf(stay), price, clash: clashOf(stay) }))
+  const dates = stays.map((stay) => ({ ...spanOf(stay), price, clash: place(stay) }))
   return { dates, totalPrice: price * dates.filter(({ clash }) => !clash).length, currency: spot.currency }
 }
 

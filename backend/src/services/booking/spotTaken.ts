@@ -1,5 +1,6 @@
-import { HOUR, subtractRanges, toIso } from '@baylet/rules'
+import { HOUR, rateOf, subtractRanges, toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
+import * as User from '../../models/account/User'
 import * as Claim from '../../models/booking/Claim'
 import * as Surroundings from '../../models/booking/Surroundings'
 import * as Search from '../../models/listing/Search'
@@ -15,6 +16,8 @@ import { settleZone } from './settle'
 export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
   changeBooking(call, async (tx) => {
     const { now } = call
+    // Whoever goes through this driver's bookings by their spots must not lose one to a move.
+    await User.lock(tx, { id: call.userId })
     await settleZone(tx, (await findOwnBooking(tx, call, 'driver')).zoneId, now)
     const booking = await lockOwnBooking(tx, call, 'driver')
     requireEvent(booking, 'report_taken', now)
@@ -33,7 +36,7 @@ export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
     const free = await Search.cheapestFree(tx, {
       ...likeSpot(taken, booking.unit, rest),
       parkedBy: parkedBy(now),
-      maxRate: overdue ? null : booking.rate,
+      maxRate: overdue ? null : Math.max(booking.rate, rateOf(taken, booking.unit)),
     })
 
     if (!free) {
@@ -47,7 +50,13 @@ export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
       )
     }
 
-    const moved = { spotId: free.id, spotLabel: free.label, movedAt: toIso(now), takenOutcome: 'moved' } as const
+    const moved = {
+      spotId: free.id,
+      spotLabel: free.label,
+      movedAt: toIso(now),
+      movedFrom: taken.label,
+      takenOutcome: 'moved',
+    } as const
     await saveChanges(tx, [transition(booking, 'report_taken', now, moved, toBoth('booking_moved'))], now)
     const nextHour = { start: now, end: now + HOUR }
     for (const gap of subtractRanges(nextHour, await Claim.takenRanges(tx, taken, nextHour))) {

@@ -8,6 +8,7 @@ import * as Spot from '../../models/listing/Spot'
 import * as Zone from '../../models/listing/Zone'
 import { onlyPage } from '../../models/paging'
 import { found, invalidField, owned, Refusal } from '../../refusal'
+import { keepBlocksLocal } from '../booking/blocks'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
 
@@ -74,11 +75,12 @@ export const editSpot: Handler<'editSpot'> = (call) =>
   withOwnSpot(call, async (tx, { id, zoneId, label }) => {
     const { body, now } = call
     if (body.zoneId && body.zoneId !== zoneId) {
-      owned(await Zone.lock(tx, { id: body.zoneId }), call.userId)
+      const { timeZone } = owned(await Zone.lock(tx, { id: body.zoneId }), call.userId)
       if ((await liveOnSpots(tx, [id], now)).length > 0) {
         throw new Refusal('cannot_move_booked', { field: 'zoneId' })
       }
       await Block.followSpot(tx, id, body.zoneId)
+      await keepBlocksLocal(tx, body.zoneId, timeZone, now)
     }
     const [spot] = await Spot.update(tx, [id], { ...body, updatedAt: toIso(now) }).catch((error) => {
       throw databaseErrorOf(error)?.constraint === 'one_label_per_zone'

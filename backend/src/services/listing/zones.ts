@@ -1,18 +1,15 @@
 import { toIso } from '@baylet/rules'
-import { find as findTimeZones, setCache } from 'geo-tz/all'
-import { LRUCache } from 'lru-cache'
 import type { Handler } from '../../call'
+import { timeZoneAt } from '../../geocoding/timeZoneAt'
 import * as User from '../../models/account/User'
 import type { BookingRow } from '../../models/booking/Booking'
 import { transaction, type Transaction } from '../../models/database'
 import * as Spot from '../../models/listing/Spot'
 import * as Zone from '../../models/listing/Zone'
 import { found, owned, Refusal } from '../../refusal'
+import { keepBlocksLocal } from '../booking/blocks'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
-
-// Left to itself, the library keeps every border that it has ever read.
-setCache({ store: new LRUCache({ max: 200 }) })
 
 const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise<BookingRow[]> =>
   liveOnSpots(
@@ -24,11 +21,10 @@ const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise
 export const addZone: Handler<'addZone'> = ({ db, settings, userId, body, now }) =>
   transaction(db, async (tx) => {
     await User.lock(tx, { id: userId })
-    const [timeZone] = findTimeZones(body.lat, body.lng)
     return Zone.insert(tx, {
       ...body,
       ownerId: userId,
-      timeZone,
+      timeZone: timeZoneAt(body),
       currency: settings.CURRENCY,
       createdAt: toIso(now),
       updatedAt: toIso(now),
@@ -43,7 +39,8 @@ export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now })
     if (moved && (await liveInZone(tx, zone.id, now)).length > 0) {
       throw new Refusal('cannot_move_booked')
     }
-    const timeZone = moved ? findTimeZones(lat, lng)[0] : zone.timeZone
+    const timeZone = moved ? timeZoneAt({ lat, lng }) : zone.timeZone
+    await keepBlocksLocal(tx, zone.id, timeZone, now)
     return found(await Zone.update(tx, zone.id, { ...body, timeZone, updatedAt: toIso(now) }))
   })
 
