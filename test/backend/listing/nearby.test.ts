@@ -1,0 +1,39 @@
+import fc from 'fast-check'
+import { allPages, idsOf, setScene } from '../booking/scene'
+
+const scene = setScene()
+
+const RADIAN = Math.PI / 180
+
+const haversine = (a, b) => {
+  const half = (degrees) => Math.sin((degrees * RADIAN) / 2) ** 2
+  const h = half(a.lat - b.lat) + Math.cos(a.lat * RADIAN) * Math.cos(b.lat * RADIAN) * half(a.lng - b.lng)
+  return 2 * 6_371_008.8 * Math.asin(Math.sqrt(h))
+}
+
+const share = fc.noBias(fc.integer({ min: -1000, max: 1000 })).map((thousandths) => thousandths / 1000)
+
+test.each([
+  ['a northern town', { lat: 69.65, lng: 18.96 }, 0.18],
+  ['the equator at the prime meridian', { lat: 0, lng: 0 }, 0.06],
+  ['the 180th meridian', { lat: -16.8, lng: 180 }, 0.06],
+  ['the north pole', { lat: 89.99, lng: 30 }, 180],
+  ['the south pole', { lat: -90, lng: 0 }, 180],
+])('zones around %s agree with brute force, page by page', async (_place, centre, spread) => {
+  const scattered = fc.sample(fc.tuple(share, share), { seed: 7, numRuns: 30 }).map(([north, east]) => ({
+    lat: Math.max(-90, Math.min(90, centre.lat + north * 0.06)),
+    lng: ((centre.lng + east * spread + 540) % 360) - 180,
+  }))
+  const tied = Array(7).fill({ ...centre, lat: centre.lat * 0.9999 })
+  const zones = await Promise.all([centre, ...tied, ...scattered].map((place) => scene.addZone(place)))
+
+  for (const query of [{ limit: 3 }, { limit: 200 }, { limit: 1, radius: 2000 }]) {
+    const expected = zones.filter((zone) => haversine(zone, centre) <= (query.radius ?? 5000))
+    expect(expected.length).toBeLessThan(zones.length)
+    const found = await allPages(scene.guest, 'findZones', { query: { ...centre, ...query } })
+    expect(idsOf(found).sort()).toEqual(idsOf(expected).sort())
+    const metres = (list) => list.map((zone) => Math.round(haversine(zone, centre)))
+    expect(found.map(({ distance }) => distance)).toEqual(metres(found))
+    expect(metres(found)).toEqual(metres(expected).sort((a, b) => a - b))
+  }
+})
