@@ -60,36 +60,10 @@ export const insert = async (
   }
 }
 
-const {
-  driverId,
-  status,
-  unit,
-  rate,
-  currency,
-  startAt,
-  timeZone,
-  zoneName,
-  spotLabel,
-  movedFrom,
-  plate,
-  cancelCause,
-  cancelReason,
-} = bookings
-const about = {
-  driverId,
-  status,
-  unit,
-  rate,
-  currency,
-  startAt,
-  timeZone,
-  zoneName,
-  spotLabel,
-  movedFrom,
-  plate,
-  cancelCause,
-  cancelReason,
-}
+const { driverId, status, unit, rate, currency, startAt, plate, cancelCause, cancelReason } = bookings
+const { timeZone, zoneName, spotLabel, movedFrom } = bookings
+const place = { timeZone, zoneName, spotLabel, movedFrom }
+const about = { driverId, status, unit, rate, currency, startAt, plate, cancelCause, cancelReason, ...place }
 
 /** A notification with the facts that its text is made from. */
 export type NotificationFacts = typeof notifications.$inferSelect &
