@@ -4,7 +4,7 @@ import { type TextKey, translate } from '../lang/i18n'
 
 const STYLE = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
-  body { margin: 0 }
+  body { margin: 0; background: Canvas; overflow-wrap: anywhere }
   header { background: #c2410c; color: #fff; font-size: 20px; font-weight: 700; padding: 12px 20px }
   main { max-width: 440px; margin: 0 auto; padding: 8px 20px }
   h1 { font-size: 22px }
@@ -12,6 +12,8 @@ const STYLE = `
   input, button { box-sizing: border-box; width: 100%; min-height: 55px; border-radius: 10px; font: inherit }
   input { border: 1px solid #888; margin: 4px 0 12px; padding: 0 14px }
   button { border: 0; background: #c2410c; color: #fff; font-weight: 700 }
+  button:active, a:active { opacity: 0.8 }
+  a { display: block; padding: 10px 0; color: inherit; text-align: center }
   [role=alert] { background: #fbdfde; color: #b3201c; border-radius: 10px; padding: 12px 14px }`
 
 export const deletionPage = (language: Language, step: 'email' | 'code' | 'done', email = '', problem = ''): string => {
