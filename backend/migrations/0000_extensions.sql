@@ -1,6 +1,4 @@
--- All three ship with PostgreSQL and are trusted: the database's owner can create them.
+-- Both ship with PostgreSQL and are trusted: the database's owner can create them.
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 --> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS cube;
---> statement-breakpoint
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
