@@ -12,6 +12,14 @@ export const startSmtp = async () => {
   const inbox = []
   const watchers = []
   const refuse = { connection: 0, sender: 0, recipient: 0, message: 0 }
+  const receive = async (stream, envelope) => {
+    const mail = await PostalMime.parse((await buffer(stream)).toString())
+    if (refuse.message) {
+      throw refusal(refuse.message, 'Message refused')
+    }
+    inbox.push({ ...mail, to: envelope.rcptTo.map(({ address }) => address).join() })
+    watchers.splice(0).forEach((watcher) => watcher())
+  }
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -19,14 +27,7 @@ export const startSmtp = async () => {
     onConnect: (_session, done) => done(refusal(refuse.connection, 'Not available')),
     onMailFrom: (_address, _session, done) => done(refusal(refuse.sender, 'Sender refused')),
     onRcptTo: ({ address }, _session, done) => done(refusal(refuse.recipient, `${address} refused`)),
-    onData: async (stream, { envelope }, done) => {
-      const mail = await PostalMime.parse((await buffer(stream)).toString())
-      if (!refuse.message) {
-        inbox.push({ ...mail, to: envelope.rcptTo.map(({ address }) => address).join() })
-        watchers.splice(0).forEach((watcher) => watcher())
-      }
-      done(refusal(refuse.message, 'Message refused'))
-    },
+    onData: (stream, { envelope }, done) => receive(stream, envelope).then(() => done(), done),
   })
   // A client that is killed resets its connection.
   server.on('error', () => {})
