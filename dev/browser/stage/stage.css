@@ -35,17 +35,13 @@
   cursor: pointer;
 }
 
+/* It fills the window, since a tap beside a popover would also press what lies there. */
 #dev-panel[popover] {
-  width: min(100%, 420px);
-  max-height: 88dvh;
-  margin: 0 auto auto;
-  padding: 0;
+  width: 100%;
+  height: 100%;
+  padding: 0 calc(50% - 210px);
   border: 0;
-  border-radius: 0 0 20px 20px;
   background: var(--card);
-}
-#dev-panel::backdrop {
-  background: var(--scrim);
 }
 
 .beside {

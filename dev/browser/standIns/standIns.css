@@ -27,6 +27,12 @@
   color: inherit;
   font: 16px var(--regular);
 }
+.picker form .row > * {
+  flex: 1;
+}
+.picker input:focus-visible {
+  outline-offset: -1px;
+}
 
 #printout {
   position: fixed;
