@@ -18,6 +18,7 @@ const light = {
   inverse: '#212121',
   onInverse: '#FFFFFF',
   position: '#1668C7',
+  fullPin: '#666666',
   scrim: 'rgba(0, 0, 0, 0.45)',
   tones: {
     due: { text: '#8F3F00', fill: '#FBDCC2' },
@@ -51,6 +52,7 @@ const dark: Palette = {
   inverse: '#F3F1EF',
   onInverse: '#212121',
   position: '#5AA9FF',
+  fullPin: '#5C5856',
   scrim: 'rgba(0, 0, 0, 0.65)',
   tones: {
     due: { text: '#FFC999', fill: '#4A2A0C' },
@@ -78,8 +80,11 @@ export const TYPE = {
   display: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 38 },
 }
 
-export const SIZES = { column: 480, header: 52, control: 55, target: 44, gap: 10, gutter: 16 }
+export const SIZES = { column: 480, header: 52, control: 55, target: 44, gap: 10, inset: 14, gutter: 16 }
 
 export const RADII = { card: 8, control: 10, pill: 18, sheet: 20 }
 
 export const FLOATING = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)' }
+
+/** The centred column that a screen's content stands in. */
+export const COLUMN = { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', padding: SIZES.gutter } as const

@@ -1,3 +1,4 @@
+import type { Locale } from '@baylet/rules'
 import type { ComponentType } from 'react'
 import type { MapViewProps, Position } from './map'
 import type { PushChannel } from './push'
@@ -53,6 +54,8 @@ export interface Adapters {
   outlets: Outlets
   /** A local JPEG as this platform's FormData takes it. */
   toFormPart(uri: string): Promise<Blob>
+  /** Called whenever the locale is settled, before anything is formatted in it. */
+  loadLocale?(locale: Locale): void
   /** Without one the app offers cash. */
   wallet?: Wallet
   /** Without one, reminders arrive in the app and by e-mail. */

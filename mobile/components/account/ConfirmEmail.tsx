@@ -1,0 +1,60 @@
+import { type Body, emailConfirmationSchema } from '@baylet/types'
+import { type ReactNode, useState } from 'react'
+import { MAILED_CODE_INPUT } from '@/components/form/inputs'
+import TextField from '@/components/form/TextField'
+import FormSheet from '@/components/overlay/FormSheet'
+import Button from '@/components/ui/Button'
+import MenuRow from '@/components/ui/MenuRow'
+import Text from '@/components/ui/Text'
+import { useAuth } from '@/context/AuthContext'
+import { useAction } from '@/hooks/useAction'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+
+/** The row that mails a code, and the sheet that takes it. */
+const ConfirmEmail = ({ email }: { email: string }): ReactNode => {
+  const { refreshUser } = useAuth()
+  const [open, setOpen] = useState(false)
+  const form = useSchemaForm(emailConfirmationSchema, { code: '' })
+  const request = useAction(() => call('requestEmailCode'), { onDone: () => setOpen(true) })
+  const confirm = useAction((body: Body<'confirmAddress'>) => call('confirmAddress', { body }), {
+    form,
+    toast: t('account.confirmed'),
+    onDone: refreshUser,
+  })
+  const submit = form.handleSubmit(confirm.run)
+  return (
+    <>
+      <MenuRow
+        needsServer
+        opens
+        icon="mark-email-unread"
+        label={t('account.confirm')}
+        detail={t('account.confirmWhy')}
+        busy={request.busy}
+        onPress={request.run}
+      />
+      {open && (
+        <FormSheet
+          title={t('account.confirm')}
+          submit={{ label: t('common.confirm'), busy: confirm.busy, onPress: submit }}
+          onClose={() => setOpen(false)}
+        >
+          <Text>{t('code.sentTo', { email })}</Text>
+          <TextField
+            autoFocus
+            control={form.control}
+            name="code"
+            label={t('code.label')}
+            onSubmitEditing={submit}
+            {...MAILED_CODE_INPUT}
+          />
+          <Button small look="link" label={t('code.again')} busy={request.busy} onPress={request.run} />
+        </FormSheet>
+      )}
+    </>
+  )
+}
+
+export default ConfirmEmail

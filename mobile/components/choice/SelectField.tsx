@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react'
+import { Keyboard } from 'react-native'
+import type { Choice } from './choice'
+import ChoiceSheet from './ChoiceSheet'
+import PickerField, { type PickerLook } from '@/components/form/PickerField'
+
+const SelectField = <Value,>({ options, value, onChange, ...look }: PickerLook & Choice<Value>): ReactNode => {
+  const [open, setOpen] = useState(false)
+  const show = (): void => {
+    Keyboard.dismiss()
+    setOpen(true)
+  }
+  return (
+    <>
+      <PickerField
+        {...look}
+        icon="arrow-drop-down"
+        text={options.find((option) => option.value === value)?.label ?? ''}
+        onPress={show}
+      />
+      {open && (
+        <ChoiceSheet
+          label={look.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  )
+}
+
+export default SelectField

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import IconButton from '@/components/ui/IconButton'
+import Row from '@/components/ui/Row'
+import Text from '@/components/ui/Text'
+import { RADII, SIZES } from '@/config/theme.config'
+import { usePalette } from '@/context/PaletteContext'
+import { t } from '@/lang/i18n'
+
+const KINDS = {
+  length: { down: 'remove', up: 'add' },
+  day: { down: 'chevron-left', up: 'chevron-right' },
+  month: { down: 'chevron-left', up: 'chevron-right' },
+} as const
+
+interface StepperProps {
+  kind: keyof typeof KINDS
+  text: string
+  atStart?: boolean
+  atEnd?: boolean
+  onStep(step: 1 | -1): void
+}
+
+const Stepper = ({ kind, text, atStart, atEnd, onStep }: StepperProps): ReactNode => {
+  const { outline } = usePalette()
+  return (
+    <Row gap={0} style={kind === 'length' && [styles.field, { borderColor: outline }]}>
+      <IconButton
+        icon={KINDS[kind].down}
+        ink="accent"
+        label={t(`stepDown.${kind}`)}
+        disabled={atStart}
+        onPress={() => onStep(-1)}
+      />
+      <Text kind="strong" aria-live="polite" centred grow>
+        {text}
+      </Text>
+      <IconButton
+        icon={KINDS[kind].up}
+        ink="accent"
+        label={t(`stepUp.${kind}`)}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: SIZES.control, paddingHorizontal: 6, borderWidth: 1, borderRadius: RADII.control },
+})
+
+export default Stepper

@@ -1,0 +1,60 @@
+import { allows, eventRefusal, isLive } from '@baylet/rules'
+import type { ReactNode } from 'react'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import Notice from '@/components/ui/Notice'
+import Text from '@/components/ui/Text'
+import { type KnownBooking, useBookingAction } from '@/hooks/useBooking'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+
+interface BookingNoticesProps {
+  booking: KnownBooking
+  now: number
+  onPay(): void
+  onTaken(): void
+}
+
+/** What the driver should know right now. */
+const BookingNotices = ({ booking, now, onPay, onTaken }: BookingNoticesProps): ReactNode => {
+  const { id, takenOutcome, accessNotes } = booking
+  const refund = useBookingAction(() => call('acceptTakenRefund', { id }))
+  const stranded = allows(booking, 'refund_taken', now) && takenOutcome !== 'moved' && takenOutcome
+  return (
+    <>
+      {allows(booking, 'extend', now) && Boolean(booking.walletDue) && (
+        <Notice tone="due" icon="hourglass-top" text={t('extend.waiting')}>
+          <Button small needsServer look="plain" label={t('pay.resume')} onPress={onPay} />
+        </Notice>
+      )}
+      {booking.previousCarPresent && !takenOutcome && (
+        <Notice tone="due" icon="car-crash" text={t('taken.previousCar')}>
+          <Button small needsServer look="plain" label={t('taken.findAnother')} onPress={onTaken} />
+        </Notice>
+      )}
+      {takenOutcome === 'moved' && isLive(booking) && (
+        <Notice tone="free" icon="swap-horiz" text={t('taken.moved', { label: booking.spotLabel ?? '' })} />
+      )}
+      {stranded && (
+        <Notice tone="due" icon="info" text={t(`taken.${stranded}`)}>
+          {stranded === 'refund_offered' && (
+            <Button small needsServer look="plain" label={t('taken.refund')} busy={refund.busy} onPress={refund.run} />
+          )}
+        </Notice>
+      )}
+      {accessNotes && (
+        <Card selected title={t('zone.accessNotes')}>
+          <Text selectable>{accessNotes}</Text>
+        </Card>
+      )}
+      {booking.hasAccessNotes && eventRefusal(booking, 'read_access_notes', now) === 'too_early' && (
+        <Notice tone="confirmed" icon="vpn-key" text={t('booking.notesLater')} />
+      )}
+      {booking.noSignal && isLive(booking) && (
+        <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />
+      )}
+    </>
+  )
+}
+
+export default BookingNotices

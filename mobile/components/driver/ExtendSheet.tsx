@@ -1,0 +1,38 @@
+import { stayOf } from '@baylet/rules'
+import type { Booking } from '@baylet/types'
+import { type ReactNode, useState } from 'react'
+import FormSheet from '@/components/overlay/FormSheet'
+import LengthStepper from '@/components/reserve/LengthStepper'
+import AmountRow from '@/components/ui/AmountRow'
+import type { Action } from '@/hooks/useAction'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+
+interface ExtendSheetProps {
+  booking: Booking
+  now: number
+  extend: Action<number>
+  onClose(): void
+}
+
+const ExtendSheet = ({ booking, now, extend, onClose }: ExtendSheetProps): ReactNode => {
+  const { unit, rate, currency, endAt, timeZone, paymentMethod } = booking
+  const [quantity, setQuantity] = useState(1)
+  const submit = {
+    label: t('extend.by', { length: format.length(unit, quantity) }),
+    busy: extend.busy,
+    onPress: () => extend.run(quantity),
+  }
+  return (
+    <FormSheet title={t('extend.title')} submit={submit} onClose={onClose}>
+      <LengthStepper unit={unit} value={quantity} onChange={setQuantity} />
+      <AmountRow
+        label={t('extend.newEnd')}
+        amount={format.moment(stayOf(Date.parse(endAt), unit, quantity).end, timeZone, now)}
+      />
+      <AmountRow total label={t(`pay.${paymentMethod}`)} amount={format.money(rate * quantity, currency)} />
+    </FormSheet>
+  )
+}
+
+export default ExtendSheet

@@ -1,0 +1,88 @@
+import { rangeOf } from '@baylet/rules'
+import type { ReactNode } from 'react'
+import { spotOf } from '@/components/booking/wording'
+import Sheet from '@/components/overlay/Sheet'
+import AmountRow from '@/components/ui/AmountRow'
+import Button from '@/components/ui/Button'
+import Chip from '@/components/ui/Chip'
+import Row from '@/components/ui/Row'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import { type KnownBooking, useBookingAction } from '@/hooks/useBooking'
+import { useNow } from '@/hooks/useNow'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+import * as PaymentService from '@/services/PaymentService'
+import * as ToastService from '@/services/ToastService'
+import type { Wallet } from '@/types/wallet'
+
+interface PaymentSheetProps {
+  booking: KnownBooking
+  wallet: Wallet
+  onClose(): void
+}
+
+/** Pays for a booking or its pending extension. Closing it keeps the hold. */
+const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNode => {
+  const { id, walletDue = 0, holdExpiresAt, currency } = booking
+  const now = useNow()
+  const extension = booking.extensions?.find(({ paymentStatus }) => paymentStatus === 'pending')
+
+  const pay = useBookingAction(
+    () => PaymentService.pay(wallet, booking, walletDue),
+    (result) => {
+      const paid = extension ? result.endAt !== booking.endAt : result.status === 'confirmed'
+      const failure = result.refundPending > 0 ? 'pay.tooLate' : 'pay.failed'
+      ToastService.show(paid ? 'done' : 'failed', t(paid ? 'pay.done' : failure))
+      onClose()
+    },
+  )
+  const release = useBookingAction(() => call(extension ? 'dropExtension' : 'cancel', { id }), onClose)
+
+  const price = format.money(walletDue, currency)
+  const buttons = (
+    <>
+      <Button
+        needsServer
+        icon="account-balance-wallet"
+        label={t('pay.amount', { price })}
+        busy={pay.busy}
+        disabled={release.busy}
+        onPress={pay.run}
+      />
+      <Button
+        small
+        needsServer
+        look="link"
+        label={t(extension ? 'extend.drop' : 'pay.release')}
+        busy={release.busy}
+        disabled={pay.busy}
+        onPress={release.run}
+      />
+    </>
+  )
+  return (
+    <Sheet steady={pay.busy} title={t('pay.wallet')} footer={buttons} onClose={onClose}>
+      <Stack gap={2}>
+        <Text kind="strong">{format.facts(booking.zoneName, spotOf(booking))}</Text>
+        <Text kind="detail" ink="muted">
+          {extension
+            ? t('extend.line', { length: format.length(booking.unit, extension.addedQuantity) })
+            : format.labelledRange(rangeOf(booking), booking.timeZone)}
+        </Text>
+      </Stack>
+      {holdExpiresAt && (
+        <Row>
+          <Chip
+            icon="hourglass-top"
+            label={t('pay.held', { time: format.duration(Date.parse(holdExpiresAt) - now) })}
+          />
+        </Row>
+      )}
+      <AmountRow total label={t('payment.total')} amount={price} />
+    </Sheet>
+  )
+}
+
+export default PaymentSheet

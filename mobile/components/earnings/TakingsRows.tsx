@@ -1,0 +1,29 @@
+import type { Takings } from '@baylet/types'
+import type { ReactNode } from 'react'
+import AmountRow from '@/components/ui/AmountRow'
+import Stack from '@/components/ui/Stack'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+
+const PARTS = ['wallet', 'cashReceived', 'cashDue', 'refunded'] as const
+
+export const takenOf = ({ wallet, cashReceived }: Takings): number => wallet + cashReceived
+
+const TakingsRows = ({
+  takings,
+  currency,
+}: {
+  takings: Takings & { occupancy: number | null }
+  currency: string
+}): ReactNode => (
+  <Stack gap={6}>
+    {PARTS.map((part) => (
+      <AmountRow key={part} label={t(`earnings.${part}`)} amount={format.money(takings[part], currency)} />
+    ))}
+    {takings.occupancy !== null && (
+      <AmountRow label={t('earnings.occupancy')} amount={format.percent(takings.occupancy)} />
+    )}
+  </Stack>
+)
+
+export default TakingsRows

@@ -1,0 +1,28 @@
+import type { ReactNode, Ref } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { COLUMN, SIZES } from '@/config/theme.config'
+import PullToRefresh from './PullToRefresh'
+
+interface ColumnProps {
+  ref?: Ref<ScrollView>
+  children: ReactNode
+  reload?(): Promise<unknown>
+}
+
+/** A screen's scrolling content. */
+const Column = ({ ref, children, reload }: ColumnProps): ReactNode => (
+  <ScrollView
+    ref={ref}
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    refreshControl={reload && <PullToRefresh reload={reload} />}
+    contentContainerStyle={[styles.content, { paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }]}
+  >
+    {children}
+  </ScrollView>
+)
+
+const styles = StyleSheet.create({ content: { ...COLUMN, flexGrow: 1, gap: SIZES.gap } })
+
+export default Column

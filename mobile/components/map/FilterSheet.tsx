@@ -1,0 +1,76 @@
+import { plainMoney } from '@baylet/rules'
+import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
+import type { ReactNode } from 'react'
+import * as z from 'zod'
+import ChipChoice from '@/components/choice/ChipChoice'
+import SwitchRow from '@/components/choice/SwitchRow'
+import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'
+import TextField from '@/components/form/TextField'
+import { sizeOptions, typeOptions } from '@/components/listing/spotKinds'
+import FormSheet from '@/components/overlay/FormSheet'
+import Button from '@/components/ui/Button'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import { ANYTHING_NOW, useSearch } from '@/context/SearchContext'
+import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
+import { t } from '@/lang/i18n'
+
+const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void }): ReactNode => {
+  const [{ stay, spot, zone }, setSearch] = useSearch()
+  const { control, handleSubmit } = useSchemaForm(
+    z.object({
+      type: z.enum(SPOT_TYPES).nullable(),
+      size: z.enum(SPOT_SIZES).nullable(),
+      maxPrice: optionalTypedPrice(currency),
+      covered: z.boolean(),
+      stepFree: z.boolean(),
+    }),
+    {
+      type: spot.type ?? null,
+      size: spot.size ?? null,
+      maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
+      covered: zone.covered ?? false,
+      stepFree: zone.stepFree ?? false,
+    },
+  )
+
+  const apply = handleSubmit(({ type, size, maxPrice, covered, stepFree }) => {
+    setSearch({
+      stay,
+      spot: { type: type ?? undefined, size: size ?? undefined, maxPrice },
+      zone: { covered: covered || undefined, stepFree: stepFree || undefined },
+    })
+    onClose()
+  })
+  const clear = (): void => {
+    setSearch({ ...ANYTHING_NOW, stay })
+    onClose()
+  }
+
+  const any = { value: null, label: t('filter.any') }
+  return (
+    <FormSheet title={t('filter.title')} submit={{ label: t('filter.apply'), onPress: apply }} onClose={onClose}>
+      <Text kind="label" ink="muted">
+        {t('spot.type')}
+      </Text>
+      <ChipChoice label={t('spot.type')} options={[any, ...typeOptions()]} {...useField(control, 'type')} />
+      <Text kind="label" ink="muted">
+        {t('spot.size')}
+      </Text>
+      <ChipChoice label={t('spot.size')} options={[any, ...sizeOptions()]} {...useField(control, 'size')} />
+      <TextField
+        control={control}
+        name="maxPrice"
+        label={t(stay ? 'filter.topTotal' : 'filter.topHourly', { currency })}
+        {...MONEY_INPUT}
+      />
+      <Stack gap={0}>
+        <SwitchRow icon="roofing" label={t('zone.covered')} {...useField(control, 'covered')} />
+        <SwitchRow icon="accessible-forward" label={t('zone.stepFree')} {...useField(control, 'stepFree')} />
+        <Button small look="link" label={t('filter.clear')} onPress={clear} />
+      </Stack>
+    </FormSheet>
+  )
+}
+
+export default FilterSheet

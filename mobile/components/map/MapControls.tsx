@@ -1,0 +1,111 @@
+import type { Place } from '@baylet/types'
+import { type ReactNode, useState } from 'react'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import ToggleChip from '@/components/choice/ToggleChip'
+import SearchBox from '@/components/form/SearchBox'
+import Card from '@/components/ui/Card'
+import Row from '@/components/ui/Row'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import { COLUMN, FLOATING, SIZES } from '@/config/theme.config'
+import { filterCount, useSearch } from '@/context/SearchContext'
+import { useAddresses } from '@/hooks/useAddresses'
+import { useNow } from '@/hooks/useNow'
+import { useRead } from '@/hooks/useRead'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { messageOf } from '@/services/apiClient'
+import type { Position } from '@/types/map'
+import FilterSheet from './FilterSheet'
+import Suggestions from './Suggestions'
+import WhenSheet from './WhenSheet'
+
+interface MapControlsProps {
+  near: Position | null
+  timeZone: string
+  /** Shown under the chips. */
+  children: ReactNode
+  onPlace(place: Place): void
+}
+
+/** Where, when and what: the controls that float at the top of the map. */
+const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): ReactNode => {
+  const [search] = useSearch()
+  const { stay } = search
+  const now = useNow()
+  const currency = useRead('health', {}).data?.currency
+  const [{ text, typing }, setBox] = useState({ text: '', typing: false })
+  const [sheet, setSheet] = useState<'when' | 'filters' | null>(null)
+  const { data: places, error } = useAddresses(typing ? text : '', near)
+  const suggesting = typing && Boolean(places ?? error)
+  const filters = filterCount(search)
+
+  const pick = (place?: Place): void => {
+    if (place) {
+      Keyboard.dismiss()
+      setBox({ text: place.label, typing: false })
+      onPlace(place)
+    }
+  }
+
+  return (
+    <Stack gap={8} style={[styles.controls, suggesting && styles.overSheet]}>
+      <SearchBox
+        label={t('map.search')}
+        value={text}
+        maxLength={200}
+        style={FLOATING}
+        onChange={(typed) => setBox({ text: typed, typing: true })}
+        onSubmitEditing={() => pick(places?.[0])}
+      />
+      {suggesting ? (
+        <Card flush style={styles.suggestions}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {places?.length ? (
+              <Suggestions places={places} onPick={pick} />
+            ) : (
+              <Text role="status" kind="detail" ink="muted" style={styles.none}>
+                {places ? t('map.noAddress') : messageOf(error)}
+              </Text>
+            )}
+          </ScrollView>
+        </Card>
+      ) : (
+        <>
+          <Row wrap gap={8} style={styles.chips}>
+            <ToggleChip
+              role="button"
+              icon="schedule"
+              on={stay !== null}
+              label={stay ? format.stay(stay, timeZone, now) : t('stay.now')}
+              accessibilityHint={t('stay.when')}
+              style={FLOATING}
+              onPress={() => setSheet('when')}
+            />
+            <ToggleChip
+              role="button"
+              icon="tune"
+              on={filters > 0}
+              label={format.facts(t('filter.title'), filters > 0 && String(filters))}
+              style={FLOATING}
+              onPress={() => setSheet('filters')}
+            />
+          </Row>
+          {children}
+        </>
+      )}
+      {sheet === 'when' && <WhenSheet timeZone={timeZone} onClose={() => setSheet(null)} />}
+      {sheet === 'filters' && currency && <FilterSheet currency={currency} onClose={() => setSheet(null)} />}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { ...COLUMN, position: 'absolute', maxHeight: '100%', padding: 12, pointerEvents: 'box-none' },
+  overSheet: { zIndex: 1 },
+  chips: { alignSelf: 'flex-start' },
+  suggestions: { ...FLOATING, flexShrink: 1 },
+  none: { padding: SIZES.inset },
+})
+
+export default MapControls

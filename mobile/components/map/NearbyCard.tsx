@@ -1,0 +1,63 @@
+import type { NearbyZone } from '@baylet/types'
+import { useNavigation } from '@react-navigation/native'
+import { memo, type ReactNode } from 'react'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import Pill from '@/components/ui/Pill'
+import Row from '@/components/ui/Row'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { remember } from '@/services/queryClient'
+import type { Navigation } from '@/types/navigation'
+import { vacancyOf } from './vacancy'
+
+interface NearbyCardProps {
+  zone: NearbyZone
+  /** What the price is for. */
+  priceNote: string
+  selected: boolean
+}
+
+const NearbyCard = ({ zone, priceNote, selected }: NearbyCardProps): ReactNode => {
+  const navigation = useNavigation<Navigation>()
+  const open = (): void => {
+    remember('readZone', zone)
+    navigation.navigate('Zone', { id: zone.id })
+  }
+  return (
+    <Card selected={selected}>
+      <Row top>
+        <Stack grow gap={2}>
+          <Text kind="section" numberOfLines={2}>
+            {zone.name}
+          </Text>
+          <Text kind="detail" ink="muted" numberOfLines={1}>
+            {format.facts(format.distance(zone.distance), zone.address)}
+          </Text>
+        </Stack>
+        {zone.lowestPrice !== null && (
+          <Stack end gap={0}>
+            <Text kind="price">{format.money(zone.lowestPrice, zone.currency)}</Text>
+            <Text kind="caption" ink="muted">
+              {priceNote}
+            </Text>
+          </Stack>
+        )}
+      </Row>
+      <Row spread wrap>
+        <Pill {...vacancyOf(zone)} />
+        <Button
+          small
+          look={selected ? 'main' : 'second'}
+          label={t('map.viewSpots')}
+          aria-label={`${t('map.viewSpots')}: ${zone.name}`}
+          onPress={open}
+        />
+      </Row>
+    </Card>
+  )
+}
+
+export default memo(NearbyCard)

@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from 'react'
+import FormSheet from '@/components/overlay/FormSheet'
+import StayFields, { startProblem } from '@/components/reserve/StayFields'
+import Button from '@/components/ui/Button'
+import { useSearch } from '@/context/SearchContext'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+import * as StayService from '@/services/StayService'
+import type { Stay } from '@/types/stay'
+
+const WhenSheet = ({ timeZone, onClose }: { timeZone: string; onClose(): void }): ReactNode => {
+  const [search, setSearch] = useSearch()
+  const [draft, setDraft] = useState(search.stay ?? StayService.NEXT_HOUR)
+  const problem = startProblem(draft, useNow())
+  const apply = (stay: Stay | null): void => {
+    setSearch({ ...search, stay })
+    onClose()
+  }
+  return (
+    <FormSheet
+      title={t('stay.when')}
+      submit={{ label: t('filter.apply'), disabled: Boolean(problem), onPress: () => apply(draft) }}
+      onClose={onClose}
+    >
+      <StayFields value={draft} timeZone={timeZone} onChange={setDraft} />
+      {search.stay && <Button small look="link" label={t('stay.clear')} onPress={() => apply(null)} />}
+    </FormSheet>
+  )
+}
+
+export default WhenSheet

@@ -1,0 +1,15 @@
+import type { NearbyZone } from '@baylet/types'
+import type { Tone } from '@/config/theme.config'
+import { t } from '@/lang/i18n'
+
+export const vacancyOf = ({ totalSpots, freeSpots, closed }: NearbyZone): { tone: Tone; label: string } => {
+  const free = t('map.free', { count: freeSpots })
+  if (totalSpots === 0) {
+    return { tone: 'expired', label: t('map.noSpots') }
+  }
+  if (closed) {
+    // Free spots in a closed zone can still be booked by the day, or for later.
+    return { tone: 'expired', label: freeSpots > 0 ? `${t('map.closedNow')} · ${free}` : t('map.closed') }
+  }
+  return freeSpots > 0 ? { tone: 'free', label: free } : { tone: 'expired', label: t('map.full') }
+}

@@ -1,0 +1,33 @@
+import { type ComponentProps, type ReactNode, useState } from 'react'
+import { Portal } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast from 'react-native-toast-message'
+import { SIZES } from '@/config/theme.config'
+import { ConfirmContext, type Question } from '@/context/ConfirmContext'
+import { SheetContext } from '@/context/SheetContext'
+import ConfirmSheet from './ConfirmSheet'
+import Layer from './Layer'
+import ToastCard from './ToastCard'
+
+const card = (params: ComponentProps<typeof ToastCard>): ReactNode => <ToastCard {...params} />
+const TOASTS = { done: card, failed: card, news: card }
+
+/** Draws sheets, questions and toasts over the screens. */
+const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => {
+  const sheets = useState<string[]>([])
+  const [question, setQuestion] = useState<Question | null>(null)
+  const { top } = useSafeAreaInsets()
+  return (
+    <SheetContext value={sheets}>
+      <ConfirmContext value={setQuestion}>
+        <Portal.Host>
+          <Layer covered={sheets[0].length > 0}>{children}</Layer>
+          {question && <ConfirmSheet question={question} onClose={() => setQuestion(null)} />}
+        </Portal.Host>
+        <Toast type="done" config={TOASTS} topOffset={top + SIZES.header + 8} />
+      </ConfirmContext>
+    </SheetContext>
+  )
+}
+
+export default OverlayHost

@@ -1,0 +1,129 @@
+import { type ReactNode, use, useEffect, useId } from 'react'
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native'
+import { Portal } from 'react-native-paper'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import IconButton from '@/components/ui/IconButton'
+import Row from '@/components/ui/Row'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import { FLOATING, RADII, SIZES } from '@/config/theme.config'
+import { FocusContext } from '@/context/FocusContext'
+import { usePalette } from '@/context/PaletteContext'
+import { SheetContext } from '@/context/SheetContext'
+import { t } from '@/lang/i18n'
+import Layer from './Layer'
+
+interface SheetProps {
+  title: string
+  /** For rows that reach from edge to edge. */
+  flush?: boolean
+  /** A stray tap beside it does not close it. */
+  steady?: boolean
+  /** Stays in sight while the rest scrolls. */
+  footer?: ReactNode
+  children: ReactNode
+  onClose(): void
+}
+
+const RISE = { from: { transform: [{ translateY: 48 }] } }
+
+const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps): ReactNode => {
+  const id = useId()
+  const [open, setOpen] = use(SheetContext)
+  const { card, scrim } = usePalette()
+  const { top, bottom } = useSafeAreaInsets()
+  const rise = useReducedMotion() ? null : { animationName: RISE, animationDuration: 160 }
+
+  useEffect(() => {
+    setOpen((ids) => [...ids, id])
+    return () => {
+      Keyboard.dismiss()
+      setOpen((ids) => ids.filter((each) => each !== id))
+    }
+  }, [id, setOpen])
+
+  const covered = open.includes(id) && open.at(-1) !== id
+  useEffect(() => {
+    if (Platform.OS !== 'android' || covered) {
+      return
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose()
+      return true
+    })
+    return () => subscription.remove()
+  }, [covered, onClose])
+
+  return (
+    <Layer covered={covered}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+        onPress={steady ? Keyboard.dismiss : onClose}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, rise, { backgroundColor: card }]}
+        >
+          <Row style={styles.header}>
+            <Text kind="name" level={2} grow>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Stack gap={8} style={styles.content}>
+              {footer}
+            </Stack>
+          )}
+          <View style={{ height: bottom + 8 }} />
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Layer>
+  )
+}
+
+/**
+ * Open while mounted, and out of sight while its screen is. It is no native modal, so toasts, other sheets and the
+ * sign-in prompt can all come over it.
+ */
+const Sheet = (props: SheetProps): ReactNode =>
+  use(FocusContext) && (
+    <Portal>
+      <Panel {...props} />
+    </Portal>
+  )
+
+const styles = StyleSheet.create({
+  room: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  sheet: {
+    ...FLOATING,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.column,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  header: { paddingLeft: SIZES.gutter, paddingRight: 6, paddingTop: 10 },
+  content: { paddingHorizontal: SIZES.gutter, paddingVertical: 8, gap: 12 },
+})
+
+export default Sheet

@@ -1,0 +1,58 @@
+import { START_HORIZON, startRefusal } from '@baylet/rules'
+import { MAX_QUANTITY, UNITS } from '@baylet/types'
+import type { ReactNode } from 'react'
+import Segments from '@/components/choice/Segments'
+import MomentField from '@/components/form/MomentField'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+import * as StayService from '@/services/StayService'
+import type { Stay } from '@/types/stay'
+import LengthStepper from './LengthStepper'
+
+export const startProblem = (stay: Stay, now: number): string | undefined => {
+  const refusal = startRefusal(StayService.toRange(stay, now).start, now)
+  return refusal ? t(`stay.${refusal}`) : undefined
+}
+
+const StayFields = ({
+  value: stay,
+  timeZone,
+  onChange,
+}: {
+  value: Stay
+  timeZone: string
+  onChange(stay: Stay): void
+}): ReactNode => {
+  const now = useNow()
+  const change = (part: Partial<Stay>): void => onChange({ ...stay, ...part })
+  return (
+    <>
+      <Segments
+        label={t('stay.start')}
+        options={[false, true].map((value) => ({ value, label: t(value ? 'stay.later' : 'stay.now') }))}
+        value={stay.startAt !== null}
+        onChange={(later) => change({ startAt: later ? (stay.startAt ?? StayService.nextFullHour(now)) : null })}
+      />
+      {stay.startAt && (
+        <MomentField
+          edge="start"
+          value={stay.startAt}
+          timeZone={timeZone}
+          earliest={now}
+          latest={now + START_HORIZON}
+          error={startProblem(stay, now)}
+          onChange={(startAt) => change({ startAt })}
+        />
+      )}
+      <Segments
+        label={t('stay.unit')}
+        options={UNITS.map((value) => ({ value, label: t(`stay.${value}`) }))}
+        value={stay.unit}
+        onChange={(unit) => change({ unit, quantity: Math.min(stay.quantity, MAX_QUANTITY[unit]) })}
+      />
+      <LengthStepper unit={stay.unit} value={stay.quantity} onChange={(quantity) => change({ quantity })} />
+    </>
+  )
+}
+
+export default StayFields

@@ -1,0 +1,138 @@
+import { HOUR, localDate, rangeOf, toIso } from '@baylet/rules'
+import type { Spot, Zone } from '@baylet/types'
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import Segments from '@/components/choice/Segments'
+import SelectField from '@/components/choice/SelectField'
+import WeekdayPicker from '@/components/choice/WeekdayPicker'
+import DateField from '@/components/form/DateField'
+import FieldNote from '@/components/form/FieldNote'
+import Form from '@/components/form/Form'
+import MomentField from '@/components/form/MomentField'
+import Column from '@/components/layout/Column'
+import Footer from '@/components/layout/Footer'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import MenuRow from '@/components/ui/MenuRow'
+import Row from '@/components/ui/Row'
+import Text from '@/components/ui/Text'
+import { useNow } from '@/hooks/useNow'
+import { useSave } from '@/hooks/useSave'
+import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+import * as StayService from '@/services/StayService'
+import type { Navigation } from '@/types/navigation'
+import { blockFormSchema } from './blockFormSchema'
+
+interface BlockFormProps {
+  zone: Zone
+  spots: Spot[]
+  /** Undefined for the whole zone. */
+  spotId: string | undefined
+}
+
+const BlockForm = ({ zone: { id, name, timeZone }, spots, spotId }: BlockFormProps): ReactNode => {
+  const navigation = useNavigation<Navigation>()
+  const now = useNow()
+  const form = useSchemaForm(blockFormSchema(localDate(now, timeZone), timeZone), {
+    weekly: false,
+    startAt: StayService.nextFullHour(now),
+    endAt: StayService.nextFullHour(now + 3 * HOUR),
+    weekdays: [],
+    from: '18:00',
+    to: '22:00',
+  })
+  const { control } = form
+  const weekly = useField(control, 'weekly')
+  const start = useField(control, 'startAt')
+  const end = useField(control, 'endAt')
+  const weekdays = useField(control, 'weekdays')
+  const from = useField(control, 'from')
+  const to = useField(control, 'to')
+
+  const save = useSave(
+    form,
+    (body) => (spotId ? call('blockSpot', { id: spotId, body }) : call('blockZone', { id, body })),
+    t('blocks.done'),
+  )
+  const clashes = save.refusal?.clashes
+
+  const moveStart = (startAt: string): void => {
+    end.onChange(toIso(Date.parse(end.value) + Date.parse(startAt) - Date.parse(start.value)))
+    start.onChange(startAt)
+  }
+
+  return (
+    <Form>
+      <Column>
+        <Card title={name}>
+          <SelectField
+            label={t('blocks.what')}
+            options={[
+              { value: undefined, label: t('blocks.wholeZone') },
+              ...spots.map(({ id: value, label }) => ({ value, label: t('spot.named', { label }) })),
+            ]}
+            value={spotId}
+            onChange={(value) => navigation.setParams({ spotId: value })}
+          />
+          <Segments
+            label={t('blocks.howOften')}
+            options={[false, true].map((value) => ({ value, label: t(value ? 'blocks.weekly' : 'blocks.once') }))}
+            {...weekly}
+          />
+          {weekly.value ? (
+            <>
+              <WeekdayPicker {...weekdays} />
+              <FieldNote error={weekdays.error} />
+              <Row top gap={8}>
+                <DateField grow mode="time" label={t('time.startTime')} {...from} />
+                <DateField grow mode="time" label={t('time.endTime')} {...to} />
+              </Row>
+              <FieldNote
+                error={end.error}
+                hint={format.facts(to.value <= from.value && t('blocks.nextDay'), format.timeZoneNote(timeZone, now))}
+              />
+            </>
+          ) : (
+            <>
+              <MomentField edge="start" timeZone={timeZone} earliest={now} {...start} onChange={moveStart} />
+              <MomentField edge="end" timeZone={timeZone} earliest={now} {...end} />
+            </>
+          )}
+        </Card>
+        {clashes ? (
+          <Card flush selected title={t('blocks.clashes')}>
+            {clashes.map((clash) => (
+              <MenuRow
+                key={clash.bookingId}
+                opens
+                label={format.range(rangeOf(clash), timeZone)}
+                detail={format.facts(t('spot.named', { label: clash.spotLabel }), clash.driverName)}
+                onPress={() => navigation.navigate('Booking', { id: clash.bookingId })}
+              />
+            ))}
+          </Card>
+        ) : (
+          <Text kind="detail" ink="muted">
+            {t('blocks.hint')}
+          </Text>
+        )}
+      </Column>
+      <Footer>
+        {clashes && weekly.value && (
+          <Button
+            small
+            look="second"
+            label={t('blocks.skipClashes')}
+            onPress={form.handleSubmit((body) => save.run({ ...body, skipClashes: true }))}
+          />
+        )}
+        <Button label={t('blocks.submit')} busy={save.busy} onPress={form.handleSubmit(save.run)} />
+      </Footer>
+    </Form>
+  )
+}
+
+export default BlockForm

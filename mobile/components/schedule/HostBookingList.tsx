@@ -1,0 +1,52 @@
+import { HOST_FILTERS, type HostFilter } from '@baylet/types'
+import { type ReactNode, useState } from 'react'
+import { ScrollView } from 'react-native'
+import BookingCard from '@/components/booking/BookingCard'
+import ChipChoice from '@/components/choice/ChipChoice'
+import SearchBox from '@/components/form/SearchBox'
+import PagedList from '@/components/layout/PagedList'
+import Toolbar from '@/components/layout/Toolbar'
+import { useNow } from '@/hooks/useNow'
+import { useList } from '@/hooks/useRead'
+import { useSettled } from '@/hooks/useSettled'
+import { t } from '@/lang/i18n'
+
+const HostBookingList = ({ pollMs }: { pollMs: number }): ReactNode => {
+  const now = useNow()
+  const [text, setText] = useState('')
+  const [filter, setFilter] = useState<HostFilter>()
+  const q = useSettled(text.trim())
+  const bookings = useList('listHostBookings', { query: { q, filter } }, { pollMs, keepPrevious: true })
+  const filters = [undefined, ...HOST_FILTERS].map((value) => ({ value, label: t(`hostFilter.${value ?? 'all'}`) }))
+
+  const showAll = (): void => {
+    setText('')
+    setFilter(undefined)
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <SearchBox label={t('hosting.search')} value={text} maxLength={60} onChange={setText} />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+          <ChipChoice label={t('filter.title')} options={filters} value={filter} onChange={setFilter} />
+        </ScrollView>
+      </Toolbar>
+      <PagedList
+        source={bookings}
+        renderItem={({ item }) => <BookingCard forHost booking={item} now={now} />}
+        empty={
+          q || filter
+            ? {
+                icon: 'search-off',
+                title: t('hosting.noMatch'),
+                action: { label: t('filter.clear'), onPress: showAll },
+              }
+            : { icon: 'event-note', title: t('bookings.none'), body: t('hosting.noneBody') }
+        }
+      />
+    </>
+  )
+}
+
+export default HostBookingList

@@ -1,0 +1,85 @@
+import { localDate, rangeOf, shiftDate } from '@baylet/rules'
+import type { TimelineRow, Zone } from '@baylet/types'
+import { useNavigation } from '@react-navigation/native'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import SelectField from '@/components/choice/SelectField'
+import Stepper from '@/components/choice/Stepper'
+import FieldNote from '@/components/form/FieldNote'
+import { zoneOptions } from '@/components/host/ZoneFilter'
+import PagedList from '@/components/layout/PagedList'
+import Toolbar from '@/components/layout/Toolbar'
+import HourRuler from '@/components/listing/HourRuler'
+import MenuSheet from '@/components/overlay/MenuSheet'
+import { useNow } from '@/hooks/useNow'
+import { useList } from '@/hooks/useRead'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import type { Navigation } from '@/types/navigation'
+import TimelineLane, { LABEL_WIDTH, lookOf } from './TimelineLane'
+
+const Timeline = ({ zones, pollMs }: { zones: Zone[]; pollMs: number }): ReactNode => {
+  const navigation = useNavigation<Navigation>()
+  const now = useNow()
+  const [chosenId, setChosenId] = useState(zones[0].id)
+  const [daysAhead, setDaysAhead] = useState(0)
+  const [open, setOpen] = useState<TimelineRow | null>(null)
+
+  const { id: zoneId, timeZone } = zones.find((zone) => zone.id === chosenId) ?? zones[0]
+  const today = localDate(now, timeZone)
+  const date = shiftDate(today, daysAhead)
+  const rows = useList('readTimeline', { id: zoneId, query: { date, limit: 100 } }, { pollMs })
+
+  return (
+    <>
+      <Toolbar>
+        <SelectField small label={t('zone.one')} options={zoneOptions(zones)} value={zoneId} onChange={setChosenId} />
+        <Stepper kind="day" text={format.date(date, today)} onStep={(step) => setDaysAhead(daysAhead + step)} />
+        <FieldNote hint={format.timeZoneNote(timeZone, now)} />
+        <View style={styles.ruler}>
+          <HourRuler date={date} timeZone={timeZone} />
+        </View>
+      </Toolbar>
+      <PagedList
+        tight
+        source={rows}
+        keyOf={(row) => row.spotId}
+        renderItem={({ item }) => (
+          <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
+        )}
+        empty={{
+          icon: 'local-parking',
+          title: t('map.noSpots'),
+          action: { label: t('zones.addSpots'), onPress: () => navigation.navigate('SpotForm', { zoneId }) },
+        }}
+      />
+      {open && (
+        <MenuSheet
+          title={t('spot.named', { label: open.label })}
+          onClose={() => setOpen(null)}
+          items={[
+            ...open.entries.map((entry) => ({
+              opens: true,
+              icon: lookOf(entry, now).icon,
+              label: format.range(rangeOf(entry), timeZone),
+              detail: lookOf(entry, now).label,
+              onPress: () =>
+                entry.kind === 'block'
+                  ? navigation.navigate('Blocks', { zoneId, spotId: open.spotId })
+                  : navigation.navigate('Booking', { id: entry.id }),
+            })),
+            {
+              icon: 'event-busy',
+              label: t('blocks.add'),
+              onPress: () => navigation.navigate('BlockForm', { zoneId, spotId: open.spotId }),
+            },
+          ]}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ ruler: { marginLeft: LABEL_WIDTH } })
+
+export default Timeline

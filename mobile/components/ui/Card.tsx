@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { RADII, SIZES } from '@/config/theme.config'
+import { usePalette } from '@/context/PaletteContext'
+import Text from './Text'
+import Touchable from './Touchable'
+
+interface CardProps {
+  title?: string
+  /** For rows that reach from edge to edge. */
+  flush?: boolean
+  selected?: boolean
+  style?: StyleProp<ViewStyle>
+  children: ReactNode
+  onPress?(): void
+}
+
+const Card = ({ title, flush, selected, style, children, onPress }: CardProps): ReactNode => {
+  const palette = usePalette()
+  const look = [
+    styles.card,
+    !flush && styles.padded,
+    { backgroundColor: palette.card, borderColor: selected ? palette.accent : palette.border },
+    style,
+  ]
+  if (onPress) {
+    return (
+      <Touchable style={look} onPress={onPress}>
+        {children}
+      </Touchable>
+    )
+  }
+  return (
+    <View style={look}>
+      {title && (
+        <Text kind="section" level={2} style={flush && styles.flushTitle}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: RADII.card, overflow: 'hidden' },
+  padded: { padding: SIZES.inset, gap: SIZES.gap },
+  flushTitle: { padding: SIZES.inset, paddingBottom: 4 },
+})
+
+export default Card

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { RADII, type Tone } from '@/config/theme.config'
+import { usePalette } from '@/context/PaletteContext'
+import Text from './Text'
+
+const Pill = ({ tone, label }: { tone: Tone; label: string }): ReactNode => {
+  const { fill, text } = usePalette().tones[tone]
+  return (
+    <View style={[styles.pill, { backgroundColor: fill }]}>
+      <Text kind="label" style={{ color: text }}>
+        {label}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  pill: { minHeight: 28, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 11, borderRadius: RADII.pill },
+})
+
+export default Pill

@@ -1,0 +1,27 @@
+import type { SpotSize, SpotType } from '@baylet/types'
+import { createContext, type ReactNode, use, useMemo, useState } from 'react'
+import type { Stay } from '@/types/stay'
+
+/** What the driver is looking for. It carries from the Map through to the Booking Form. */
+export interface Search {
+  /** Null shows what is free now, at hourly prices. */
+  stay: Stay | null
+  spot: { type?: SpotType; size?: SpotSize; maxPrice?: number }
+  zone: { covered?: true; stepFree?: true }
+}
+
+export const ANYTHING_NOW: Search = { stay: null, spot: {}, zone: {} }
+
+export const filterCount = ({ spot, zone }: Search): number =>
+  Object.values({ ...spot, ...zone }).filter((value) => value !== undefined).length
+
+type SearchValue = [Search, (search: Search) => void]
+
+const SearchContext = createContext<SearchValue | null>(null)
+
+export const useSearch = (): SearchValue => use(SearchContext) as SearchValue
+
+export const SearchProvider = ({ children }: { children: ReactNode }): ReactNode => {
+  const [search, setSearch] = useState(ANYTHING_NOW)
+  return <SearchContext value={useMemo((): SearchValue => [search, setSearch], [search])}>{children}</SearchContext>
+}

@@ -1,0 +1,35 @@
+import { DEFAULT_RADIUS, MAX_PAGE_SIZE, type NearbyZone } from '@baylet/types'
+import { useMemo } from 'react'
+import { useSearch } from '@/context/SearchContext'
+import { cachedLists, itemsOf } from '@/services/queryClient'
+import type { Position } from '@/types/map'
+import type { Stay } from '@/types/stay'
+import { useOnline } from './useOnline'
+import { type Loadable, useList } from './useRead'
+
+const POLL_MS = 60_000
+
+/** Where the map last looked, also before a restart. */
+export const lastCentre = (): Position | null => {
+  const { lat, lng } = cachedLists('findZones')[0]?.request.query ?? {}
+  return lat === undefined || lng === undefined ? null : { lat, lng }
+}
+
+export interface Nearby extends Loadable<NearbyZone[]> {
+  /** The stay that the prices in `data` are for. */
+  stay: Stay | null
+}
+
+/** Every zone in the radius that fits the search. While they load, and offline, the last results stand in. */
+export const useNearby = (centre: Position | null): Nearby => {
+  const [{ stay, spot, zone }] = useSearch()
+  const query = { ...centre, radius: DEFAULT_RADIUS, limit: MAX_PAGE_SIZE, ...spot, ...zone }
+  const zones = useList('findZones', { query, stay }, { enabled: centre !== null, whole: true, pollMs: POLL_MS })
+  const failed = useOnline() && Boolean(zones.error)
+  const last = zones.data || failed ? undefined : cachedLists('findZones').at(0)
+  const lastData = last?.data
+  const lastZones = useMemo(() => itemsOf(lastData), [lastData])
+  return last
+    ? { ...zones, data: lastZones, updatedAt: last.updatedAt, outdated: true, stay: last.request.stay ?? null }
+    : { ...zones, stay }
+}

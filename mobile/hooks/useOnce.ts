@@ -1,0 +1,33 @@
+import type { Reply } from '@baylet/types'
+import { randomUUID } from 'expo-crypto'
+import { useRef } from 'react'
+import { call, isDefinite, type Request } from '@/services/apiClient'
+
+type Once = <Name extends 'reserve' | 'reserveSeries' | 'extend'>(
+  wish: string,
+  name: Name,
+  request: Request<Name>,
+) => Promise<Reply<Name>>
+
+/**
+ * After a lost reply, the same wish sends the very same request again under the same Idempotency-Key, even though
+ * "Now" has moved on. Any definite answer ends that.
+ */
+export const useOnce = (): Once => {
+  const unanswered = useRef<{ wish: string; request: unknown } | null>(null)
+  return async (wish, name, request) => {
+    if (unanswered.current?.wish !== wish) {
+      unanswered.current = { wish, request: { ...request, idempotencyKey: randomUUID() } }
+    }
+    try {
+      const reply = await call(name, unanswered.current.request as typeof request)
+      unanswered.current = null
+      return reply
+    } catch (error) {
+      if (isDefinite(error)) {
+        unanswered.current = null
+      }
+      throw error
+    }
+  }
+}

@@ -1,0 +1,116 @@
+import { MAX_PAGE_SIZE, type Page, type Reply, type RouteName, routes } from '@baylet/types'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { use, useEffect, useMemo } from 'react'
+import { useAuth } from '@/context/AuthContext'
+import { FocusContext } from '@/context/FocusContext'
+import { type ItemOf, itemsOf, type ListName, type Read, read } from '@/services/queryClient'
+
+export interface Loadable<Data> {
+  data: Data | undefined
+  error: unknown
+  /** By the phone's clock; 0 without data. */
+  updatedAt: number
+  /** The route is for signed-in users, and nobody is. */
+  needsUser: boolean
+  /** The data is that of the request before. */
+  outdated: boolean
+  reload(): Promise<unknown>
+}
+
+export interface Listing<Item, FirstPage = unknown> extends Loadable<Item[]> {
+  firstPage: FirstPage | undefined
+  hasMore: boolean
+  loadMore(): void
+}
+
+interface Options {
+  enabled?: boolean
+  pollMs?: number
+  /** Goes on showing the last reply while a changed request loads. */
+  keepPrevious?: boolean
+}
+
+interface Shared {
+  needsUser: boolean
+  options: {
+    queryKey: unknown[]
+    enabled: boolean
+    subscribed: boolean
+    refetchInterval?: number
+    placeholderData?: typeof keepPreviousData
+  }
+}
+
+/** A screen that is out of sight asks for nothing, and catches up when it is back. */
+const useShared = (name: RouteName, request: object, { enabled = true, pollMs, keepPrevious }: Options): Shared => {
+  const needsUser = useAuth().user === null && routes[name].access !== 'guest'
+  return {
+    needsUser,
+    options: {
+      queryKey: [name, request],
+      enabled: enabled && !needsUser,
+      subscribed: use(FocusContext),
+      refetchInterval: pollMs,
+      placeholderData: keepPrevious && !needsUser ? keepPreviousData : undefined,
+    },
+  }
+}
+
+export const useRead = <Name extends RouteName>(
+  name: Name,
+  request: Read<Name>,
+  settings: Options = {},
+): Loadable<Reply<Name>> => {
+  const { needsUser, options } = useShared(name, request, settings)
+  const query = useQuery<unknown>({ ...options, queryFn: () => read(name, request) })
+  const { error, dataUpdatedAt: updatedAt, isPlaceholderData: outdated, refetch: reload } = query
+  return { data: query.data as Reply<Name> | undefined, error, updatedAt, outdated, needsUser, reload }
+}
+
+/** A list, a page at a time; or with `whole`, every page without being asked. */
+export const useList = <Name extends ListName>(
+  name: Name,
+  request: Read<Name>,
+  settings: Options & { whole?: boolean } = {},
+): Listing<ItemOf<Name>, Reply<Name>> => {
+  const { needsUser, options } = useShared(name, request, settings)
+  const query = useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam }) => read(name, request, pageParam) as Promise<Page<ItemOf<Name>>>,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  })
+  const {
+    data,
+    error,
+    dataUpdatedAt: updatedAt,
+    isPlaceholderData: outdated,
+    refetch: reload,
+    hasNextPage: hasMore,
+    fetchNextPage,
+  } = query
+
+  const wantsRest = settings.whole && hasMore && !error
+  useEffect(() => {
+    if (wantsRest) {
+      void fetchNextPage({ cancelRefetch: false })
+    }
+  }, [wantsRest, updatedAt, fetchNextPage])
+
+  return {
+    data: useMemo(() => itemsOf(data), [data]),
+    firstPage: data?.pages[0] as Reply<Name> | undefined,
+    error,
+    updatedAt,
+    outdated,
+    needsUser,
+    reload,
+    hasMore,
+    loadMore: () => hasMore && void fetchNextPage({ cancelRefetch: false }),
+  }
+}
+
+/** All of one of the user's own short lists. */
+export const useOwn = <Name extends 'listOwnZones' | 'listVehicles' | 'listSavedZones'>(
+  name: Name,
+): Listing<ItemOf<Name>> => useList(name, { query: { limit: MAX_PAGE_SIZE } } as unknown as Read<Name>, { whole: true })

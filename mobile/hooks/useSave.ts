@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native'
+import type { FieldValues, UseFormReturn } from 'react-hook-form'
+import { type Action, useAction } from './useAction'
+import { useLeaveGuard } from './useLeaveGuard'
+
+/** For a form that fills a screen: guards its changes until they are saved, and then goes back. */
+export const useSave = <Typed extends FieldValues, Parsed>(
+  form: UseFormReturn<Typed, unknown, Parsed>,
+  store: (values: Parsed) => Promise<unknown>,
+  toast: string,
+): Action<Parsed> & { leave(): void } => {
+  const navigation = useNavigation()
+  const saved = useLeaveGuard(form.formState.isDirty)
+  const leave = (): void => {
+    saved()
+    navigation.goBack()
+  }
+  return { ...useAction(store, { form, toast, onDone: leave }), leave }
+}

@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native'
+import type { ReactElement, ReactNode } from 'react'
+import ErrorBoundary from '@/components/layout/ErrorBoundary'
+import { FocusContext } from '@/context/FocusContext'
+import { usePreferences } from '@/context/PreferencesContext'
+
+/** Surrounds every screen: a fault stays inside it, and a new language draws it afresh. */
+const Scene = ({ children }: { children: ReactNode }): ReactElement => (
+  <FocusContext value={useIsFocused()}>
+    <ErrorBoundary key={usePreferences().language}>{children}</ErrorBoundary>
+  </FocusContext>
+)
+
+export default Scene

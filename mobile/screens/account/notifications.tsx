@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import NotificationRow from '@/components/inbox/NotificationRow'
+import PagedList from '@/components/layout/PagedList'
+import Screen from '@/components/layout/Screen'
+import IconButton from '@/components/ui/IconButton'
+import { useAction } from '@/hooks/useAction'
+import { useNow } from '@/hooks/useNow'
+import { useList } from '@/hooks/useRead'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+
+const NotificationsScreen = (): ReactNode => {
+  const now = useNow()
+  const notifications = useList('listNotifications', {})
+  const readAll = useAction(() => call('readNotifications', { body: {} }))
+  const unread = Boolean(notifications.firstPage?.unreadCount)
+  return (
+    <Screen
+      title={t('inbox.title')}
+      updatedAt={notifications.updatedAt}
+      actions={
+        unread && (
+          <IconButton
+            needsServer
+            icon="done-all"
+            ink="onBrand"
+            label={t('inbox.readAll')}
+            busy={readAll.busy}
+            onPress={readAll.run}
+          />
+        )
+      }
+    >
+      <PagedList
+        source={notifications}
+        renderItem={({ item }) => <NotificationRow notification={item} now={now} />}
+        empty={{ icon: 'notifications-none', title: t('inbox.none'), body: t('inbox.noneBody') }}
+      />
+    </Screen>
+  )
+}
+
+export default NotificationsScreen

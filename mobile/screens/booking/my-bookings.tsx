@@ -1,0 +1,44 @@
+import { BOOKING_TABS } from '@baylet/types'
+import { type ReactNode, useState } from 'react'
+import BookingCard from '@/components/booking/BookingCard'
+import Segments from '@/components/choice/Segments'
+import PagedList from '@/components/layout/PagedList'
+import Screen from '@/components/layout/Screen'
+import Toolbar from '@/components/layout/Toolbar'
+import { useBookingTab } from '@/hooks/useLiveBookings'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/types/navigation'
+
+const MyBookingsScreen = ({ navigation, route }: ScreenProps<'MyBookings'>): ReactNode => {
+  const now = useNow()
+  const active = useBookingTab('active').data
+  const [tab, setTab] = useState(route.params?.tab ?? (active?.length ? 'active' : 'upcoming'))
+  const bookings = useBookingTab(tab)
+  return (
+    <Screen title={t('bookings.title')} updatedAt={bookings.updatedAt}>
+      <Toolbar>
+        <Segments
+          tabs
+          label={t('bookings.title')}
+          options={BOOKING_TABS.map((value) => ({ value, label: t(`bookings.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </Toolbar>
+      <PagedList
+        key={tab}
+        source={bookings}
+        renderItem={({ item }) => <BookingCard booking={item} now={now} />}
+        empty={{
+          icon: 'event-note',
+          title: t('bookings.none'),
+          body: t(`bookings.${tab}None`),
+          action: { label: t('bookings.find'), onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) },
+        }}
+      />
+    </Screen>
+  )
+}
+
+export default MyBookingsScreen

@@ -1,0 +1,79 @@
+import { scanSchema } from '@baylet/types'
+import { type ReactNode, useRef } from 'react'
+import Viewfinder from '@/components/driver/Viewfinder'
+import Form from '@/components/form/Form'
+import { UPPER_CASE_INPUT } from '@/components/form/inputs'
+import TextField from '@/components/form/TextField'
+import Column from '@/components/layout/Column'
+import Footer from '@/components/layout/Footer'
+import Screen from '@/components/layout/Screen'
+import Button from '@/components/ui/Button'
+import Text from '@/components/ui/Text'
+import { useAction } from '@/hooks/useAction'
+import { useBooking } from '@/hooks/useBooking'
+import { useOnline } from '@/hooks/useOnline'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+import { remember } from '@/services/queryClient'
+import type { ScreenProps } from '@/types/navigation'
+
+/** How long the camera's repeats of one code are ignored. */
+const SAME_CODE_MS = 6000
+
+const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode => {
+  const { id, action } = route.params
+  const online = useOnline()
+  const label = useBooking(id).data?.spotLabel
+  const form = useSchemaForm(scanSchema, { code: '' })
+  const lastRead = useRef<{ code: string; time: number } | 'accepted' | null>(null)
+
+  const attend = useAction(
+    async (body: { code: string }) => {
+      remember('readBooking', await call(action, { id, body }))
+      lastRead.current = 'accepted'
+    },
+    { form, toast: t(`scan.${action}Done`), onDone: () => navigation.goBack() },
+  )
+
+  const onRead = (code: string): void => {
+    const last = lastRead.current
+    if (online && last !== 'accepted' && (last?.code !== code || Date.now() - last.time > SAME_CODE_MS)) {
+      lastRead.current = { code, time: Date.now() }
+      attend.run({ code })
+    }
+  }
+
+  const submit = form.handleSubmit(attend.run)
+  return (
+    <Screen title={t(`booking.${action}`)}>
+      <Column>
+        <Text kind="strong" centred>
+          {label ? t('scan.aimAt', { label }) : t('scan.aim')}
+        </Text>
+        <Viewfinder onRead={onRead} />
+        {!online && (
+          <Text kind="detail" centred>
+            {t('scan.offline')}
+          </Text>
+        )}
+      </Column>
+      <Form>
+        <Footer>
+          <TextField
+            control={form.control}
+            name="code"
+            label={t('scan.code')}
+            hint={t('scan.codeHint')}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+            {...UPPER_CASE_INPUT}
+          />
+          <Button label={t(`booking.${action}`)} busy={attend.busy} onPress={submit} />
+        </Footer>
+      </Form>
+    </Screen>
+  )
+}
+
+export default ScannerScreen

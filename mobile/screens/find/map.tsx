@@ -1,0 +1,161 @@
+import { getCalendars } from 'expo-localization'
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import EmptyState from '@/components/layout/EmptyState'
+import NotLoaded from '@/components/layout/NotLoaded'
+import Screen from '@/components/layout/Screen'
+import MapControls from '@/components/map/MapControls'
+import NearbySheet from '@/components/map/NearbySheet'
+import ZoneMap from '@/components/map/ZoneMap'
+import Button from '@/components/ui/Button'
+import IconButton from '@/components/ui/IconButton'
+import Notice from '@/components/ui/Notice'
+import { FLOATING } from '@/config/theme.config'
+import { useAdapters } from '@/context/AdaptersContext'
+import { usePalette } from '@/context/PaletteContext'
+import { ANYTHING_NOW, filterCount, useSearch } from '@/context/SearchContext'
+import { lastCentre, useNearby } from '@/hooks/useNearby'
+import { t } from '@/lang/i18n'
+import * as PositionService from '@/services/PositionService'
+import type { Position } from '@/types/map'
+
+const VIEW_METRES = 4600
+/** How far the map must be panned before it offers to search there. */
+const PAN_METRES = 500
+const CONTROLS_HEIGHT = 122
+const LOCATE_CLEARANCE = 58
+const NO_ZONES: never[] = []
+
+const MapScreen = (): ReactNode => {
+  const { locator, outlets } = useAdapters()
+  const { card } = usePalette()
+  const [search, setSearch] = useSearch()
+
+  /** Where the zones are searched from. */
+  const [centre, setCentre] = useState(lastCentre)
+  const [focus, setFocus] = useState(
+    centre ? PositionService.regionAround(centre, VIEW_METRES) : PositionService.WHOLE_WORLD,
+  )
+  const [shown, setShown] = useState(focus)
+  const [position, setPosition] = useState<Position | null>(null)
+  const [locating, setLocating] = useState<boolean | PositionService.NoPosition>(true)
+  const [selectedId, setSelectedId] = useState<string | null>(null)
+  const nearby = useNearby(centre)
+  /** A position that arrives late must not pull the map away from a place that the user has chosen since. */
+  const following = useRef(true)
+
+  const searchAt = useCallback(({ lat, lng }: Position, move: boolean) => {
+    following.current = false
+    setSelectedId(null)
+    setLocating(false)
+    setCentre({ lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) })
+    if (move) {
+      const region = PositionService.regionAround({ lat, lng }, VIEW_METRES)
+      setFocus(region)
+      setShown(region)
+    }
+  }, [])
+
+  const locate = useCallback(
+    () =>
+      PositionService.locate(locator).then((found) => {
+        setLocating(typeof found === 'string' && found)
+        if (typeof found !== 'string') {
+          setPosition(found)
+          return following.current && searchAt(found, true)
+        }
+      }),
+    [locator, searchAt],
+  )
+  useEffect(() => void locate(), [locate])
+
+  const recentre = (): void => {
+    following.current = true
+    setLocating(true)
+    void locate()
+    if (centre) {
+      void nearby.reload()
+    }
+  }
+
+  const restHeight = Math.round(useWindowDimensions().height * 0.32)
+  const insets = useMemo(() => ({ top: CONTROLS_HEIGHT, bottom: restHeight }), [restHeight])
+  const sheetTop = useSharedValue(0)
+  const aboveSheet = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(CONTROLS_HEIGHT + LOCATE_CLEARANCE, sheetTop.value - LOCATE_CLEARANCE) }],
+  }))
+
+  const clear = { label: t('filter.clear'), onPress: (): void => setSearch({ ...ANYTHING_NOW, stay: search.stay }) }
+  const whenEmpty = nearby.data ? (
+    <EmptyState
+      compact
+      icon="local-parking"
+      title={t('map.none')}
+      {...(filterCount(search) > 0 ? { action: clear } : { body: t('map.noneBody') })}
+    />
+  ) : centre || locating === true ? (
+    <NotLoaded compact source={nearby} />
+  ) : (
+    <EmptyState compact icon="travel-explore" title={t('map.where')} body={t('map.whereBody')} />
+  )
+
+  return (
+    <Screen place="tab" updatedAt={nearby.updatedAt}>
+      <ZoneMap
+        zones={nearby.data ?? NO_ZONES}
+        focus={focus}
+        lngDelta={shown.lngDelta}
+        position={position}
+        selectedId={selectedId}
+        insets={insets}
+        onSelect={setSelectedId}
+        onFocus={setFocus}
+        onRegionChange={setShown}
+      />
+      <MapControls
+        near={centre}
+        timeZone={nearby.data?.[0]?.timeZone ?? getCalendars()[0].timeZone ?? 'UTC'}
+        onPlace={(place) => searchAt(place, true)}
+      >
+        {typeof locating === 'string' && (
+          <Notice tone="due" icon="location-off" text={t(`noPosition.${locating}`)}>
+            {locating === 'blocked' && (
+              <Button small look="plain" label={t('common.openSettings')} onPress={outlets.openSettings} />
+            )}
+          </Notice>
+        )}
+        {PositionService.isBeyond(PAN_METRES, centre ?? focus, shown) && shown.latDelta < 2 && (
+          <Button
+            small
+            needsServer
+            look="plain"
+            icon="refresh"
+            label={t('map.searchArea')}
+            style={styles.searchArea}
+            onPress={() => searchAt(shown, false)}
+          />
+        )}
+      </MapControls>
+      <Animated.View style={[styles.locate, aboveSheet]}>
+        <IconButton
+          icon="my-location"
+          ink="accent"
+          label={t('map.locate')}
+          busy={locating === true}
+          style={[styles.round, { backgroundColor: card }]}
+          onPress={recentre}
+        />
+      </Animated.View>
+      <NearbySheet nearby={nearby} selectedId={selectedId} insets={insets} top={sheetTop} whenEmpty={whenEmpty} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  searchArea: { ...FLOATING, alignSelf: 'center', borderRadius: 22 },
+  locate: { position: 'absolute', top: 0, right: 12 },
+  round: { ...FLOATING, width: 46, height: 46 },
+})
+
+export default MapScreen

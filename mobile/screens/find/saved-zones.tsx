@@ -1,0 +1,45 @@
+import type { Zone } from '@baylet/types'
+import type { ReactNode } from 'react'
+import PagedList from '@/components/layout/PagedList'
+import Screen from '@/components/layout/Screen'
+import Card from '@/components/ui/Card'
+import MenuRow from '@/components/ui/MenuRow'
+import { useOwn } from '@/hooks/useRead'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { remember } from '@/services/queryClient'
+import type { ScreenProps } from '@/types/navigation'
+
+const SavedZonesScreen = ({ navigation }: ScreenProps<'SavedZones'>): ReactNode => {
+  const zones = useOwn('listSavedZones')
+  const open = (zone: Zone): void => {
+    remember('readZone', zone)
+    navigation.navigate('Zone', { id: zone.id })
+  }
+  return (
+    <Screen title={t('saved.title')} updatedAt={zones.updatedAt}>
+      <PagedList
+        source={zones}
+        empty={{
+          icon: 'favorite-border',
+          title: t('saved.none'),
+          body: t('saved.noneBody'),
+          action: { label: t('bookings.find'), onPress: () => navigation.popTo('Tabs', { screen: 'Map' }) },
+        }}
+        renderItem={({ item: zone }) => (
+          <Card flush>
+            <MenuRow
+              opens
+              icon="favorite"
+              label={zone.name}
+              detail={`${zone.address}\n${format.openingHours(zone)}`}
+              onPress={() => open(zone)}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  )
+}
+
+export default SavedZonesScreen

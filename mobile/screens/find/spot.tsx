@@ -1,0 +1,105 @@
+import { localDate, shiftDate, START_HORIZON } from '@baylet/rules'
+import { type ReactNode, useState } from 'react'
+import Stepper from '@/components/choice/Stepper'
+import Column from '@/components/layout/Column'
+import Footer from '@/components/layout/Footer'
+import Loaded from '@/components/layout/Loaded'
+import Screen from '@/components/layout/Screen'
+import DayStrip from '@/components/listing/DayStrip'
+import SpotPhoto from '@/components/listing/SpotPhoto'
+import ZoneFacts from '@/components/listing/ZoneFacts'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import Fact from '@/components/ui/Fact'
+import Pill from '@/components/ui/Pill'
+import Row from '@/components/ui/Row'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import { useAuth } from '@/context/AuthContext'
+import { useSearch } from '@/context/SearchContext'
+import { useNow } from '@/hooks/useNow'
+import { useRead } from '@/hooks/useRead'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import * as StayService from '@/services/StayService'
+import type { ScreenProps } from '@/types/navigation'
+
+const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
+  const { id } = route.params
+  const { user, requireUser } = useAuth()
+  const [{ stay }] = useSearch()
+  const now = useNow()
+  const source = useRead('readSpot', { id })
+  const [chosenDate, setChosenDate] = useState<string>()
+
+  return (
+    <Screen
+      title={source.data ? t('spot.named', { label: source.data.label }) : t('spot.one')}
+      updatedAt={source.updatedAt}
+    >
+      <Loaded source={source}>
+        {({ zone, ...spot }) => {
+          const dateOf = (time: number): string => localDate(time, zone.timeZone)
+          const date =
+            chosenDate ?? dateOf(Math.max(now, StayService.toRange(stay ?? StayService.NEXT_HOUR, now).start))
+          const free = spot.status === 'free'
+          return (
+            <>
+              <Column reload={source.reload}>
+                <SpotPhoto spot={spot} />
+                <Card>
+                  <Row top>
+                    <Stack grow gap={2}>
+                      <Text kind="name" level={2}>
+                        {zone.name}
+                      </Text>
+                      <Text kind="detail" ink="muted">
+                        {zone.address}
+                      </Text>
+                    </Stack>
+                    <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
+                  </Row>
+                  <Row wrap top>
+                    <Fact label={t('spot.hourly')} value={format.money(spot.pricePerHour, zone.currency)} />
+                    <Fact label={t('spot.daily')} value={format.money(spot.pricePerDay, zone.currency)} />
+                    <Fact label={t('spot.type')} value={t(`type.${spot.type}`)} />
+                    <Fact label={t('spot.size')} value={t(`size.${spot.size}`)} />
+                  </Row>
+                  <ZoneFacts zone={zone} />
+                </Card>
+                <Card title={t('spot.availability')}>
+                  <Stepper
+                    kind="day"
+                    text={format.date(date, dateOf(now))}
+                    atStart={date <= dateOf(now)}
+                    atEnd={date >= dateOf(now + START_HORIZON)}
+                    onStep={(step) => setChosenDate(shiftDate(date, step))}
+                  />
+                  <DayStrip spotId={id} hours={zone} date={date} />
+                </Card>
+              </Column>
+              <Footer>
+                {spot.ownerId === user?.id ? (
+                  <Button
+                    look="second"
+                    icon="edit"
+                    label={t('spot.editOwn')}
+                    onPress={() => navigation.navigate('SpotForm', { id })}
+                  />
+                ) : (
+                  <Button
+                    needsServer
+                    label={t('spot.book')}
+                    onPress={() => requireUser(() => navigation.navigate('BookingForm', { spotId: id }))}
+                  />
+                )}
+              </Footer>
+            </>
+          )
+        }}
+      </Loaded>
+    </Screen>
+  )
+}
+
+export default SpotScreen

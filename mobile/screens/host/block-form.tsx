@@ -1,0 +1,22 @@
+import { MAX_PAGE_SIZE } from '@baylet/types'
+import type { ReactNode } from 'react'
+import Loaded from '@/components/layout/Loaded'
+import Screen from '@/components/layout/Screen'
+import BlockForm from '@/components/schedule/BlockForm'
+import { useList, useRead } from '@/hooks/useRead'
+import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/types/navigation'
+
+const BlockFormScreen = ({ route }: ScreenProps<'BlockForm'>): ReactNode => {
+  const { zoneId, spotId } = route.params
+  const spots = useList('listOwnSpots', { query: { zoneId, limit: MAX_PAGE_SIZE } }, { whole: true }).data ?? []
+  return (
+    <Screen title={t('blocks.add')}>
+      <Loaded keep source={useRead('readZone', { id: zoneId })}>
+        {(zone) => <BlockForm zone={zone} spots={spots} spotId={spotId} />}
+      </Loaded>
+    </Screen>
+  )
+}
+
+export default BlockFormScreen

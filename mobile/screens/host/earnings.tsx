@@ -1,0 +1,97 @@
+import { shiftMonth } from '@baylet/rules'
+import { type ReactNode, useState } from 'react'
+import Stepper from '@/components/choice/Stepper'
+import MonthBars from '@/components/earnings/MonthBars'
+import TakingsRows, { takenOf } from '@/components/earnings/TakingsRows'
+import ZoneFilter from '@/components/host/ZoneFilter'
+import Column from '@/components/layout/Column'
+import Footer from '@/components/layout/Footer'
+import Loaded from '@/components/layout/Loaded'
+import Screen from '@/components/layout/Screen'
+import Toolbar from '@/components/layout/Toolbar'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import Notice from '@/components/ui/Notice'
+import Row from '@/components/ui/Row'
+import Stack from '@/components/ui/Stack'
+import Text from '@/components/ui/Text'
+import { useAdapters } from '@/context/AdaptersContext'
+import { useAction } from '@/hooks/useAction'
+import { useRead } from '@/hooks/useRead'
+import * as format from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { call } from '@/services/apiClient'
+
+/** Spreadsheets need a byte-order mark to read UTF-8. The server sends one, but decoding the reply may drop it. */
+const marked = (csv: string): string => csv.replace(/^\uFEFF?/, '\uFEFF')
+
+const EarningsScreen = (): ReactNode => {
+  const { outlets } = useAdapters()
+  const [month, setMonth] = useState<string>()
+  const [zoneId, setZoneId] = useState<string>()
+  const source = useRead('readEarnings', { query: { month, zoneId } }, { keepPrevious: true })
+  const download = useAction(async (shown: string) =>
+    outlets.shareFile(
+      `baylet-earnings-${shown}.csv`,
+      'text/csv',
+      marked(await call('exportEarnings', { query: { month: shown, zoneId } })),
+    ),
+  )
+
+  return (
+    <Screen title={t('earnings.title')} updatedAt={source.updatedAt}>
+      <Toolbar>
+        <ZoneFilter value={zoneId} onChange={setZoneId} />
+      </Toolbar>
+      <Loaded source={source}>
+        {(earnings) => (
+          <>
+            <Column reload={source.reload}>
+              <Card>
+                <Stack gap={0}>
+                  <Stepper
+                    kind="month"
+                    text={format.month(month ?? earnings.month, 'month')}
+                    onStep={(step) => setMonth(shiftMonth(month ?? earnings.month, step))}
+                  />
+                  <Text kind="display" centred>
+                    {source.outdated ? '…' : format.money(takenOf(earnings.total), earnings.currency)}
+                  </Text>
+                  <Text kind="detail" ink="muted" centred>
+                    {t('earnings.taken')}
+                  </Text>
+                </Stack>
+                <MonthBars earnings={earnings} onPick={setMonth} />
+                <TakingsRows takings={earnings.total} currency={earnings.currency} />
+              </Card>
+              <Notice tone="confirmed" icon="account-balance" text={t('earnings.payouts')} />
+              {earnings.zones.length > 1 &&
+                earnings.zones.map((zone) => (
+                  <Card key={zone.zoneId}>
+                    <Row top>
+                      <Text kind="section" level={2} grow>
+                        {zone.zoneName}
+                      </Text>
+                      <Text kind="section">{format.money(takenOf(zone), earnings.currency)}</Text>
+                    </Row>
+                    <TakingsRows takings={zone} currency={earnings.currency} />
+                  </Card>
+                ))}
+            </Column>
+            <Footer>
+              <Button
+                needsServer
+                icon="download"
+                label={t('earnings.export')}
+                busy={download.busy}
+                onPress={() => download.run(month ?? earnings.month)}
+              />
+            </Footer>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+export default EarningsScreen

@@ -1,0 +1,37 @@
+import { type ReactNode, useState } from 'react'
+import Segments from '@/components/choice/Segments'
+import NeedsZone from '@/components/host/NeedsZone'
+import Screen from '@/components/layout/Screen'
+import Toolbar from '@/components/layout/Toolbar'
+import HostBookingList from '@/components/schedule/HostBookingList'
+import Timeline from '@/components/schedule/Timeline'
+import { useOwn } from '@/hooks/useRead'
+import { t } from '@/lang/i18n'
+
+const VIEWS = ['list', 'timeline'] as const
+const POLL_MS = 10_000
+
+const HostBookingsScreen = (): ReactNode => {
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list')
+  const zones = useOwn('listOwnZones')
+  return (
+    <Screen title={t('hosting.title')}>
+      <Toolbar>
+        <Segments
+          tabs
+          label={t('hosting.title')}
+          options={VIEWS.map((value) => ({ value, label: t(`hosting.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </Toolbar>
+      {view === 'list' ? (
+        <HostBookingList pollMs={POLL_MS} />
+      ) : (
+        <NeedsZone zones={zones}>{(all) => <Timeline zones={all} pollMs={POLL_MS} />}</NeedsZone>
+      )}
+    </Screen>
+  )
+}
+
+export default HostBookingsScreen

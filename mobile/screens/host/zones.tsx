@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import GuestInvite from '@/components/account/GuestInvite'
+import OwnZoneCard from '@/components/host/OwnZoneCard'
+import PagedList from '@/components/layout/PagedList'
+import Screen from '@/components/layout/Screen'
+import IconButton from '@/components/ui/IconButton'
+import { useOwn } from '@/hooks/useRead'
+import { t } from '@/lang/i18n'
+import type { Navigation } from '@/types/navigation'
+
+const ZonesScreen = (): ReactNode => {
+  const navigation = useNavigation<Navigation>()
+  const zones = useOwn('listOwnZones')
+  const add = (): void => navigation.navigate('ZoneForm', {})
+  if (zones.needsUser) {
+    return <GuestInvite tab="Zones" />
+  }
+  return (
+    <Screen
+      place="tab"
+      title={t('tabs.Zones')}
+      updatedAt={zones.updatedAt}
+      actions={<IconButton icon="add" ink="onBrand" label={t('zones.add')} onPress={add} />}
+    >
+      <PagedList
+        source={zones}
+        renderItem={({ item }) => <OwnZoneCard zone={item} />}
+        empty={{
+          icon: 'add-location-alt',
+          title: t('zones.none'),
+          body: t('zones.noneBody'),
+          action: { label: t('zones.create'), onPress: add },
+        }}
+      />
+    </Screen>
+  )
+}
+
+export default ZonesScreen

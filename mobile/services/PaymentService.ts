@@ -1,0 +1,48 @@
+import type { Booking, BookingDetail } from '@baylet/types'
+import { t } from '@/lang/i18n'
+import type { Wallet } from '@/types/wallet'
+import { call, Explained, isDefinite } from './apiClient'
+
+/** Payments that the server has yet to rule on, by booking. Paying again reports the same one, and charges nothing. */
+const unsettled = new Map<string, string>()
+
+/** Gives the booking as the server then has it, which alone says whether the payment counted. */
+export const pay = async (wallet: Wallet, booking: Booking, amount: number): Promise<BookingDetail> => {
+  const charge = `${booking.id} ${booking.status} ${booking.endAt} ${amount}`
+  const providerRef = unsettled.get(charge) ?? (await wallet.createPayment(booking.id, amount)).providerRef
+  unsettled.set(charge, providerRef)
+  const result = await call('reportPayment', { id: booking.id, body: { providerRef } }).catch((error) => {
+    if (isDefinite(error)) {
+      unsettled.delete(charge)
+    }
+    throw error
+  })
+  if (result.walletDue > 0) {
+    throw new Explained(t('pay.stillPending'))
+  }
+  unsettled.delete(charge)
+  return result
+}
+
+/** `unknown`: the connection went before the server could say. */
+export type SeriesOutcome = { booking: Booking; state: 'booked' | 'released' | 'unknown' }[]
+
+/** Pays for each booking in turn. At the first that fails it stops, keeps those before it, and releases the rest. */
+export const payEach = async (wallet: Wallet | undefined, bookings: Booking[]): Promise<SeriesOutcome> => {
+  for (const [index, booking] of bookings.entries()) {
+    const result =
+      wallet && booking.status === 'pending_payment'
+        ? await pay(wallet, booking, booking.totalPrice).catch(() => null)
+        : booking
+    if (result?.status !== 'confirmed') {
+      // If this gets no answer either, the unpaid holds lapse by themselves.
+      const released = await call('cancelRest', { id: booking.id }).catch(() => null)
+      const failed = result || released ? 'released' : 'unknown'
+      return bookings.map((each, at) => ({
+        booking: each,
+        state: at < index ? 'booked' : at === index ? failed : 'released',
+      }))
+    }
+  }
+  return bookings.map((booking) => ({ booking, state: 'booked' }))
+}

@@ -1,0 +1,70 @@
+import type { Page, Reply, RouteName } from '@baylet/types'
+import { type InfiniteData, QueryClient } from '@tanstack/react-query'
+import type { Stay } from '@/types/stay'
+import { call, type Request } from './apiClient'
+import * as StayService from './StayService'
+
+const FRESH_MS = 5000
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Reads are retried by the HTTP client alone, and a write is never queued for later.
+    queries: { retry: false, staleTime: FRESH_MS },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+})
+
+/** A `stay` becomes `from`, `to` and `unit` at each fetch, so that "Now" keeps up with the clock. */
+export type Read<Name extends RouteName> = Omit<Request<Name>, 'query'> & {
+  query?: Partial<Request<Name>['query']>
+  stay?: Stay | null
+}
+
+export type ListName = { [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never }[RouteName]
+export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never
+
+export const read = <Name extends RouteName>(
+  name: Name,
+  request: Read<Name>,
+  cursor?: string,
+): Promise<Reply<Name>> => {
+  const query = { ...request.query, ...(request.stay && StayService.toQuery(request.stay)), cursor }
+  return call(name, { ...request, query } as unknown as Request<Name>)
+}
+
+export const readAll = async <Name extends ListName>(
+  name: Name,
+  request: Read<Name>,
+  cursor?: string,
+): Promise<ItemOf<Name>[]> => {
+  const { items, nextCursor } = (await read(name, request, cursor)) as Page<ItemOf<Name>>
+  return nextCursor ? [...items, ...(await readAll(name, request, nextCursor))] : items
+}
+
+/** Lets the next screen draw at once with what this one knows. It still asks the server. */
+export const remember = <Name extends 'readZone' | 'readSpot' | 'readBooking'>(
+  name: Name,
+  thing: Reply<Name> & { id: string },
+): void => {
+  queryClient.setQueryData([name, { id: thing.id }], thing, { updatedAt: Date.now() - FRESH_MS })
+}
+
+export const itemsOf = <Item>(data: InfiniteData<Page<Item>> | undefined): Item[] | undefined =>
+  data?.pages.flatMap((page) => page.items)
+
+export interface CachedList<Name extends ListName> {
+  request: Read<Name>
+  data: InfiniteData<Page<ItemOf<Name>>>
+  updatedAt: number
+}
+
+/** What the cache holds of a list, for any request; the latest first. */
+export const cachedLists = <Name extends ListName>(name: Name): CachedList<Name>[] =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [name], predicate: ({ state }) => state.data !== undefined })
+    .map(
+      ({ queryKey, state }) =>
+        ({ request: queryKey[1], data: state.data, updatedAt: state.dataUpdatedAt }) as CachedList<Name>,
+    )
+    .sort((a, b) => b.updatedAt - a.updatedAt)
