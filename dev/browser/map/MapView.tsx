@@ -50,6 +50,7 @@ export const MapView = ({
       maxZoom: MAX_ZOOM,
       trackResize: false,
       worldCopyJump: true,
+      wheelPxPerZoomLevel: 150,
     })
     created.on('moveend', () => moved(created)).on('click', (event) => pressed(event))
     const observer = new ResizeObserver(() => fit(created))

@@ -27,7 +27,7 @@ const light = {
   avenue: '#FFFFFF',
   highway: '#FBE8C8',
   streetName: '#6E6963',
-  placeName: '#857C72',
+  placeName: '#9A9187',
 }
 
 type MapColours = typeof light
@@ -44,7 +44,7 @@ const dark: MapColours = {
   avenue: '#3C3936',
   highway: '#524537',
   streetName: '#A9A39D',
-  placeName: '#968E86',
+  placeName: '#7F7871',
 }
 
 export const MAP_COLOURS = { light, dark }
@@ -143,8 +143,8 @@ const tileLayer = (colours: MapColours, minZoom: number, maxZoom: number, placeN
 
 export const createStreetLayer = (colours: MapColours): Layer =>
   layerGroup([
-    tileLayer(colours, TILES.zoom, MAX_ZOOM, 10),
+    tileLayer(colours, TILES.zoom, MAX_ZOOM, 9),
     // Further out the same tiles are shrunk, so their names start larger.
-    tileLayer(colours, TILES.zoom - 4, TILES.zoom - 1, 18),
+    tileLayer(colours, TILES.zoom - 4, TILES.zoom - 1, 16),
     rectangle(OPEN_LAKE, { color: colours.water, weight: 2, fillOpacity: 1, interactive: false }),
   ])

@@ -39,8 +39,8 @@ export const DevPanel = (): ReactElement => {
           <ol>
             <li>Sign in as the sample driver.</li>
             <li>Pick a zone and a spot, book it and pay.</li>
-            <li>Tap Check in, and type the code shown here.</li>
-            <li>Tap Check out, and type it again.</li>
+            <li>Tap Check-in, and type the code shown here.</li>
+            <li>Tap Check-out, and type it again.</li>
           </ol>
         </section>
         <Accounts />
