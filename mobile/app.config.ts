@@ -1,8 +1,8 @@
 import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
 import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins'
-import { describeApp } from './native/project/describeApp'
-import { requireSetting, type Setting } from './native/project/settings'
+import { describeApp } from './prebuild/describeApp'
+import { requireSetting, type Setting } from './prebuild/settings'
 
 /** Runs when one platform's project is written, so that building for one needs no key for the other. */
 const requiring =

@@ -41,6 +41,8 @@ const onPhone = (platform) => {
       '^@/(.*)': '<rootDir>/mobile/$1',
       // There is no XMLHttpRequest here, so requests reach the backend through Node.
       '^axios$': require.resolve('axios'),
+      // Metro follows this folder's "react-native" field to the source, where Babel finds its worklets. Jest does not.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
     },
     transform: {
       ...preset.transform,

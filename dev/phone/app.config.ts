@@ -1,7 +1,7 @@
 import 'tsx/cjs'
 import path from 'node:path'
 import type { ExpoConfig } from 'expo/config'
-import { describeApp } from '../../mobile/native/project/describeApp'
+import { describeApp } from '../../mobile/prebuild/describeApp'
 
 // With no key at all the Maps SDK stops the app. With one that Google refuses, it only draws no streets.
 const NO_KEY = 'none'

@@ -3,7 +3,7 @@ import path from 'node:path'
 import { LANGUAGES } from '@baylet/types'
 import plist from '@expo/plist'
 import { AndroidConfig, XML } from 'expo/config-plugins'
-import { REASONS } from '../../mobile/native/project/reasons'
+import { REASONS } from '../../mobile/prebuild/reasons'
 import { PLATFORMS, ROOT, run, SCRATCH, SETTINGS } from './expo'
 
 const { Manifest } = AndroidConfig

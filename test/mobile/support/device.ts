@@ -1,7 +1,7 @@
-// Import this before anything that uses the keychain or the position.
+// Import this before anything that uses these libraries.
 import { TOWN } from '@baylet/dev/town/town'
 
-const mockDevice = { keychain: new Map(), location: {}, fix: null, lastFix: null }
+const mockDevice = {}
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   getValueWithKeyAsync: async (key) => mockDevice.keychain.get(key) ?? null,
@@ -15,7 +15,17 @@ jest.mock('expo-location/build/ExpoLocation', () => ({
   getLastKnownPositionAsync: async () => mockDevice.lastFix,
 }))
 
-/** What the phone holds and answers. Each test starts with a fresh install that may read its position. */
+jest.mock('expo-camera/build/ExpoCameraManager', () => ({
+  getCameraPermissionsAsync: async () => mockDevice.camera,
+  requestCameraPermissionsAsync: async () => mockDevice.camera,
+}))
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [mockDevice.locale],
+  getCalendars: () => [{ timeZone: 'America/Chicago' }],
+}))
+
+/** What the phone holds and answers. Each test starts with a fresh install that is granted what it asks. */
 export const device = mockDevice
 
 beforeEach(() => {
@@ -24,5 +34,7 @@ beforeEach(() => {
     location: { granted: true, canAskAgain: true },
     fix: { coords: { latitude: TOWN.centre.lat, longitude: TOWN.centre.lng } },
     lastFix: null,
+    camera: { granted: true, canAskAgain: true },
+    locale: { languageCode: 'en', regionCode: 'US' },
   })
 })

@@ -40,9 +40,10 @@ Object.defineProperty(NativeModules, 'RNCNetInfo', {
 })
 
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap'
+UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined)
 AppState.currentState = 'active'
-// Expo's own fetch is native.
-Object.assign(globalThis, runInThisContext('({ fetch, AbortController })'))
+// Expo's own fetch is native. Node's leaves a socket open when it is aborted, for which the server would wait to stop.
+globalThis.fetch = (url, options) => runInThisContext('fetch')(url, { ...options, signal: undefined })
 
 // The limit only ends a run that is stuck.
 configure({ asyncUtilTimeout: 30_000 })

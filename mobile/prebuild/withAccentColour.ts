@@ -5,7 +5,7 @@ import {
   withAndroidColorsNight,
   withAndroidStyles,
 } from 'expo/config-plugins'
-import { PALETTES } from '../../config/theme.config'
+import { PALETTES } from '../config/theme.config'
 
 const { Colors, Styles } = AndroidConfig
 const name = 'colorAccent'

@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config'
-import { PALETTES } from '../../config/theme.config'
-import { version } from '../../package.json'
+import { PALETTES } from '../config/theme.config'
+import { version } from '../package.json'
 import { REASONS } from './reasons'
 import { withAccentColour } from './withAccentColour'
 
