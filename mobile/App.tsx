@@ -20,6 +20,7 @@ import { onLocale } from '@/lang/i18n'
 import Navigator from '@/navigation/Navigator'
 import { connect } from '@/services/apiClient'
 import * as CacheService from '@/services/CacheService'
+import * as ClockService from '@/services/ClockService'
 import * as PreferenceService from '@/services/PreferenceService'
 import { queryClient } from '@/services/queryClient'
 import * as SessionService from '@/services/SessionService'
@@ -40,6 +41,7 @@ const restore = async ({ apiUrl, secureStore, loadLocale }: Adapters): Promise<R
     SessionService.restore(secureStore),
     PreferenceService.restore(),
     CacheService.restore(),
+    ClockService.restore(),
   ])
   if (!session) {
     CacheService.forgetAccount()

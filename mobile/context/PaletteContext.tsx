@@ -7,6 +7,8 @@ const PaletteContext = createContext(PALETTES.light)
 
 export const usePalette = (): Palette => use(PaletteContext)
 
+export const useIsDark = (): boolean => usePalette() === PALETTES.dark
+
 const paperTheme = (base: MD3Theme, palette: Palette): MD3Theme => ({
   ...base,
   roundness: RADII.control,

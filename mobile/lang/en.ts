@@ -121,7 +121,7 @@ export const en = {
   },
   zone: {
     one: 'Zone',
-    title: 'Parking zone',
+
     alwaysOpen: 'Open 24 hours',
     covered: 'Covered',
     stepFree: 'Step-free',
@@ -218,9 +218,9 @@ export const en = {
   pay: {
     title: 'Payment',
     wallet: 'Wallet pay',
-    walletDetail: 'Refunded if you cancel before the start',
+    walletDetail: 'Free to cancel before the start',
     cash: 'Pay the host in cash',
-    cashDetail: 'Confirmed at once; pay when you park',
+    cashDetail: 'Confirmed now, paid on site',
     amount: 'Pay %{price}',
     held: 'Held for you for %{time}',
     resume: 'Pay now',
@@ -563,7 +563,7 @@ export const en = {
     signInOrUp: 'Sign in or sign up',
     create: 'Create account',
     needed: 'Sign in to see this',
-    why: 'One account to book a spot, or to rent one out.',
+    why: 'Book a spot, or rent out your own.',
     expired: 'You were signed out. Sign in again to carry on where you were.',
     name: 'Name',
     nameHint: 'The other side of a booking sees this.',

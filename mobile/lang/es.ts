@@ -123,7 +123,7 @@ export const es: typeof en = {
   },
   zone: {
     one: 'Zona',
-    title: 'Zona',
+
     alwaysOpen: 'Abierto 24 horas',
     covered: 'Cubierto',
     stepFree: 'Sin escalones',

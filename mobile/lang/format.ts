@@ -83,13 +83,13 @@ export const labelledRange = (span: Range, timeZone: string): string => {
 
 export const length = (unit: Unit, count: number): string => t(unit === 'hour' ? 'time.hours' : 'time.days', { count })
 
-/** Its two largest parts: "1 h 20 min". */
+/** "1 h 20 min". From half a day on, the smaller part no longer matters. */
 export const duration = (milliseconds: number): string => {
   const whole = Math.max(1, Math.round(milliseconds / MINUTE)) * MINUTE
   const parts = [
     ['time.d', Math.floor(whole / DAY)],
-    ['time.h', Math.floor((whole % DAY) / HOUR)],
-    ['time.min', whole < DAY ? (whole % HOUR) / MINUTE : 0],
+    ['time.h', whole < 3 * DAY ? Math.floor((whole % DAY) / HOUR) : 0],
+    ['time.min', whole < DAY / 2 ? (whole % HOUR) / MINUTE : 0],
   ] as const
   return parts.flatMap(([key, value]) => (value > 0 ? t(key, { value }) : [])).join(' ')
 }

@@ -123,7 +123,7 @@ export const fr: typeof en = {
   },
   zone: {
     one: 'Zone',
-    title: 'Zone',
+
     alwaysOpen: 'Ouvert 24 h/24',
     covered: 'Couvert',
     stepFree: 'De plain-pied',

@@ -1,5 +1,8 @@
-/** A smaller difference is the network's delay, not a different clock. */
-const TOLERANCE_MS = 2000
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+const KEY = 'baylet.clock'
+/** Instances of the server may differ by this much without the app minding. */
+const TOLERANCE_MS = 1000
 
 let offset = 0
 const listeners = new Set<() => void>()
@@ -9,10 +12,17 @@ export const toServerTime = (phoneTime: number): number => phoneTime + offset
 /** The phone's own clock may be wrong, so "now" is always taken from here. */
 export const serverNow = (): number => toServerTime(Date.now())
 
-export const sync = (serverTime: string): void => {
-  const measured = Date.parse(serverTime) - Date.now()
-  if (Math.abs(measured - offset) > TOLERANCE_MS) {
-    offset = measured
+/** For a start without a connection. */
+export const restore = async (): Promise<void> => {
+  offset = Number(await AsyncStorage.getItem(KEY))
+}
+
+/** The server read its clock some time between `sentAt` and now, so a slow reply alone moves nothing. */
+export const sync = (serverTime: string, sentAt: number): void => {
+  const read = Date.parse(serverTime)
+  if (read < toServerTime(sentAt) - TOLERANCE_MS || read > serverNow() + TOLERANCE_MS) {
+    offset = Math.round(read - (sentAt + Date.now()) / 2)
+    void AsyncStorage.setItem(KEY, String(offset))
     listeners.forEach((listener) => listener())
   }
 }

@@ -74,13 +74,13 @@ export const messageOf = (error: unknown): string => {
   return refusalOf(error)?.message ?? t(isAxiosError(error) ? 'common.noAnswer' : 'common.wentWrong')
 }
 
-const readClock = (response?: AxiosResponse): void => ClockService.sync(response?.headers[SERVER_TIME_HEADER])
-
 /** Calls a route of the contract by its name. */
 export const call = async <Name extends RouteName>(name: Name, request?: Request<Name>): Promise<Reply<Name>> => {
   const { method, path, takes }: RouteDefinition = routes[name]
   const { query, body, idempotencyKey, ...params } = request ?? {}
   const sentToken = accessToken
+  const sentAt = Date.now()
+  const readClock = (response?: AxiosResponse): void => ClockService.sync(response?.headers[SERVER_TIME_HEADER], sentAt)
   try {
     const response = await http.request({
       method,

@@ -2,6 +2,7 @@ import type { Page, Reply, RouteName } from '@baylet/types'
 import { type InfiniteData, QueryClient } from '@tanstack/react-query'
 import type { Stay } from '@/types/stay'
 import { call, type Request } from './apiClient'
+import * as ClockService from './ClockService'
 import * as StayService from './StayService'
 
 const FRESH_MS = 5000
@@ -13,6 +14,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 })
+
+// What was asked for "now" by a wrong clock is asked again, once the reply that showed this is in.
+ClockService.onJump(() =>
+  setTimeout(() => void queryClient.cancelQueries().then(() => queryClient.invalidateQueries())),
+)
 
 /** A `stay` becomes `from`, `to` and `unit` at each fetch, so that "Now" keeps up with the clock. */
 export type Read<Name extends RouteName> = Omit<Request<Name>, 'query'> & {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import Row from '@/components/ui/Row'
 import type { Choice } from './choice'
 import ToggleChip from './ToggleChip'
@@ -9,6 +10,7 @@ const ChipChoice = <Value,>({ label, options, value, onChange }: Choice<Value>):
       <ToggleChip
         key={String(option.value)}
         role="radio"
+        style={styles.chip}
         label={option.label}
         icon={option.icon}
         on={option.value === value}
@@ -17,5 +19,7 @@ const ChipChoice = <Value,>({ label, options, value, onChange }: Choice<Value>):
     ))}
   </Row>
 )
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: 10 } })
 
 export default ChipChoice

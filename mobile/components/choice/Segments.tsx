@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, type ViewStyle } from 'react-native'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
@@ -8,7 +8,14 @@ import { usePalette } from '@/context/PaletteContext'
 import type { Choice } from './choice'
 
 /** With `tabs` it switches what the screen shows; without, it sets a value. */
-const Segments = <Value,>({ label, options, value, tabs, onChange }: Choice<Value> & { tabs?: boolean }): ReactNode => {
+const Segments = <Value,>({
+  label,
+  options,
+  value,
+  tabs,
+  style,
+  onChange,
+}: Choice<Value> & { tabs?: boolean; style?: ViewStyle }): ReactNode => {
   const { fill, card, accent, border } = usePalette()
   return (
     <Row
@@ -16,7 +23,7 @@ const Segments = <Value,>({ label, options, value, tabs, onChange }: Choice<Valu
       aria-label={label}
       wrap
       gap={0}
-      style={[styles.track, { backgroundColor: fill, borderColor: border }]}
+      style={[styles.track, { backgroundColor: fill, borderColor: border }, style]}
     >
       {options.map((option) => {
         const chosen = option.value === value

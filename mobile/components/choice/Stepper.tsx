@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
-import { RADII, SIZES } from '@/config/theme.config'
+import { RADII } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import { t } from '@/lang/i18n'
 
@@ -32,7 +32,7 @@ const Stepper = ({ kind, text, atStart, atEnd, onStep }: StepperProps): ReactNod
         disabled={atStart}
         onPress={() => onStep(-1)}
       />
-      <Text kind="strong" aria-live="polite" centred grow>
+      <Text kind="strong" aria-live="polite" centred style={styles.text}>
         {text}
       </Text>
       <IconButton
@@ -47,7 +47,8 @@ const Stepper = ({ kind, text, atStart, atEnd, onStep }: StepperProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: SIZES.control, paddingHorizontal: 6, borderWidth: 1, borderRadius: RADII.control },
+  text: { flexGrow: 1, flexShrink: 1 },
+  field: { flexGrow: 1, minWidth: 160, borderWidth: 1, borderRadius: RADII.control },
 })
 
 export default Stepper

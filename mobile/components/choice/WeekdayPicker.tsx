@@ -8,7 +8,7 @@ import ToggleChip from './ToggleChip'
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
 
 const WeekdayPicker = ({ value, onChange }: { value: number[]; onChange(weekdays: number[]): void }): ReactNode => (
-  <Row role="group" aria-label={t('time.weekdays')} wrap gap={3}>
+  <Row role="group" aria-label={t('time.weekdays')} wrap spread gap={0} style={styles.week}>
     {MONDAY_FIRST.map((day) => (
       <ToggleChip
         key={day}
@@ -22,6 +22,10 @@ const WeekdayPicker = ({ value, onChange }: { value: number[]; onChange(weekdays
   </Row>
 )
 
-const styles = StyleSheet.create({ day: { paddingHorizontal: 4 } })
+const styles = StyleSheet.create({
+  // Seven full targets need a little more than a card's width on the narrowest phones.
+  week: { marginHorizontal: -6, rowGap: 4 },
+  day: { paddingHorizontal: 3 },
+})
 
 export default WeekdayPicker

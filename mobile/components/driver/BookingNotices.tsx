@@ -11,12 +11,14 @@ import { call } from '@/services/apiClient'
 interface BookingNoticesProps {
   booking: KnownBooking
   now: number
+  /** What is urgent stands above this, and the rest below. */
+  children: ReactNode
   onPay(): void
   onTaken(): void
 }
 
 /** What the driver should know right now. */
-const BookingNotices = ({ booking, now, onPay, onTaken }: BookingNoticesProps): ReactNode => {
+const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNoticesProps): ReactNode => {
   const { id, takenOutcome, accessNotes } = booking
   const refund = useBookingAction(() => call('acceptTakenRefund', { id }))
   const stranded = allows(booking, 'refund_taken', now) && takenOutcome !== 'moved' && takenOutcome
@@ -47,6 +49,7 @@ const BookingNotices = ({ booking, now, onPay, onTaken }: BookingNoticesProps): 
           <Text selectable>{accessNotes}</Text>
         </Card>
       )}
+      {children}
       {booking.hasAccessNotes && eventRefusal(booking, 'read_access_notes', now) === 'too_early' && (
         <Notice tone="confirmed" icon="vpn-key" text={t('booking.notesLater')} />
       )}

@@ -73,18 +73,19 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
     <>
       <Column ref={column} reload={reload}>
         <CancelNotice booking={booking} />
-        <BookingNotices booking={booking} now={now} onPay={() => show('payment')} onTaken={askTaken} />
-        <Pass booking={booking} now={now}>
-          {live && typeof lat === 'number' && typeof lng === 'number' && (
-            <Button
-              small
-              look="plain"
-              icon="directions"
-              label={t('booking.directions')}
-              onPress={() => directions.run({ lat, lng })}
-            />
-          )}
-        </Pass>
+        <BookingNotices booking={booking} now={now} onPay={() => show('payment')} onTaken={askTaken}>
+          <Pass booking={booking} now={now}>
+            {live && typeof lat === 'number' && typeof lng === 'number' && (
+              <Button
+                small
+                look="plain"
+                icon="directions"
+                label={t('booking.directions')}
+                onPress={() => directions.run({ lat, lng })}
+              />
+            )}
+          </Pass>
+        </BookingNotices>
         <PaymentCard booking={booking} />
         <DriverMenu booking={booking} now={now} onTaken={askTaken} onBookAgain={live ? bookAgain : undefined} />
       </Column>

@@ -4,6 +4,7 @@ import { AppState, StyleSheet, View } from 'react-native'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
 import Notice from '@/components/ui/Notice'
+import Text from '@/components/ui/Text'
 import { RADII } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { FocusContext } from '@/context/FocusContext'
@@ -13,7 +14,7 @@ import { t } from '@/lang/i18n'
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] }
 
 /** Calls `onRead` many times a second for as long as a QR code is in view. */
-const Viewfinder = ({ onRead }: { onRead(code: string): void }): ReactNode => {
+const Viewfinder = ({ prompt, onRead }: { prompt: string; onRead(code: string): void }): ReactNode => {
   const { outlets } = useAdapters()
   const { onBrand, card } = usePalette()
   const focused = use(FocusContext)
@@ -44,27 +45,32 @@ const Viewfinder = ({ onRead }: { onRead(code: string): void }): ReactNode => {
     return <Notice tone="due" icon="no-photography" text={t('scan.noCamera')} />
   }
   return (
-    <View style={styles.window}>
-      {permission && focused && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          enableTorch={torch}
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={({ data }) => onRead(data)}
-          onMountError={() => setBroken(true)}
+    <>
+      <Text kind="strong" centred>
+        {prompt}
+      </Text>
+      <View style={styles.window}>
+        {permission && focused && (
+          <CameraView
+            style={StyleSheet.absoluteFill}
+            enableTorch={torch}
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={({ data }) => onRead(data)}
+            onMountError={() => setBroken(true)}
+          />
+        )}
+        <View style={[styles.frame, { borderColor: onBrand }]} />
+        <IconButton
+          role="switch"
+          aria-checked={torch}
+          icon={torch ? 'flashlight-on' : 'flashlight-off'}
+          ink={torch ? 'accent' : 'text'}
+          label={t('scan.torch')}
+          style={[styles.torch, { backgroundColor: card }]}
+          onPress={() => setTorch(!torch)}
         />
-      )}
-      <View style={[styles.frame, { borderColor: onBrand }]} />
-      <IconButton
-        role="switch"
-        aria-checked={torch}
-        icon={torch ? 'flashlight-on' : 'flashlight-off'}
-        ink={torch ? 'accent' : 'text'}
-        label={t('scan.torch')}
-        style={[styles.torch, { backgroundColor: card }]}
-        onPress={() => setTorch(!torch)}
-      />
-    </View>
+      </View>
+    </>
   )
 }
 

@@ -1,7 +1,7 @@
 import type { Place } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import { useWatch } from 'react-hook-form'
-import { Keyboard, StyleSheet, useColorScheme, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import FieldNote from '@/components/form/FieldNote'
 import TextField from '@/components/form/TextField'
 import { Pin } from '@/components/map/Pins'
@@ -11,6 +11,7 @@ import Card from '@/components/ui/Card'
 import Row from '@/components/ui/Row'
 import { RADII } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
+import { useIsDark } from '@/context/PaletteContext'
 import { useAction } from '@/hooks/useAction'
 import { useAddresses } from '@/hooks/useAddresses'
 import { lastCentre } from '@/hooks/useNearby'
@@ -87,7 +88,7 @@ const PlaceFields = ({ form: { control, setValue, getValues } }: { form: ZoneFor
         <MapView
           focus={focus}
           label={t('zoneForm.map')}
-          dark={useColorScheme() === 'dark'}
+          dark={useIsDark()}
           markers={pin.value ? [{ ...pin.value, key: 'pin', label: t('zoneForm.pin'), view: <Pin /> }] : []}
           onRegionChange={setShown}
           onPress={online ? drop : undefined}

@@ -3,7 +3,7 @@ import type { Spot, Zone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
 import { useWatch } from 'react-hook-form'
-import ChipChoice from '@/components/choice/ChipChoice'
+
 import Segments from '@/components/choice/Segments'
 import SelectField from '@/components/choice/SelectField'
 import SwitchRow from '@/components/choice/SwitchRow'
@@ -134,10 +134,7 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
             error={save.refusal?.fields?.firstLabel}
             hint={t(several.value ? 'spotForm.rangeHint' : 'spotForm.labelHint')}
           />
-          <Text kind="label" ink="muted">
-            {t('spot.type')}
-          </Text>
-          <ChipChoice label={t('spot.type')} options={typeOptions()} {...type} />
+          <SelectField label={t('spot.type')} options={typeOptions()} {...type} />
           <Text kind="label" ink="muted">
             {t('spot.size')}
           </Text>

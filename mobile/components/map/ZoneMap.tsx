@@ -1,8 +1,9 @@
 import type { NearbyZone } from '@baylet/types'
 import { memo, type ReactNode, useMemo } from 'react'
-import { useColorScheme, useWindowDimensions } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import Supercluster from 'supercluster'
 import { useAdapters } from '@/context/AdaptersContext'
+import { useIsDark } from '@/context/PaletteContext'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { MapMarker, MapViewProps, Position, Region } from '@/types/map'
@@ -21,7 +22,7 @@ interface ZoneMapProps extends Pick<MapViewProps, 'focus' | 'insets' | 'onRegion
 
 const TILE = 256
 /** Pins that would be closer than this many points become one. */
-const CROWDED = 46
+const CROWDED = 54
 
 const priceOf = (zones: NearbyZone[]): string | undefined => {
   const free = zones.filter((zone) => zone.freeSpots > 0)
@@ -94,15 +95,7 @@ const ZoneMap = ({ zones, lngDelta, position, selectedId, onSelect, onFocus, ...
     [pins, selectedId, position],
   )
 
-  return (
-    <MapView
-      {...map}
-      markers={markers}
-      label={t('map.label')}
-      dark={useColorScheme() === 'dark'}
-      onPress={() => onSelect(null)}
-    />
-  )
+  return <MapView {...map} markers={markers} label={t('map.label')} dark={useIsDark()} onPress={() => onSelect(null)} />
 }
 
 export default memo(ZoneMap)

@@ -81,7 +81,7 @@ const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps):
           style={[styles.sheet, rise, { backgroundColor: card }]}
         >
           <Row style={styles.header}>
-            <Text kind="name" level={2} grow>
+            <Text kind="name" level={2} numberOfLines={3} grow>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

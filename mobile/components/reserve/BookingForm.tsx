@@ -105,7 +105,6 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
                 </Text>
               </Stack>
             </Row>
-            {zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
           </Card>
           <WhenCard spot={spot} stay={stay.value} range={range} onChange={changeStay}>
             <RepeatFields
@@ -116,7 +115,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
               onChange={changeRepeat}
             />
           </WhenCard>
-          <Card title={t('vehicle.one')}>
+          <Card style={styles.choices}>
             <VehiclePicker
               vehicles={vehicles}
               value={vehicleId}
@@ -124,7 +123,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
               onAdd={() => setAddingVehicle(true)}
             />
           </Card>
-          <Card title={t('pay.title')}>
+          <Card style={styles.choices}>
             <RadioList
               label={t('pay.title')}
               options={methods.map((value) => ({
@@ -136,6 +135,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
               {...method}
             />
           </Card>
+          {zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
         </Column>
         <Footer>
           {refusal?.code === 'spot_unavailable' && !repeat.value && (
@@ -174,6 +174,9 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   )
 }
 
-const styles = StyleSheet.create({ summary: { minWidth: '55%', maxWidth: '100%' } })
+const styles = StyleSheet.create({
+  choices: { paddingVertical: 4, gap: 0 },
+  summary: { minWidth: '55%', maxWidth: '100%' },
+})
 
 export default BookingForm

@@ -1,8 +1,10 @@
 import { START_HORIZON, startRefusal } from '@baylet/rules'
 import { MAX_QUANTITY, UNITS } from '@baylet/types'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import Segments from '@/components/choice/Segments'
 import MomentField from '@/components/form/MomentField'
+import Row from '@/components/ui/Row'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import * as StayService from '@/services/StayService'
@@ -44,15 +46,20 @@ const StayFields = ({
           onChange={(startAt) => change({ startAt })}
         />
       )}
-      <Segments
-        label={t('stay.unit')}
-        options={UNITS.map((value) => ({ value, label: t(`stay.${value}`) }))}
-        value={stay.unit}
-        onChange={(unit) => change({ unit, quantity: Math.min(stay.quantity, MAX_QUANTITY[unit]) })}
-      />
-      <LengthStepper unit={stay.unit} value={stay.quantity} onChange={(quantity) => change({ quantity })} />
+      <Row wrap gap={8}>
+        <Segments
+          label={t('stay.unit')}
+          style={styles.unit}
+          options={UNITS.map((value) => ({ value, label: t(`stay.${value}`) }))}
+          value={stay.unit}
+          onChange={(unit) => change({ unit, quantity: Math.min(stay.quantity, MAX_QUANTITY[unit]) })}
+        />
+        <LengthStepper unit={stay.unit} value={stay.quantity} onChange={(quantity) => change({ quantity })} />
+      </Row>
     </>
   )
 }
+
+const styles = StyleSheet.create({ unit: { flexGrow: 1, minWidth: 128, flexWrap: 'nowrap' } })
 
 export default StayFields

@@ -42,7 +42,7 @@ const VehiclePicker = ({ vehicles, value, onChange, onAdd }: VehiclePickerProps)
       {options.length > 0 && (
         <RadioList label={t('vehicle.one')} options={options} value={value ?? ''} onChange={onChange} />
       )}
-      <Button small look="plain" icon="add" label={t('vehicle.add')} onPress={onAdd} />
+      <Button small look="link" icon="add" label={t('vehicle.add')} onPress={onAdd} />
     </>
   )
 }

@@ -48,10 +48,7 @@ const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode
   return (
     <Screen title={t(`booking.${action}`)}>
       <Column>
-        <Text kind="strong" centred>
-          {label ? t('scan.aimAt', { label }) : t('scan.aim')}
-        </Text>
-        <Viewfinder onRead={onRead} />
+        <Viewfinder prompt={label ? t('scan.aimAt', { label }) : t('scan.aim')} onRead={onRead} />
         {!online && (
           <Text kind="detail" centred>
             {t('scan.offline')}

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization'
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import EmptyState from '@/components/layout/EmptyState'
@@ -15,69 +15,21 @@ import { FLOATING } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { usePalette } from '@/context/PaletteContext'
 import { ANYTHING_NOW, filterCount, useSearch } from '@/context/SearchContext'
-import { lastCentre, useNearby } from '@/hooks/useNearby'
+import { useMapView } from '@/hooks/useMapView'
 import { t } from '@/lang/i18n'
-import * as PositionService from '@/services/PositionService'
-import type { Position } from '@/types/map'
 
-const VIEW_METRES = 4600
-/** How far the map must be panned before it offers to search there. */
-const PAN_METRES = 500
 const CONTROLS_HEIGHT = 122
 const LOCATE_CLEARANCE = 58
 const NO_ZONES: never[] = []
 
 const MapScreen = (): ReactNode => {
-  const { locator, outlets } = useAdapters()
+  const { outlets } = useAdapters()
   const { card } = usePalette()
   const [search, setSearch] = useSearch()
 
-  /** Where the zones are searched from. */
-  const [centre, setCentre] = useState(lastCentre)
-  const [focus, setFocus] = useState(
-    centre ? PositionService.regionAround(centre, VIEW_METRES) : PositionService.WHOLE_WORLD,
-  )
-  const [shown, setShown] = useState(focus)
-  const [position, setPosition] = useState<Position | null>(null)
-  const [locating, setLocating] = useState<boolean | PositionService.NoPosition>(true)
-  const [selectedId, setSelectedId] = useState<string | null>(null)
-  const nearby = useNearby(centre)
-  /** A position that arrives late must not pull the map away from a place that the user has chosen since. */
-  const following = useRef(true)
-
-  const searchAt = useCallback(({ lat, lng }: Position, move: boolean) => {
-    following.current = false
-    setSelectedId(null)
-    setLocating(false)
-    setCentre({ lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) })
-    if (move) {
-      const region = PositionService.regionAround({ lat, lng }, VIEW_METRES)
-      setFocus(region)
-      setShown(region)
-    }
-  }, [])
-
-  const locate = useCallback(
-    () =>
-      PositionService.locate(locator).then((found) => {
-        setLocating(typeof found === 'string' && found)
-        if (typeof found !== 'string') {
-          setPosition(found)
-          return following.current && searchAt(found, true)
-        }
-      }),
-    [locator, searchAt],
-  )
-  useEffect(() => void locate(), [locate])
-
-  const recentre = (): void => {
-    following.current = true
-    setLocating(true)
-    void locate()
-    if (centre) {
-      void nearby.reload()
-    }
-  }
+  const { nearby, centre, position, locating, panned, searchAt, recentre, ...view } = useMapView()
+  const [chosenId, setChosenId] = useState<string | null>(null)
+  const selectedId = nearby.data?.some(({ id }) => id === chosenId) ? chosenId : null
 
   const restHeight = Math.round(useWindowDimensions().height * 0.32)
   const insets = useMemo(() => ({ top: CONTROLS_HEIGHT, bottom: restHeight }), [restHeight])
@@ -104,14 +56,14 @@ const MapScreen = (): ReactNode => {
     <Screen place="tab" updatedAt={nearby.updatedAt}>
       <ZoneMap
         zones={nearby.data ?? NO_ZONES}
-        focus={focus}
-        lngDelta={shown.lngDelta}
+        focus={view.focus}
+        lngDelta={view.shown.lngDelta}
         position={position}
         selectedId={selectedId}
         insets={insets}
-        onSelect={setSelectedId}
-        onFocus={setFocus}
-        onRegionChange={setShown}
+        onSelect={setChosenId}
+        onFocus={view.setFocus}
+        onRegionChange={view.setShown}
       />
       <MapControls
         near={centre}
@@ -125,7 +77,7 @@ const MapScreen = (): ReactNode => {
             )}
           </Notice>
         )}
-        {PositionService.isBeyond(PAN_METRES, centre ?? focus, shown) && shown.latDelta < 2 && (
+        {panned && (
           <Button
             small
             needsServer
@@ -133,7 +85,7 @@ const MapScreen = (): ReactNode => {
             icon="refresh"
             label={t('map.searchArea')}
             style={styles.searchArea}
-            onPress={() => searchAt(shown, false)}
+            onPress={() => searchAt(view.shown, false)}
           />
         )}
       </MapControls>

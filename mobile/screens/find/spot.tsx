@@ -48,17 +48,17 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
               <Column reload={source.reload}>
                 <SpotPhoto spot={spot} />
                 <Card>
-                  <Row top>
-                    <Stack grow gap={2}>
-                      <Text kind="name" level={2}>
-                        {zone.name}
-                      </Text>
-                      <Text kind="detail" ink="muted">
+                  <Stack gap={2}>
+                    <Text kind="name" level={2}>
+                      {zone.name}
+                    </Text>
+                    <Row>
+                      <Text kind="detail" ink="muted" grow>
                         {zone.address}
                       </Text>
-                    </Stack>
-                    <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
-                  </Row>
+                      <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
+                    </Row>
+                  </Stack>
                   <Row wrap top>
                     <Fact label={t('spot.hourly')} value={format.money(spot.pricePerHour, zone.currency)} />
                     <Fact label={t('spot.daily')} value={format.money(spot.pricePerDay, zone.currency)} />

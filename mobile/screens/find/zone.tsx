@@ -61,7 +61,7 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const takenLabel = t(closed ? 'map.closed' : stay ? 'spot.taken' : 'spot.bookedNow')
 
   return (
-    <Screen title={t('zone.title')} updatedAt={spots.updatedAt} actions={known && <ZoneActions zone={known} />}>
+    <Screen title={t('zone.one')} updatedAt={spots.updatedAt} actions={known && <ZoneActions zone={known} />}>
       <Loaded source={source}>
         {(zone) => (
           <>

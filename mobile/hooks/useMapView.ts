@@ -1,0 +1,91 @@
+import { useCallback, useEffect, useRef, useState } from 'react'
+import { useAdapters } from '@/context/AdaptersContext'
+import * as PositionService from '@/services/PositionService'
+import type { Position, Region } from '@/types/map'
+import { lastCentre, type Nearby, useNearby } from './useNearby'
+
+const VIEW_METRES = 3000
+/** How far the map must be panned before it offers to search there. */
+const PAN_METRES = 500
+/** Zoomed out further than this, a search of the centre would find little of what is in view. */
+const MAX_SEARCHED_DEGREES = 2
+
+interface MapView {
+  nearby: Nearby
+  /** Where the zones are searched from. */
+  centre: Position | null
+  /** The user's own. */
+  position: Position | null
+  /** True while it is being found, and afterwards why it was not. */
+  locating: boolean | PositionService.NoPosition
+  /** What the map was last told to show, and what it shows now. */
+  focus: Region
+  shown: Region
+  panned: boolean
+  setFocus(region: Region): void
+  setShown(region: Region): void
+  searchAt(position: Position, move: boolean): void
+  recentre(): void
+}
+
+/** Where the Map looks: first where it last did, then at the user, then wherever they take it. */
+export const useMapView = (): MapView => {
+  const { locator } = useAdapters()
+  const [centre, setCentre] = useState(lastCentre)
+  const [focus, setFocus] = useState(
+    centre ? PositionService.regionAround(centre, VIEW_METRES) : PositionService.WHOLE_WORLD,
+  )
+  const [shown, setShown] = useState(focus)
+  const [position, setPosition] = useState<Position | null>(null)
+  const [locating, setLocating] = useState<MapView['locating']>(true)
+  const nearby = useNearby(centre)
+  /** A position that arrives late must not pull the map away from a place that the user has chosen since. */
+  const following = useRef(true)
+
+  // Once a new place's zones are in, the view widens if need be to take in the nearest.
+  const [framed, setFramed] = useState(false)
+  if (!framed && centre && nearby.data && !nearby.outdated) {
+    setFramed(true)
+    const needed = 2.6 * (nearby.data[0]?.distance ?? 0)
+    if (needed > VIEW_METRES) {
+      setFocus(PositionService.regionAround(centre, needed))
+    }
+  }
+
+  const searchAt = useCallback(({ lat, lng }: Position, move: boolean) => {
+    following.current = false
+    setLocating(false)
+    setCentre({ lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) })
+    setFramed(!move)
+    if (move) {
+      const region = PositionService.regionAround({ lat, lng }, VIEW_METRES)
+      setFocus(region)
+      setShown(region)
+    }
+  }, [])
+
+  const locate = useCallback(
+    () =>
+      PositionService.locate(locator).then((found) => {
+        setLocating(typeof found === 'string' && following.current && found)
+        if (typeof found !== 'string') {
+          setPosition(found)
+          return following.current && searchAt(found, true)
+        }
+      }),
+    [locator, searchAt],
+  )
+  useEffect(() => void locate(), [locate])
+
+  const recentre = (): void => {
+    following.current = true
+    setLocating(true)
+    void locate()
+    if (centre) {
+      void nearby.reload()
+    }
+  }
+
+  const panned = shown.latDelta < MAX_SEARCHED_DEGREES && PositionService.isBeyond(PAN_METRES, centre ?? focus, shown)
+  return { nearby, centre, position, locating, focus, shown, panned, setFocus, setShown, searchAt, recentre }
+}

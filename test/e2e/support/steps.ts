@@ -1,0 +1,71 @@
+import { expect } from '@playwright/test'
+
+/** A Monday, at ten in the morning in Chicago. */
+export const MORNING = '2031-03-03T16:00:00.000Z'
+
+/** An instant on Chicago's clock, so many days after that Monday and before the clocks change. */
+export const at = (clock, days = 0) => new Date(`2031-03-0${3 + days}T${clock}:00-06:00`).toISOString()
+
+/** Screens that are covered stay in the page, so every look-up is for what can be seen. */
+export const text = (scope, wanted) => scope.getByText(wanted, { exact: true }).filter({ visible: true }).first()
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true })
+
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true })
+
+export const tap = async (scope, ...names) => {
+  for (const name of names) {
+    await button(scope, name).click()
+  }
+}
+
+export const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).click()
+
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click()
+
+export const fill = async (scope, values) => {
+  for (const [name, value] of Object.entries(values)) {
+    await field(scope, name).fill(value)
+  }
+}
+
+export const sees = async (scope, ...texts) => {
+  for (const wanted of texts) {
+    await expect(text(scope, wanted)).toBeVisible()
+  }
+}
+
+export const select = async (page, label, option) => {
+  await tap(page, new RegExp(`^${label}: `))
+  await choose(page.getByRole('dialog', { name: label }), option)
+}
+
+/** Takes YYYY-MM-DD or HH:mm. */
+export const pick = async (page, label, value) => {
+  await tap(page, new RegExp(`^${label}: `))
+  await page.getByRole('dialog', { name: label }).locator('input').fill(value)
+  await tap(page, 'OK')
+}
+
+/** On that Monday: a host with one zone and its spot A1, at $2 an hour and $15 a day, and a driver with a car. */
+export const smallTown = async (world, zoneValues?) => {
+  await world.setClock(MORNING)
+  const [host, driver] = await Promise.all([world.newHost(), world.newDriver()])
+  const zone = await host.addZone(zoneValues)
+  const spot = await host.addSpot(zone)
+
+  const checkIn = async (who, booking) => {
+    const { content } = await host.call('readQr', { id: booking.spotId })
+    return who.call('checkIn', { id: booking.id, body: { code: content } })
+  }
+  const bookAndPay = async (startAt, values?) => {
+    const { id, totalPrice } = await driver.book(spot, startAt, { ...values, paymentMethod: 'wallet' })
+    return driver.call('reportPayment', { id, body: await world.wallet.pay(id, totalPrice, 'paid') })
+  }
+  const bookings = async () => (await driver.call('listBookings')).items
+
+  return { host, driver, zone, spot, checkIn, bookAndPay, bookings }
+}
+
+/** As when the user returns to the app, which then looks at its connection and its data at once. */
+export const comeBack = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
