@@ -114,6 +114,7 @@ CREATE TABLE "bookings" (
 	"address" text,
 	"spot_label" text,
 	"plate" text NOT NULL,
+	"driver_search_name" text NOT NULL,
 	"cancel_cause" text,
 	"cancel_reason" text,
 	"taken_outcome" text,
@@ -145,6 +146,10 @@ CREATE TABLE "notifications" (
 	"amount" bigint,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"serial" bigint PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "request_keys" (
@@ -300,12 +305,12 @@ CREATE INDEX "streets_by_word" ON "streets" USING gin ("words") WITH (fastupdate
 CREATE INDEX "streets_by_place" ON "streets" USING gist ("point");--> statement-breakpoint
 CREATE INDEX "streets_without_city" ON "streets" USING btree ("name_key","lat") WHERE city = '';--> statement-breakpoint
 CREATE INDEX "bookings_by_driver" ON "bookings" USING btree ("driver_id","start_at","id");--> statement-breakpoint
-CREATE INDEX "bookings_by_host" ON "bookings" USING btree ("host_id","start_at","id");--> statement-breakpoint
-CREATE INDEX "bookings_by_zone" ON "bookings" USING btree ("zone_id","end_at","start_at");--> statement-breakpoint
+CREATE INDEX "bookings_by_host" ON "bookings" USING btree ("host_id","start_at","id","zone_id","status","plate","driver_search_name");--> statement-breakpoint
+CREATE INDEX "bookings_by_zone" ON "bookings" USING btree ("zone_id","end_at","start_at","checked_out_at","status");--> statement-breakpoint
 CREATE INDEX "live_bookings_by_driver" ON "bookings" USING btree ("driver_id","start_at","id") WHERE status in ('pending_payment', 'confirmed', 'checked_in');--> statement-breakpoint
 CREATE INDEX "live_bookings_by_host" ON "bookings" USING btree ("host_id","start_at","id") WHERE status in ('pending_payment', 'confirmed', 'checked_in');--> statement-breakpoint
 CREATE INDEX "live_bookings_by_spot" ON "bookings" USING btree ("spot_id","due_at") WHERE status in ('pending_payment', 'confirmed', 'checked_in');--> statement-breakpoint
-CREATE INDEX "bookings_with_cash_due" ON "bookings" USING btree ("host_id","start_at","id") WHERE cash_due > 0;--> statement-breakpoint
+CREATE INDEX "bookings_with_cash_due" ON "bookings" USING btree ("host_id","start_at","id","zone_id","cash_due","time_zone","zone_name") WHERE cash_due > 0;--> statement-breakpoint
 CREATE INDEX "bookings_by_due" ON "bookings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "extensions_by_booking" ON "extensions" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","serial");--> statement-breakpoint
@@ -328,4 +333,4 @@ CREATE INDEX "zones_by_place" ON "zones" USING gist ("point");--> statement-brea
 CREATE INDEX "payment_watches_by_due" ON "payment_watches" USING btree ("next_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_payment_per_reference" ON "payments" USING btree ("provider_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_booking" ON "payments" USING btree ("booking_id");--> statement-breakpoint
-CREATE INDEX "payments_by_host" ON "payments" USING btree ("host_id","local_date");
+CREATE INDEX "payments_by_host" ON "payments" USING btree ("host_id","local_date","zone_id","amount","status","zone_name");

@@ -1,8 +1,8 @@
 import { once } from 'node:events'
-import { createServer, type Server } from 'node:http'
+import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { RequestHandler } from 'express'
-import { createApp } from './app'
+import { createApp, serverOf } from './app'
 import { createLogger } from './config/logger.config'
 import { type Settings, SetupError } from './config/settings.config'
 import { createAddressTable } from './geocoding/addressTable'
@@ -75,8 +75,7 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
     geocoder: options.geocoder ?? createAddressTable(db),
     wallet: wallet && withTimeouts(wallet),
   }
-  // Longer than the minute for which proxies keep a connection, so that they never reuse one that is closing.
-  const server = createServer({ keepAliveTimeout: 65_000 }, createApp(runtime, options.extraRoutes))
+  const server = serverOf(createApp(runtime, options.extraRoutes))
 
   try {
     const currency = await Deployment.adoptCurrency(db, settings.CURRENCY)

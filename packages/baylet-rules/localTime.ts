@@ -1,9 +1,34 @@
 import { tzOffset } from '@date-fns/tz'
+import { memoize } from './memoize'
 import { DAY, MINUTE, type Range, toIso } from './ranges'
 
-export const offsetAt = (time: number, timeZone: string): number => tzOffset(timeZone, new Date(time)) * MINUTE
+const DAYS_REMEMBERED = 1000
 
-const wallClock = (time: number, timeZone: string): string => toIso(time + offsetAt(time, timeZone))
+const lookUpOffset = (time: number, timeZone: string): number => tzOffset(timeZone, new Date(time)) * MINUTE
+
+const offsetsByDay = memoize((_timeZone: string) => new Map<number, number>())
+
+/** Intl is slow, so the offsets at the two ends of a UTC day are remembered. Only if they differ is it asked again. */
+export const offsetAt = (time: number, timeZone: string): number => {
+  const known = offsetsByDay(timeZone)
+  if (known.size > DAYS_REMEMBERED) {
+    known.clear()
+  }
+  const atStartOf = (day: number): number => {
+    if (!known.has(day)) {
+      known.set(day, lookUpOffset(day * DAY, timeZone))
+    }
+    return known.get(day) as number
+  }
+  const day = Math.floor(time / DAY)
+  const offset = atStartOf(day)
+  return offset === atStartOf(day + 1) ? offset : lookUpOffset(time, timeZone)
+}
+
+/** What the zone's clocks show, counted as if it were UTC. */
+export const toWallTime = (time: number, timeZone: string): number => time + offsetAt(time, timeZone)
+
+const wallClock = (time: number, timeZone: string): string => toIso(toWallTime(time, timeZone))
 
 /** YYYY-MM-DD */
 export const localDate = (time: number, timeZone: string): string => wallClock(time, timeZone).slice(0, 10)
@@ -12,13 +37,15 @@ export const localDate = (time: number, timeZone: string): string => wallClock(t
 export const localClock = (time: number, timeZone: string): string => wallClock(time, timeZone).slice(11, 16)
 
 /** A time that a clock change skips comes out as much later; one that it repeats is the first of the two. */
-export const atLocal = (date: string, clock: string, timeZone: string): number => {
-  const wall = Date.parse(`${date}T${clock}:00Z`)
+export const fromWallTime = (wall: number, timeZone: string): number => {
   const before = offsetAt(wall - DAY, timeZone)
   const after = offsetAt(wall + DAY, timeZone)
   const holds = (offset: number): boolean => offsetAt(wall - offset, timeZone) === offset
   return wall - (before === after || holds(before) || !holds(after) ? before : after)
 }
+
+export const atLocal = (date: string, clock: string, timeZone: string): number =>
+  fromWallTime(Date.parse(`${date}T${clock}:00Z`), timeZone)
 
 export const shiftDate = (date: string, days: number): string => toIso(Date.parse(date) + days * DAY).slice(0, 10)
 

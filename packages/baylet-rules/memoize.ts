@@ -2,7 +2,7 @@
 export const memoize = <Keys extends string[], Value>(make: (...keys: Keys) => Value): ((...keys: Keys) => Value) => {
   const made = new Map<string, Value>()
   return (...keys) => {
-    const key = keys.join('|')
+    const key = keys.length === 1 ? keys[0] : keys.join('|')
     if (!made.has(key)) {
       made.set(key, make(...keys))
     }

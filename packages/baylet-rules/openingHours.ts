@@ -1,32 +1,30 @@
 import type { Zone } from '@baylet/types'
-import { atLocal, localDate, shiftDate } from './localTime'
-import { overlaps, type Range } from './ranges'
+import { fromWallTime, toWallTime } from './localTime'
+import { DAY, HOUR, MINUTE, overlaps, type Range } from './ranges'
 
 export type OpeningHours = Pick<Zone, 'openTime' | 'closeTime' | 'timeZone'>
 
 export const isAlwaysOpen = ({ openTime, closeTime }: Omit<OpeningHours, 'timeZone'>): boolean =>
   openTime === closeTime || (openTime === '00:00' && closeTime === '23:59')
 
-/** A close before the open falls on the next day. */
-const windowOn = (date: string, { openTime, closeTime, timeZone }: OpeningHours): Range => ({
-  start: atLocal(date, openTime, timeZone),
-  end: atLocal(closeTime < openTime ? shiftDate(date, 1) : date, closeTime, timeZone),
-})
+const sinceMidnight = (clock: string): number => Number(clock.slice(0, 2)) * HOUR + Number(clock.slice(3)) * MINUTE
 
 /** The openings that touch a range, uncut. A zone that is always open has one, without ends. */
 export const openWindows = (hours: OpeningHours, range: Range): Range[] => {
   if (isAlwaysOpen(hours)) {
     return [{ start: -Infinity, end: Infinity }]
   }
+  const { openTime, closeTime, timeZone } = hours
+  // A close before the open falls on the next day.
+  const overnight = closeTime < openTime ? DAY : 0
+  const first = Math.floor(toWallTime(range.start, timeZone) / DAY) * DAY - overnight
+  const last = toWallTime(range.end, timeZone)
   const windows: Range[] = []
-  const first = localDate(range.start, hours.timeZone)
-  const last = localDate(range.end, hours.timeZone)
-  for (
-    let date = hours.closeTime < hours.openTime ? shiftDate(first, -1) : first;
-    date <= last;
-    date = shiftDate(date, 1)
-  ) {
-    windows.push(windowOn(date, hours))
+  for (let midnight = first; midnight <= last; midnight += DAY) {
+    windows.push({
+      start: fromWallTime(midnight + sinceMidnight(openTime), timeZone),
+      end: fromWallTime(midnight + overnight + sinceMidnight(closeTime), timeZone),
+    })
   }
   // A clock change can skip a short opening altogether.
   return windows.filter((window) => window.start < window.end && overlaps(window, range))

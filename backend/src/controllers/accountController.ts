@@ -9,9 +9,9 @@ import { checkPassword, hashPassword } from '../services/account/passwords'
 import { removeAccount } from '../services/account/removeAccount'
 import { setPassword } from '../services/account/sessions'
 
-export const readMe = async ({ db, userId }: SignedIn): Promise<UserReply> => found(await User.read(db, { id: userId }))
+export { editMe } from '../services/account/profile'
 
-export const editMe: Handler<'editMe'> = async ({ db, userId, body }) => found(await User.update(db, userId, body))
+export const readMe = async ({ db, userId }: SignedIn): Promise<UserReply> => found(await User.read(db, { id: userId }))
 
 export const removeMe: Handler<'removeMe'> = (call) => removeAccount(call, call.userId)
 

@@ -4,6 +4,12 @@ import { type TextKey, translate } from '../lang/i18n'
 import * as Notification from '../models/booking/Notification'
 import type { Runtime } from '../runtime'
 
+const BATCH = 1000
+
+/** True if there may be more. */
+export const queueMail = async ({ db }: Runtime): Promise<boolean> =>
+  (await Notification.queueMail(db, { limit: BATCH })).length === BATCH
+
 /** Null for a reminder that has gone stale while the mail waited. */
 const subjectOf = (facts: Notification.NotificationFacts, now: number): TextKey | null => {
   switch (facts.kind) {

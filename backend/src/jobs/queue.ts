@@ -7,6 +7,7 @@ import { openPool } from '../models/database'
 import type { JobName, JobPayloads } from '../models/Job'
 import type { Runtime } from '../runtime'
 import { mailCode } from '../services/account/codes'
+import { copyDriverName } from '../services/account/profile'
 import { refund } from '../services/money/refund'
 import { mailNotification } from './mail'
 
@@ -14,6 +15,7 @@ const WORK: { [Name in JobName]: (runtime: Runtime, id: JobPayloads[Name]['id'])
   mail_notification: mailNotification,
   mail_code: mailCode,
   refund,
+  copy_driver_name: copyDriverName,
 }
 
 const CONCURRENCY = 4

@@ -7,10 +7,11 @@ import type { Runtime } from '../runtime'
 import { renewBlocks } from '../services/booking/blocks'
 import { settleDeadlines, settleHolds, watchPayments } from './deadlines'
 import { removeStaleRows } from './housekeeping'
+import { queueMail } from './mail'
 import { withQueue } from './queue'
 
-/** Does one batch of what the runtime's clock says is due. If it gives a count above 0, there may be more. */
-type Sweep = (runtime: Runtime) => Promise<number | void>
+/** Does one batch of what the runtime's clock says is due. If it gives true or a count above 0, there may be more. */
+type Sweep = (runtime: Runtime) => Promise<boolean | number | void>
 
 const releaseAbandonedJobs: Sweep = ({ db, settings }) => Job.releaseAbandoned(db, settings.JOB_LOCK_SECONDS)
 
@@ -19,6 +20,7 @@ const SWEEPS: [sweep: Sweep, everySeconds: number][] = [
   [settleHolds, 1],
   [settleDeadlines, 1],
   [watchPayments, 5],
+  [queueMail, 1],
   [releaseAbandonedJobs, 10],
   [removeStaleRows, 300],
 ]

@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import type { Db } from './database'
 
 /** Jobs carry ids, never personal data. A job whose row has gone does nothing. */
@@ -6,6 +6,7 @@ export interface JobPayloads {
   mail_notification: { id: number }
   mail_code: { id: string }
   refund: { id: string }
+  copy_driver_name: { id: string }
 }
 
 export type JobName = keyof JobPayloads
@@ -13,10 +14,17 @@ export type JobName = keyof JobPayloads
 // The most that the queue can count. With its back-off of up to six hours, that is over twenty years of tries.
 const MAX_ATTEMPTS = sql.raw('32767')
 
-/** An expression that queues a job as part of the statement it stands in. Someone is waiting for a code, so those go first. */
-export const queued = (name: JobName, id: SQLWrapper): SQL =>
-  sql`(graphile_worker.add_job(${name}, json_build_object('id', ${id}),
-    max_attempts => ${MAX_ATTEMPTS}, priority => ${name === 'mail_notification' ? 1 : 0})).id`
+/** A table of the jobs that it queues, one for each `id` in `rows`. Notifications wait, since nobody is waiting for them. */
+export const queued = (name: JobName, rows: SQL): SQL => sql`(
+  select array_agg(json_populate_record(null::graphile_worker.job_spec, json_build_object(
+    'identifier', ${name}::text, 'payload', json_build_object('id', id), 'max_attempts', ${MAX_ATTEMPTS},
+    'priority', ${name === 'mail_notification' ? 1 : 0}::int)) order by id) as specs
+  from ${rows} having count(*) > 0
+) wanted, graphile_worker.add_jobs(specs) jobs`
+
+export const add = async <Name extends JobName>(db: Db, name: Name, { id }: JobPayloads[Name]): Promise<void> => {
+  await db.execute(sql`select from ${queued(name, sql`(select ${JSON.stringify(id)}::jsonb as id) one`)}`)
+}
 
 /** The queue itself would leave the jobs of a killed instance locked for four hours. */
 export const releaseAbandoned = async (db: Db, seconds: number): Promise<void> => {

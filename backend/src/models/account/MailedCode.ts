@@ -13,7 +13,7 @@ export const request = statement<{ email: string; purpose: CodePurpose }>(
       on conflict (user_id, purpose) do update set id = excluded.id, code_hash = null, expires_at = null, tries = '{}'
       returning id
     )
-    select ${Job.queued('mail_code', sql`id`)} from code`,
+    select from ${Job.queued('mail_code', sql`code`)}`,
 )
 
 export const arm = lookup<

@@ -1,14 +1,14 @@
 import { cashDueOf, deadlineOf, remindersAfter, toIso } from '@baylet/rules'
 import type { Clash } from '@baylet/types'
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm'
 import type { Transaction } from '../database'
 import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
 import { bookings, LIVE } from '../tables/bookings'
 
-/** `cashDue` and `dueAt` follow from the rest, and are worked out on every write. */
-export type BookingRow = Omit<typeof bookings.$inferSelect, 'cashDue' | 'dueAt'>
+/** What is left out follows from the rest, and is worked out on writing. */
+export type BookingRow = Omit<typeof bookings.$inferSelect, 'cashDue' | 'dueAt' | 'driverSearchName'>
 
-const columns = getTableColumns(bookings)
+const { driverSearchName: _name, ...columns } = getTableColumns(bookings)
 const { id: _id, driverId: _driverId, ...changeable } = columns
 
 const nextDue = (booking: BookingRow): string | null => {
@@ -28,10 +28,13 @@ const CLAIM_SAVED = sql`
   select id, zone_id, spot_id, greatest(start_at, moved_at), greatest(end_at, extension_end_at), status = 'checked_in'
   from saved where status in ${LIVE}`
 
+const searchNameOf = (userId: SQL | string): SQL => sql`(select search_name from users where users.id = ${userId})`
+
 const insertGiven = statement<{ json: string }>(
   (arg) => sql`
     with saved as (
-      insert into bookings (${columnNames(columns)}) select ${givenValues(columns)} from ${givenRows(columns, arg.json)} returning *
+      insert into bookings (${columnNames(columns)}, driver_search_name)
+      select ${givenValues(columns)}, ${searchNameOf(sql`"driverId"`)} from ${givenRows(columns, arg.json)} returning *
     ) ${CLAIM_SAVED}`,
 )
 
@@ -111,6 +114,14 @@ export const listHolding = statement<{ zoneId: string; spotId: string | null; st
       and claims.start_at < ${arg.endAt} and claims.end_at > ${arg.startAt}
     order by claims.start_at`,
 )
+
+export const copyDriverName = async (tx: Transaction, userId: string): Promise<void> => {
+  const driverSearchName = searchNameOf(userId)
+  await tx
+    .update(bookings)
+    .set({ driverSearchName })
+    .where(and(eq(driverId, userId), ne(bookings.driverSearchName, driverSearchName)))
+}
 
 export const removeAllOf = async (tx: Transaction, userId: string): Promise<string[]> =>
   (await tx.delete(bookings).where(eq(driverId, userId)).returning({ id })).map((row) => row.id)

@@ -34,11 +34,11 @@ const insertGiven = statement<{ json: string }>(
       insert into notifications (${columnNames(written)}) select ${givenValues(written)} from ${givenRows(written, arg.json)}
       returning serial, user_id, kind
     )
-    select ${Job.queued('mail_notification', sql`serial`)} from added
+    insert into outbox select serial from added
     where kind in ${MAILED} and (select email_confirmed and mail_enabled from users where id = user_id)`,
 )
 
-/** Writes the notifications, and queues their mail in the same transaction. */
+/** Writes the notifications and, in the same statement, which of them are to be mailed. */
 export const insert = async (
   tx: Transaction,
   news: { booking: BookingRow; notices: Notice[] }[],
@@ -59,6 +59,16 @@ export const insert = async (
     await insertGiven(tx, { json: JSON.stringify(rows) })
   }
 }
+
+/** Gives a row for each mail that it has moved from the outbox to the queue. */
+export const queueMail = statement<{ limit: number }>(
+  (arg) => sql`
+    with taken as (
+      delete from outbox where serial = any(array(select serial from outbox order by serial limit ${arg.limit} for update))
+      returning serial as id
+    )
+    select from ${Job.queued('mail_notification', sql`taken`)}`,
+)
 
 const { driverId, status, unit, rate, currency, startAt, plate, cancelCause, cancelReason } = bookings
 const { timeZone, zoneName, spotLabel, movedFrom } = bookings

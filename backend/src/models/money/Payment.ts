@@ -48,7 +48,7 @@ export const queueRefunds = statement<{ ids: string[]; bookingIds: string[] }, {
       update payments set status = 'refund_due'
       where status = 'paid' and (id = any(${arg.ids}) or booking_id = any(${arg.bookingIds})) returning id, amount
     )
-    select amount, ${Job.queued('refund', sql`id`)} from due`,
+    select amount, (select count(*) from ${Job.queued('refund', sql`due`)}) from due`,
 )
 
 export const readRefundDue = async (db: Db, id: string): Promise<PaymentRow | undefined> =>

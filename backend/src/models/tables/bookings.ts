@@ -49,6 +49,8 @@ export const bookings = pgTable(
     address: text(),
     spotLabel: text(),
     plate: text().notNull(),
+    /** The driver's `searchName`, copied so that a host's search reads one index and no other table. */
+    driverSearchName: text().notNull(),
     cancelCause: text().$type<CancelCause>(),
     cancelReason: text(),
     takenOutcome: text().$type<TakenOutcome>(),
@@ -67,8 +69,17 @@ export const bookings = pgTable(
   },
   (table) => [
     index('bookings_by_driver').on(table.driverId, table.startAt, table.id),
-    index('bookings_by_host').on(table.hostId, table.startAt, table.id),
-    index('bookings_by_zone').on(table.zoneId, table.endAt, table.startAt),
+    // The columns after the sort keys let search and earnings go through a big host's history without visiting its rows.
+    index('bookings_by_host').on(
+      table.hostId,
+      table.startAt,
+      table.id,
+      table.zoneId,
+      table.status,
+      table.plate,
+      table.driverSearchName,
+    ),
+    index('bookings_by_zone').on(table.zoneId, table.endAt, table.startAt, table.checkedOutAt, table.status),
     index('live_bookings_by_driver')
       .on(table.driverId, table.startAt, table.id)
       .where(sql`status in ${LIVE}`),
@@ -79,7 +90,7 @@ export const bookings = pgTable(
       .on(table.spotId, table.dueAt)
       .where(sql`status in ${LIVE}`),
     index('bookings_with_cash_due')
-      .on(table.hostId, table.startAt, table.id)
+      .on(table.hostId, table.startAt, table.id, table.zoneId, table.cashDue, table.timeZone, table.zoneName)
       .where(sql`cash_due > 0`),
     index('bookings_by_due')
       .on(table.dueAt)
@@ -144,3 +155,6 @@ export const notifications = pgTable(
     index('notifications_by_booking').on(table.bookingId),
   ],
 )
+
+/** Notifications whose mail is yet to be queued. Queueing sends a NOTIFY, and transactions that do so commit one by one. */
+export const outbox = pgTable('outbox', { serial: bigint({ mode: 'number' }).primaryKey() })

@@ -31,7 +31,14 @@ export const payments = pgTable(
   (table) => [
     uniqueIndex('one_payment_per_reference').on(table.providerRef),
     index('payments_by_booking').on(table.bookingId),
-    index('payments_by_host').on(table.hostId, table.localDate),
+    index('payments_by_host').on(
+      table.hostId,
+      table.localDate,
+      table.zoneId,
+      table.amount,
+      table.status,
+      table.zoneName,
+    ),
   ],
 )
 

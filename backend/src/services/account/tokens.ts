@@ -1,3 +1,4 @@
+import { subtle } from 'node:crypto'
 import { compactVerify, decodeJwt, SignJWT } from 'jose'
 import { LRUCache } from 'lru-cache'
 
@@ -8,23 +9,23 @@ export interface Tokens {
 }
 
 export const createTokens = (secret: string): Tokens => {
-  const key = new TextEncoder().encode(secret)
+  const key = subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify'])
   // A signature stays good for ever, and checking one costs more than the rest of a read.
   const verified = new LRUCache<string, string>({
     max: 20_000,
-    fetchMethod: (token) =>
-      compactVerify(token, key, { algorithms: ['HS256'] }).then(
+    fetchMethod: async (token) =>
+      compactVerify(token, await key, { algorithms: ['HS256'] }).then(
         () => decodeJwt(token).jti,
         () => undefined,
       ),
   })
   return {
-    sign: (sessionId, expiresAt) =>
+    sign: async (sessionId, expiresAt) =>
       new SignJWT()
         .setProtectedHeader({ alg: 'HS256' })
         .setJti(sessionId)
         .setExpirationTime(new Date(expiresAt))
-        .sign(key),
+        .sign(await key),
     verify: (token) => verified.fetch(token),
   }
 }
