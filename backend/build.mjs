@@ -3,14 +3,16 @@ import { build } from 'esbuild'
 
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'))
 
+// Baylet's own packages are TypeScript, and of these libraries it uses a small part: the rest would only fill memory.
+const COMPILED_IN = /^(@baylet\/.+|drizzle-orm|i18n-js|jose|zod)$/
+
 await rm('dist', { recursive: true, force: true })
 await build({
   entryPoints: ['src/index.ts', 'src/server.ts', 'src/setup/operator.ts', 'src/setup/importAddresses.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
-  // Baylet's own packages are TypeScript, so they are compiled in.
-  external: Object.keys(dependencies).filter((name) => !name.startsWith('@baylet/')),
+  external: Object.keys(dependencies).filter((name) => !COMPILED_IN.test(name)),
   platform: 'node',
   target: 'node20',
   sourcemap: true,

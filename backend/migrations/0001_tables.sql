@@ -328,6 +328,7 @@ CREATE UNIQUE INDEX "one_report_per_reporter" ON "reports" USING btree ("reporte
 CREATE INDEX "reports_by_zone" ON "reports" USING btree ("zone_id");--> statement-breakpoint
 CREATE INDEX "saved_zones_by_zone" ON "saved_zones" USING btree ("zone_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_label_per_zone" ON "spots" USING btree ("zone_id","label_key");--> statement-breakpoint
+CREATE INDEX "spots_on_offer" ON "spots" USING btree ("zone_id","id","price_per_hour","price_per_day","size","type") WHERE active;--> statement-breakpoint
 CREATE INDEX "zones_by_owner" ON "zones" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "zones_by_place" ON "zones" USING gist ("point");--> statement-breakpoint
 CREATE INDEX "payment_watches_by_due" ON "payment_watches" USING btree ("next_at");--> statement-breakpoint

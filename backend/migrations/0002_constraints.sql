@@ -6,7 +6,7 @@ CREATE TYPE uuidrange AS RANGE (subtype = uuid);
 -- A claim without a spot is on the whole zone: NULL bounds make a range that holds every id.
 ALTER TABLE claims ADD CONSTRAINT no_overlap EXCLUDE USING gist (
   zone_id WITH =,
-  uuidrange(spot_id, spot_id, '[]') WITH &&,
   tstzrange(start_at, end_at) WITH &&,
+  uuidrange(spot_id, spot_id, '[]') WITH &&,
   coalesce(booking_id, zone_id) WITH <>
 );

@@ -1,7 +1,5 @@
 import { createServer, IncomingMessage, type Server, ServerResponse } from 'node:http'
-import { constants } from 'node:zlib'
 import { SERVER_TIME_HEADER } from '@baylet/types'
-import compression from 'compression'
 import cors from 'cors'
 import express from 'express'
 import helmet from 'helmet'
@@ -28,8 +26,6 @@ export const createApp = (runtime: Runtime, extraRoutes?: express.RequestHandler
       }),
     )
   }
-  // A smaller reply fits in TCP's first flight, so compressing it would save no round trip.
-  app.use(compression({ threshold: '14kb', level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }))
 
   mountRoutes(app, runtime)
   if (extraRoutes) {

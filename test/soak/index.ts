@@ -41,7 +41,7 @@ const windDown = (cluster) => {
     )
     const [{ next, jobs }] = await cluster.query(`
       select least((select min(due_at) from bookings), (select min(next_at) from payment_watches)) as next,
-        exists (select from graphile_worker.jobs) as jobs`)
+        exists (select from graphile_worker.jobs union all select from outbox) as jobs`)
     if (next > cluster.now()) {
       cluster.change({}, 2 * DAY)
     }

@@ -20,7 +20,7 @@ export const readTimeline: Handler<'readTimeline'> = async ({ db, userId, params
   const { id: zoneId, timeZone } = owned(await Zone.readOwner(db, params), userId)
   const day = dayRange(query.date ?? localDate(now, timeZone), timeZone)
   const page = await Timeline.listSpots(db, { zoneId }, query)
-  const rows = new Map(page.items.map((spot) => [spot.spotId, { ...spot, entries: [] as TimelineEntry[] }]))
+  const rows = new Map(page.items.map((spot) => [spot.spotId, { entries: [] as TimelineEntry[], ...spot }]))
 
   const scope = { zoneId, spotIds: [...rows.keys()], ...spanOf(day) }
   const [blocks, bookings] = await Promise.all([Block.listAround(db, scope), Timeline.listBookings(db, scope)])

@@ -1,5 +1,5 @@
 import { DAY, END_HORIZON, isClosedFor, isOpenAt, mergeRanges, nextFreeStart, spanOf } from '@baylet/rules'
-import { fields, type ListedSpot, type NearbyZone } from '@baylet/types'
+import { fields, type ListedSpot, type NearbyZone, type Zone as ZoneReply } from '@baylet/types'
 import * as z from 'zod'
 import type { Handler, Visit } from '../call'
 import { identify } from '../middlewares/caller'
@@ -7,6 +7,7 @@ import * as Claim from '../models/booking/Claim'
 import * as Search from '../models/listing/Search'
 import * as Spot from '../models/listing/Spot'
 import * as Zone from '../models/listing/Zone'
+import * as ZoneCard from '../models/listing/ZoneCard'
 import { LOWEST_ID, onlyPage, readCursor, toPage } from '../models/paging'
 import { chordOf, metresOf } from '../models/sphere'
 import { found, invalidField } from '../refusal'
@@ -19,8 +20,7 @@ export const findZones: Handler<'findZones'> = async ({ db, query, now }) => {
   const wish = wishOf(query, now)
   const [afterChord, afterId] = readCursor(query.cursor, nearbyCursor, [-1, LOWEST_ID])
   const filtered = (query.type ?? query.size ?? query.maxPrice) !== undefined
-  const rows = await Search.zonesAround(db, {
-    ...wish,
+  const [{ rows }] = await Search.zonesAround(db, {
     lat,
     lng,
     maxChord: chordOf(radius),
@@ -30,24 +30,32 @@ export const findZones: Handler<'findZones'> = async ({ db, query, now }) => {
     stepFree,
     filtered,
     limit,
+    ...wish,
   })
 
   const page = toPage(rows, limit, (row) => [row.chord, row.id])
-  const items = page.items.map(({ chord, lowestRate, ...zone }): NearbyZone => {
-    const closed = wish.stay ? isClosedFor(zone, unit, wish.stay) : !isOpenAt(zone, now)
-    return Object.assign(zone, {
+  const cards = await ZoneCard.readAll(db, page.items)
+  const items = page.items.map(({ chord, totalSpots, freeSpots, lowestRate }, at) => {
+    const card = cards[at]
+    if (!card) {
+      return null
+    }
+    const closed = wish.stay ? isClosedFor(card, unit, wish.stay) : !isOpenAt(card, now)
+    const state: Omit<NearbyZone, keyof ZoneReply> = {
       distance: Math.round(metresOf(chord)),
       closed,
-      freeSpots: closed && wish.stay ? 0 : zone.freeSpots,
+      totalSpots,
+      freeSpots: closed && wish.stay ? 0 : freeSpots,
       lowestPrice: lowestRate === null ? null : lowestRate * wish.quantity,
-    })
+    }
+    return `{${card.members},${JSON.stringify(state).slice(1)}`
   })
-  return { ...page, items }
+  return `{"items":[${items.filter(Boolean).join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`
 }
 
 export const listZoneSpots: Handler<'listZoneSpots'> = async ({ db, params, query, now }) => {
   const wish = wishOf(query, now)
-  const page = await Search.spotsInZone(db, { ...wish, zoneId: params.id }, query)
+  const page = await Search.spotsInZone(db, { zoneId: params.id, ...wish }, query)
   const hours = page.items[0] ?? found(await Zone.readFor(db, params.id))
   const closed = wish.stay !== null && isClosedFor(hours, query.unit, wish.stay)
   const items = page.items.map(({ free, openTime: _open, closeTime: _close, timeZone: _zone, ...spot }): ListedSpot =>
@@ -63,7 +71,7 @@ export const findBestSpot: Handler<'findBestSpot'> = async ({ db, params, query,
   // Unasked, nobody should be sent to a motorbike, charging or accessible bay.
   const spot = closed
     ? null
-    : await Search.cheapestFree(db, { ...wish, type: wish.type ?? 'car', zoneId: zone.id, exceptId: null })
+    : await Search.cheapestFree(db, { zoneId: zone.id, exceptId: null, ...wish, type: wish.type ?? 'car' })
   return { spot: spot ?? null }
 }
 
@@ -79,7 +87,7 @@ export const findAddresses: Handler<'findAddresses'> = async ({ geocoder, query:
 export const readSpot: Handler<'readSpot'> = async (call) => {
   const [viewer, row] = await Promise.all([
     identify(call),
-    Search.spotWithState(call.db, { ...wishOf({ unit: 'hour' }, call.now), id: call.params.id }),
+    Search.spotWithState(call.db, { id: call.params.id, ...wishOf({ unit: 'hour' }, call.now) }),
   ])
   const { free, ...spot } = found(row)
   const zone = found(

@@ -17,7 +17,7 @@ const settleAll = async ({ db }: Runtime, due: Booking.BookingKeys[], now: numbe
   if (due.length > 0) {
     await transaction(db, async (tx) => {
       await Spot.lock(tx, { ids: due.map((booking) => booking.spotId) })
-      await settle(tx, await Booking.lockDue(tx, { ids: due.map((booking) => booking.id), now: toIso(now) }), now)
+      await settle(tx, due, now)
     })
   }
   return due.length

@@ -1,6 +1,7 @@
 import { type Column, Placeholder, type SQL, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import { PgDialect } from 'drizzle-orm/pg-core'
+import type { QueryConfig } from 'pg'
 import type { Db } from './database'
 
 export type Placeholders<Args> = Record<keyof Args, Placeholder>
@@ -17,11 +18,12 @@ let count = 0
 export const statement = <Args extends object, Row = never>(
   build: (arg: Placeholders<Args>) => SQL,
 ): Statement<Args, Row> => {
-  const name = `baylet_${++count}`
   const { sql: text, params } = dialect.sqlToQuery(build(placeholders as Placeholders<Args>))
+  // Inherited, since the driver copies a query's own properties one by one on every call.
+  const query: QueryConfig = Object.create({ name: `baylet_${++count}`, text })
   return async (db, args) => {
     const values = params.map((param) => (param instanceof Placeholder ? args[param.name as keyof Args] : param))
-    return (await db.$client.query({ name, text, values })).rows
+    return (await db.$client.query(query, values)).rows
   }
 }
 

@@ -15,6 +15,7 @@ import * as zoneController from '../controllers/zoneController'
 import { readBody } from '../middlewares/body'
 import { identify, voiceOf } from '../middlewares/caller'
 import { answerRefusals } from '../middlewares/refusals'
+import { sendText } from '../middlewares/reply'
 import * as Deployment from '../models/Deployment'
 import { found, Refusal } from '../refusal'
 import type { Runtime } from '../runtime'
@@ -39,22 +40,21 @@ const handlers: { [Name in RouteName]: Handler<Name> } = {
 const paramsSchema = z.object({ id: fields.id.optional(), date: fields.calendarDate.optional() })
 
 const parse = (schema: z.ZodType, input: unknown, { request }: Visit): unknown => {
-  // The language is worked out at most once, however many faults the input has.
-  let word: z.core.$ZodErrorMap | undefined
-  const result = schema.safeParse(input, {
-    error: (issue) => (word ??= problemMessages(voiceOf(request).language))(issue),
-  })
+  const result = schema.safeParse(input)
   if (result.success) {
     return result.data
   }
-  const firstPerField = result.error.issues.reverse().map(({ path, message }) => [path[0] ?? 'body', message])
+  // Only bad input pays for working out the language, and for the slower parse that words its faults.
+  const { error = result.error } = schema.safeParse(input, { error: problemMessages(voiceOf(request).language) })
+  const firstPerField = error.issues.reverse().map(({ path, message }) => [path[0] ?? 'body', message])
   throw new Refusal('invalid_input', { fields: Object.fromEntries(firstPerField) })
 }
 
 const serve =
   (runtime: Runtime, route: RouteDefinition, handle: (call: never) => Promise<unknown>): RequestHandler =>
   async (request, response) => {
-    const visit: Visit = { ...runtime, now: runtime.clock(), request, response }
+    // On hot paths the spread comes last: Node 20 makes new hidden classes for each key added after a leading one.
+    const visit: Visit = { now: runtime.clock(), request, response, ...runtime }
     response.setHeader('cache-control', 'no-store')
 
     const caller = route.access === 'guest' ? {} : await identify(visit)
@@ -69,10 +69,14 @@ const serve =
     const reply = await handle(Object.assign(visit, caller, parsed) as never)
 
     response.statusCode = successStatus(route)
-    if (route.gives) {
+    if (route.gives === 'image/jpeg') {
       response.type(route.gives).end(reply)
-    } else if (route.reply) {
-      response.setHeader('content-type', 'application/json; charset=utf-8').end(JSON.stringify(reply))
+    } else if (route.gives || route.reply) {
+      await sendText(
+        visit,
+        route.gives ?? 'application/json',
+        typeof reply === 'string' ? reply : JSON.stringify(reply),
+      )
     } else {
       response.end()
     }

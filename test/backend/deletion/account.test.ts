@@ -75,7 +75,8 @@ test('nothing in any table leads to a user who used every feature', async () => 
   const traces = [user.displayName, user.email, vehicle.plate, zone.address, 'Leaving', ...ids, ...references]
   const findings = () => Promise.all(traces.map(async (trace) => [trace, await tablesHolding(trace)]))
   expect((await findings()).filter(([, tables]) => tables.length === 0)).toEqual([])
-  expect(await tablesHolding('mail_notification')).toContainEqual(expect.stringContaining('graphile_worker'))
+  expect(await tablesHolding('mail_code')).toContainEqual(expect.stringContaining('graphile_worker'))
+  expect(await scene.sql('select from outbox')).not.toEqual([])
   expect(await scene.sql('select from graphile_worker.jobs')).not.toEqual([])
 
   await user.call('removeMe')

@@ -1,6 +1,6 @@
 import { cashDueOf, deadlineOf, remindersAfter, toIso } from '@baylet/rules'
 import type { Clash } from '@baylet/types'
-import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import type { Transaction } from '../database'
 import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
 import { bookings, LIVE } from '../tables/bookings'
@@ -9,6 +9,7 @@ import { bookings, LIVE } from '../tables/bookings'
 export type BookingRow = Omit<typeof bookings.$inferSelect, 'cashDue' | 'dueAt' | 'driverSearchName'>
 
 const { driverSearchName: _name, ...columns } = getTableColumns(bookings)
+const { cashDue: _cash, dueAt: _due, ...rowColumns } = columns
 const { id: _id, driverId: _driverId, ...changeable } = columns
 
 const nextDue = (booking: BookingRow): string | null => {
@@ -19,7 +20,7 @@ const nextDue = (booking: BookingRow): string | null => {
 }
 
 const toJson = (rows: BookingRow[]): { json: string } => ({
-  json: JSON.stringify(rows.map((row) => ({ ...row, cashDue: cashDueOf(row), dueAt: nextDue(row) }))),
+  json: JSON.stringify(rows.map((row) => ({ cashDue: cashDueOf(row), dueAt: nextDue(row), ...row }))),
 })
 
 /** A live booking has one claim, which also covers its pending extension. Writing it fails on `no_overlap`. */
@@ -55,12 +56,24 @@ export const insert = (tx: Transaction, rows: BookingRow[]): Promise<unknown> =>
 export const update = (tx: Transaction, rows: BookingRow[]): Promise<unknown> =>
   updateGiven(tx, { ...toJson(rows), ids: rows.map((row) => row.id) })
 
-const locking = (where: SQL): SQL => sql`select ${selectList(columns)} from bookings where ${where} for no key update`
+const locking = (where: SQL): SQL =>
+  sql`select ${selectList(rowColumns)} from bookings where ${where} for no key update`
 
 export const lock = lookup<{ id: string }, BookingRow>((arg) => locking(sql`id = ${arg.id}`))
 
-export const lockLiveOnSpots = statement<{ spotIds: (string | null)[]; dueBy: string }, BookingRow>((arg) =>
-  locking(sql`spot_id = any(${arg.spotIds}) and status in ${LIVE} and due_at <= ${arg.dueBy}`),
+export const lockLiveOnSpots = statement<{ spotIds: (string | null)[] }, BookingRow>((arg) =>
+  locking(sql`spot_id = any(${arg.spotIds}) and status in ${LIVE}`),
+)
+
+const dueOn = (spotIds: SQLWrapper, now: SQLWrapper): SQL =>
+  sql`select id from bookings where spot_id = any(${spotIds}) and status in ${LIVE} and due_at <= ${now}`
+
+export const listDueOnSpots = statement<{ spotIds: (string | null)[]; now: string }, { id: string }>((arg) =>
+  dueOn(arg.spotIds, arg.now),
+)
+
+export const listDueInZone = statement<{ zoneId: string | null; now: string }, { id: string }>((arg) =>
+  dueOn(sql`array(select id from spots where zone_id = ${arg.zoneId})`, arg.now),
 )
 
 export const lockDue = statement<{ ids: string[]; now: string }, BookingRow>((arg) =>

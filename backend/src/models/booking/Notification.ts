@@ -47,11 +47,11 @@ export const insert = async (
   const rows = news
     .flatMap(({ booking, notices }) =>
       notices.map((notice) => ({
-        ...notice,
         userId: booking[`${notice.to}Id`],
         bookingId: booking.id,
         endAt: booking.endAt,
         createdAt: now,
+        ...notice,
       })),
     )
     .filter((row) => row.userId)
@@ -112,7 +112,7 @@ export const list = async (
 ): Promise<Page<NotificationFacts> & { unreadCount: number }> => {
   const [before] = readCursor(cursor, cursorSchema, [Number.MAX_SAFE_INTEGER])
   const rows = await listBefore(db, { userId: user, before, limit })
-  return { ...toPage(rows, limit, (row) => [row.serial]), unreadCount: rows[0]?.unreadCount ?? 0 }
+  return { unreadCount: rows[0]?.unreadCount ?? 0, ...toPage(rows, limit, (row) => [row.serial]) }
 }
 
 export const countUnread = statement<{ userId: string }, { unreadCount: number }>(() => sql`select ${UNREAD_COUNT}`)

@@ -1,11 +1,11 @@
 import type { OpeningHours } from '@baylet/rules'
-import type { Spot, SpotSize, SpotType, Zone } from '@baylet/types'
+import type { Spot, SpotSize, SpotType } from '@baylet/types'
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { spherePoint } from '../sphere'
 import { lookup, type Placeholders, selectList, statement } from '../statement'
 import { zones } from '../tables/listings'
 import { listByLabel, spotFields } from './Spot'
-import { zoneFields } from './Zone'
+import * as ZoneCard from './ZoneCard'
 
 /** The time for which a spot must be free. */
 export interface When {
@@ -34,7 +34,7 @@ const rate = (arg: Placeholders<Wanted>): SQL =>
   sql`(case when ${arg.byDay} then price_per_day else price_per_hour end)`
 
 const matches = (arg: Placeholders<Wanted>): SQL => sql`
-  active and type = coalesce(${arg.type}, type) and size = any(${arg.sizes})
+  active and (${arg.type}::text is null or type = ${arg.type}) and size = any(${arg.sizes})
   and (${arg.maxRate}::bigint is null or ${rate(arg)} <= ${arg.maxRate}::bigint)`
 
 interface Around extends Wanted {
@@ -50,19 +50,20 @@ interface Around extends Wanted {
   limit: number
 }
 
-export interface ZoneAround extends Zone {
+interface ZoneAround extends ZoneCard.Versioned {
   chord: number
   totalSpots: number
   freeSpots: number
   lowestRate: number | null
 }
 
-export const zonesAround = statement<Around, ZoneAround>((arg) => {
+/** As one JSON value, which is read in half the time of as many rows. */
+export const zonesAround = statement<Around, { rows: ZoneAround[] }>((arg) => {
   const centre = sql`(select ${spherePoint(arg.lat, arg.lng)})`
   const chord = sql`(point <-> ${centre})`
-  return sql`
-    select ${selectList(zoneFields)}, chord, tally.* from (
-      select *, ${chord} as chord from zones
+  const nearest = sql`
+    select zones.*, tally.* from (
+      select id, ${ZoneCard.VERSION}, ${chord} as chord from zones
       where point <@ cube_enlarge(${centre}, ${arg.maxChord}, 3) and ${chord} <= ${arg.maxChord}
         and (${chord}, id) > (${arg.afterChord}, ${arg.afterId})
         and hidden_by is null and covered >= ${arg.covered} and step_free >= ${arg.stepFree}
@@ -77,6 +78,7 @@ export const zonesAround = statement<Around, ZoneAround>((arg) => {
       ) matching
     ) tally
     order by chord, id limit ${arg.limit} + 1`
+  return sql`select array_to_json(array(select nearest from (${nearest}) nearest)) as rows`
 })
 
 export type SpotInZone = Spot & OpeningHours & { free: boolean }

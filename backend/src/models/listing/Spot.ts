@@ -23,7 +23,7 @@ const insertGiven = statement<{ json: string }, Spot>(
 
 /** Leaves out the spots whose label is taken. */
 export const insert = (tx: Transaction, added: NewSpot[]): Promise<Spot[]> =>
-  insertGiven(tx, { json: JSON.stringify(added.map((spot) => ({ ...spot, labelKey: labelKey(spot.label) }))) })
+  insertGiven(tx, { json: JSON.stringify(added.map((spot) => ({ labelKey: labelKey(spot.label), ...spot }))) })
 
 export const update = (tx: Transaction, ids: string[], values: Partial<typeof spots.$inferSelect>): Promise<Spot[]> =>
   tx
@@ -80,7 +80,7 @@ export const listByLabel = <Args extends object, Row extends { label: string }>(
   )
   return async (db, args, { cursor, limit }) => {
     const [after] = readCursor(cursor, labelCursor, [''])
-    return toPage(await listAfter(db, { ...args, after: labelKey(after), limit }), limit, (row) => [row.label])
+    return toPage(await listAfter(db, { after: labelKey(after), limit, ...args }), limit, (row) => [row.label])
   }
 }
 

@@ -23,12 +23,19 @@ const sumOf = (...statuses: PaymentRow['status'][]): SQL =>
 
 export type TakingsRow = Takings & { month: string; zoneId: string; zoneName: string }
 
-/** Payments count in the month that they were made, and cash due in the month that the stay starts. */
+/**
+ * Payments count in the month that they were made, and cash due in the month that the stay starts. They are summed
+ * by the day first, which is the order of their index and needs no sort.
+ */
 export const listTakings = statement<Scope, TakingsRow>(
   (arg) => sql`
-    select left(local_date, 7) as month, zone_id as "zoneId", zone_name as "zoneName", ${sumOf('paid', 'refund_due')} as wallet,
-      ${sumOf('cash_received')} as "cashReceived", ${sumOf('refunded')} as refunded, 0 as "cashDue"
-    from payments where ${paidIn(arg)} group by 1, 2, 3
+    select left(local_date, 7) as month, zone_id as "zoneId", min(zone_name) as "zoneName", sum(wallet)::bigint as wallet,
+      sum(cash)::bigint as "cashReceived", sum(refunded)::bigint as refunded, 0 as "cashDue"
+    from (
+      select local_date, zone_id, min(zone_name collate "C") as zone_name, ${sumOf('paid', 'refund_due')} as wallet,
+        ${sumOf('cash_received')} as cash, ${sumOf('refunded')} as refunded
+      from payments where ${paidIn(arg)} group by 1, 2
+    ) days group by 1, 2
     union all
     select to_char(month, 'YYYY-MM'), zone_id, zone_name, 0, 0, 0, sum(cash_due)::bigint
     from bookings, date_trunc('month', start_at at time zone time_zone) as month

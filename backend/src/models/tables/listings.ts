@@ -65,7 +65,13 @@ export const spots = pgTable(
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [uniqueIndex('one_label_per_zone').on(table.zoneId, table.labelKey)],
+  (table) => [
+    uniqueIndex('one_label_per_zone').on(table.zoneId, table.labelKey),
+    // All that the map needs to count and price a zone's spots.
+    index('spots_on_offer')
+      .on(table.zoneId, table.id, table.pricePerHour, table.pricePerDay, table.size, table.type)
+      .where(sql`active`),
+  ],
 )
 
 export const photos = pgTable('photos', {

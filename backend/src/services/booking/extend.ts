@@ -9,7 +9,7 @@ import type { Transaction } from '../../models/database'
 import { found, invalidField, Refusal } from '../../refusal'
 import { changeBooking, lockOwnBooking } from './access'
 import { NO_EXTENSION, requireEvent, saveChanges, transition } from './changes'
-import { atMostOnce } from './idempotency'
+import { atMostOnce, type Work } from './idempotency'
 import { chargeStatus, checkUnpaidAtOnce } from './unpaid'
 
 /** What changes when an extension takes effect. It is priced at the booked rate. */
@@ -21,7 +21,7 @@ export const lengthenedTo = (
   return { ...NO_EXTENSION, endAt, quantity, totalPrice: rate * quantity }
 }
 
-const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<string[]> => {
+const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<Work> => {
   const { now, body } = call
   const booking = await lockOwnBooking(tx, call, 'driver')
   if (body.quantity > MAX_QUANTITY[booking.unit]) {
@@ -57,15 +57,14 @@ const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<string[]>
     paymentStatus,
     createdAt: toIso(now),
   })
-  await saveChanges(tx, [transition(booking, 'extend', now, values)], now)
-  return [booking.id]
+  return { bookingIds: [booking.id], writing: saveChanges(tx, [transition(booking, 'extend', now, values)], now) }
 }
 
 export const extend: Handler<'extend'> = (call) =>
   atMostOnce(
     call,
     (tx) => addTime(tx, call),
-    (tx, [id]) => BookingDetail.readFor(tx, id, call.userId, call.now),
+    (db, [id]) => BookingDetail.readFor(db, id, call.userId, call.now),
   )
 
 export const dropExtension: Handler<'dropExtension'> = (call) =>

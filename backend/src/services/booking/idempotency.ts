@@ -3,36 +3,47 @@ import { toIso } from '@baylet/rules'
 import type { SignedIn } from '../../call'
 import * as User from '../../models/account/User'
 import * as RequestKey from '../../models/booking/RequestKey'
-import { transaction, type Transaction } from '../../models/database'
+import { type Db, isPassingTrouble, transaction, type Transaction } from '../../models/database'
 import { Refusal } from '../../refusal'
 
 const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url')
 
+export interface Work {
+  /** What was made or changed. */
+  bookingIds: string[]
+  /** The last statements, sent and not awaited, so that the reply is read in the same round trip. */
+  writing: Promise<unknown>
+}
+
 /**
- * Runs `work`, which gives the ids of the bookings that it made or changed, unless a request with the same
- * Idempotency-Key has succeeded. Either way the answer is `reply` of those bookings as they are now.
+ * Commits `work` unless a request with the same Idempotency-Key has succeeded. Either way the answer is `reply` of
+ * its bookings as they are now.
  */
 export const atMostOnce = <Reply>(
   { db, request, userId, now, params, body }: SignedIn & { params: object; body: object },
-  work: (tx: Transaction) => Promise<string[]>,
-  reply: (tx: Transaction, bookingIds: string[]) => Promise<Reply>,
+  work: (tx: Transaction) => Promise<Work>,
+  reply: (db: Db, bookingIds: string[]) => Promise<Reply>,
 ): Promise<Reply> => {
   const given = request.headers['idempotency-key']
   const keyed = given && { userId, key: fingerprint([request.route.path, params, given]), bodyHash: fingerprint(body) }
 
-  return transaction(db, async (tx) => {
-    const [, earlier] = await Promise.all([User.lock(tx, { id: userId }), keyed && RequestKey.read(tx, keyed)])
-    if (keyed && earlier) {
-      if (earlier.bodyHash !== keyed.bodyHash) {
-        throw new Refusal('idempotency_mismatch')
-      }
-      return reply(tx, earlier.bookingIds)
-    }
-    const bookingIds = await work(tx)
-    const [answer] = await Promise.all([
-      reply(tx, bookingIds),
-      keyed && RequestKey.insert(tx, { ...keyed, bookingIds, createdAt: toIso(now) }),
-    ])
+  const attempt = async (tx: Transaction): Promise<Reply> => {
+    const [, { bookingIds, writing }] = await Promise.all([User.lock(tx, { id: userId }), work(tx)])
+    const storing = keyed && RequestKey.insert(tx, { bookingIds, createdAt: toIso(now), ...keyed })
+    // A write that fails takes the statements behind it along, and its error is the one to tell.
+    const [answer] = await Promise.all([reply(tx, bookingIds), storing, writing]).finally(() => writing)
     return answer
+  }
+
+  // A repeat fails, at the latest on storing its key, and is rolled back. So a first try never has to look.
+  return transaction(db, attempt).catch(async (error) => {
+    const earlier = keyed && !isPassingTrouble(error) && (await RequestKey.read(db, keyed))
+    if (!earlier) {
+      throw error
+    }
+    if (earlier.bodyHash !== keyed.bodyHash) {
+      throw new Refusal('idempotency_mismatch')
+    }
+    return reply(db, earlier.bookingIds)
   })
 }

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto'
 import { hullOf, priceOf, type Range, rateOf, spanOf, stayOf, stayRefusal, toIso } from '@baylet/rules'
 import type { Body } from '@baylet/types'
+import { v7 as timeOrderedId } from 'uuid'
 import type { Handler, SignedIn } from '../../call'
 import * as Vehicle from '../../models/account/Vehicle'
 import * as Booking from '../../models/booking/Booking'
@@ -10,7 +10,7 @@ import type { Transaction } from '../../models/database'
 import * as Spot from '../../models/listing/Spot'
 import { found, Refusal } from '../../refusal'
 import { NO_EXTENSION, toBoth } from './changes'
-import { atMostOnce } from './idempotency'
+import { atMostOnce, type Work } from './idempotency'
 import { settleSpots } from './settle'
 import { chargeStatus, checkUnpaid } from './unpaid'
 
@@ -56,7 +56,7 @@ export const placeOrder = async (
   call: SignedIn,
   order: Order,
   seriesId: string | null,
-): Promise<string[]> => {
+): Promise<Work> => {
   const { userId, now } = call
   const { spotId, vehicleId, unit, quantity, paymentMethod } = order
   const stays = order.starts.map((start) => stayOf(Date.parse(start), unit, quantity))
@@ -79,7 +79,8 @@ export const placeOrder = async (
   const status = paymentStatus === 'pending' ? 'pending_payment' : 'confirmed'
   const createdAt = toIso(now)
   const bookings = stays.map((stay): Booking.BookingRow => ({
-    id: randomUUID(),
+    // New ids land side by side in every index that has them, on pages that are in memory.
+    id: timeOrderedId(),
     driverId: userId,
     hostId: spot.ownerId,
     zoneId: spot.zoneId,
@@ -105,7 +106,7 @@ export const placeOrder = async (
     ...UNTOUCHED,
   }))
   const notices = status === 'confirmed' ? toBoth('booking_confirmed') : []
-  await Promise.all([
+  const writing = Promise.all([
     Booking.insert(tx, bookings),
     Notification.insert(
       tx,
@@ -113,12 +114,12 @@ export const placeOrder = async (
       createdAt,
     ),
   ])
-  return bookings.map((booking) => booking.id)
+  return { bookingIds: bookings.map((booking) => booking.id), writing }
 }
 
 export const reserve: Handler<'reserve'> = (call) =>
   atMostOnce(
     call,
-    (tx) => placeOrder(tx, call, { ...call.body, starts: [call.body.startAt] }, null),
-    (tx, [id]) => BookingDetail.readFor(tx, id, call.userId, call.now),
+    (tx) => placeOrder(tx, call, { starts: [call.body.startAt], ...call.body }, null),
+    (db, [id]) => BookingDetail.readFor(db, id, call.userId, call.now),
   )

@@ -42,5 +42,5 @@ export const reserveSeries: Handler<'reserveSeries'> = (call) =>
   atMostOnce(
     call,
     (tx) => placeOrder(tx, call, call.body, randomUUID()),
-    async (tx, ids) => onlyPage(await BookingList.listByIds(tx, { ids })),
+    async (db, ids) => onlyPage(await BookingList.listByIds(db, { ids })),
   )

@@ -33,10 +33,14 @@ const advance = (before: Booking.BookingRow, around: Surroundings.Surroundings |
   }
 }
 
-/** Applies the deadlines and writes the reminders of bookings that are locked and due. */
-export const settle = async (tx: Transaction, due: Booking.BookingRow[], now: number): Promise<void> => {
-  if (due.length > 0) {
-    const rows = await Surroundings.list(tx, { ids: due.map((booking) => booking.id) })
+/** Applies the deadlines and writes the reminders of those bookings that are still due. Their spots must be locked. */
+export const settle = async (tx: Transaction, bookings: { id: string }[], now: number): Promise<void> => {
+  if (bookings.length > 0) {
+    const ids = bookings.map((booking) => booking.id)
+    const [due, rows] = await Promise.all([
+      Booking.lockDue(tx, { ids, now: toIso(now) }),
+      Surroundings.list(tx, { ids }),
+    ])
     const around = new Map(rows.map((row) => [row.id, row]))
     await saveChanges(
       tx,
@@ -50,16 +54,17 @@ export const settle = async (tx: Transaction, due: Booking.BookingRow[], now: nu
 export const settleSpots = async (tx: Transaction, spotIds: (string | null)[], now: number): Promise<void> => {
   const [, due] = await Promise.all([
     Spot.lock(tx, { ids: spotIds }),
-    Booking.lockLiveOnSpots(tx, { spotIds, dueBy: toIso(now) }),
+    Booking.listDueOnSpots(tx, { spotIds, now: toIso(now) }),
   ])
   await settle(tx, due, now)
 }
 
-/** Gives the ids of the zone's spots. */
-export const settleZone = async (tx: Transaction, zoneId: string | null, now: number): Promise<string[]> => {
-  const spotIds = (await Spot.lockInZones(tx, { zoneIds: [zoneId] })).map((spot) => spot.id)
-  await settle(tx, await Booking.lockLiveOnSpots(tx, { spotIds, dueBy: toIso(now) }), now)
-  return spotIds
+export const settleZone = async (tx: Transaction, zoneId: string | null, now: number): Promise<void> => {
+  const [, due] = await Promise.all([
+    Spot.lockInZones(tx, { zoneIds: [zoneId] }),
+    Booking.listDueInZone(tx, { zoneId, now: toIso(now) }),
+  ])
+  await settle(tx, due, now)
 }
 
 /** The bookings that are still live once the spots have been settled. */
@@ -69,5 +74,5 @@ export const liveOnSpots = async (
   now: number,
 ): Promise<Booking.BookingRow[]> => {
   await settleSpots(tx, spotIds, now)
-  return Booking.lockLiveOnSpots(tx, { spotIds, dueBy: 'infinity' })
+  return Booking.lockLiveOnSpots(tx, { spotIds })
 }

@@ -37,7 +37,7 @@ const insertAll = (
     }
     const added = await Spot.insert(
       tx,
-      labels.map((label) => ({ ...alike, label, qrSecret: randomQrSecret() })),
+      labels.map((label) => ({ qrSecret: randomQrSecret(), ...alike, label })),
     )
     if (added.length < labels.length) {
       const free = new Set(added.map((spot) => spot.label))
