@@ -1,7 +1,7 @@
 export * from './problems'
 export * from './refusals'
 export * from './routes'
-export type { Access, RouteDefinition } from './routes/definition'
+export type { RouteDefinition } from './routes/definition'
 export * from './schemas/account'
 export * from './schemas/booking'
 export * as fields from './schemas/fields'

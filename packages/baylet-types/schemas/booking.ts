@@ -81,7 +81,6 @@ const extensionSchema = z.object({
   paymentStatus: z.enum(PAYMENT_STATUSES),
   createdAt: instant,
 })
-export type Extension = z.output<typeof extensionSchema>
 
 export const bookingSchema = z.object({
   id,

@@ -68,4 +68,3 @@ export const alternativesSchema = z.object({
   likeSpot: spotSchema.nullable().describe('The cheapest free spot of the zone, same type, at least the same size.'),
   nextStartAt: instant.nullable().describe('The next start at which this spot can be booked for as long.'),
 })
-export type Alternatives = z.output<typeof alternativesSchema>
