@@ -4,7 +4,7 @@ import * as PositionService from '@/services/PositionService'
 import type { Position, Region } from '@/types/map'
 import { lastCentre, type Nearby, useNearby } from './useNearby'
 
-const VIEW_METRES = 3000
+const VIEW_METRES = 2300
 /** How far the map must be panned before it offers to search there. */
 const PAN_METRES = 500
 /** Zoomed out further than this, a search of the centre would find little of what is in view. */

@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native'
+import { Linking } from 'react-native'
 import { LINK_PREFIX } from '@/config/links.config'
 import type { StackParams } from '@/types/navigation'
 
@@ -6,6 +7,8 @@ export const linking: LinkingOptions<StackParams> = {
   prefixes: [LINK_PREFIX],
   // Another app may open a zone or a booking, and nothing else. The other paths name screens in a browser's address bar.
   filter: (url) => /^\w+:\/\/\/?(zones|bookings)\/[\w-]+\/?$/.test(url),
+  // The default gives up after 150 ms, which a cold start can miss.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

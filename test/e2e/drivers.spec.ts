@@ -15,11 +15,11 @@ test('search by when and what shows totals, closed zones and price order, and ca
   const { host, driver, bookings } = await smallTown(world)
   const daytime = await host.addZone({
     name: 'Daytime lot',
-    lat: LOOP.lat + 0.004,
+    lat: LOOP.lat + 0.008,
     openTime: '08:00',
     closeTime: '18:00',
   })
-  const covered = await host.addZone({ name: 'Covered deck', lat: LOOP.lat - 0.007, covered: true })
+  const covered = await host.addZone({ name: 'Covered deck', lat: LOOP.lat - 0.009, covered: true })
   await host.addSpot(daytime)
   await host.addSpot(covered, { label: 'E1', type: 'ev', pricePerHour: 150 })
   await host.addSpot(covered, { label: 'C1', pricePerHour: 500 })

@@ -142,13 +142,13 @@ test('a token that expires in mid-form opens the prompt, and the form is as it w
   device,
   page,
 }) => {
-  const { driver, spot, bookings } = await smallTown(world)
+  const { host, driver, spot } = await smallTown(world)
   await device.open({ path: `/spots/${spot.id}/book`, user: driver })
   await choose(page, 'Days')
   await tap(page, 'Longer')
   await choose(page, /^Pay the host in cash/)
 
-  await world.runtime.db.$client.query("update sessions set expires_at = '2031-01-01'")
+  await world.runtime.db.$client.query("update sessions set expires_at = '2031-01-01' where user_id = $1", [driver.id])
   // A poll may have met the 401 first.
   await button(page, 'Confirm').or(field(page, 'Email')).click()
   await sees(page, /^You were signed out/)
@@ -158,7 +158,9 @@ test('a token that expires in mid-form opens the prompt, and the form is as it w
   await sees(page, '2 days', 'Total $30.00')
   await tap(page, 'Confirm')
   await sees(page, 'Confirmed')
-  expect(await bookings()).toMatchObject([{ unit: 'day', quantity: 2, paymentMethod: 'cash' }])
+  expect((await host.call('listHostBookings')).items).toMatchObject([
+    { unit: 'day', quantity: 2, paymentMethod: 'cash' },
+  ])
 })
 
 test('bad input is named beside its field, and a changed form is not dropped unasked', async ({

@@ -1,17 +1,14 @@
-import { type ComponentProps, type ReactNode, use } from 'react'
+import { type ReactNode, use, useState } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
-import { TextInput } from 'react-native-paper'
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import Stack from '@/components/ui/Stack'
-import { SIZES } from '@/config/theme.config'
+import { FONTS, TYPE } from '@/config/theme.config'
 import { LockContext } from '@/context/LockContext'
 import { usePalette } from '@/context/PaletteContext'
 import FieldNote from './FieldNote'
+import Outline from './Outline'
 
-export interface TextFieldProps<Values extends FieldValues, Parsed> extends Omit<
-  ComponentProps<typeof TextInput>,
-  'label' | 'ref'
-> {
+export interface TextFieldProps<Values extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Values, unknown, Parsed>
   name: Path<Values>
   label: string
@@ -33,44 +30,54 @@ const TextField = <Values extends FieldValues, Parsed>({
   ...input
 }: TextFieldProps<Values, Parsed>): ReactNode => {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name })
+  const [focused, setFocused] = useState(false)
   const locked = use(LockContext)
-  const { border, muted } = usePalette()
+  const { text, muted, accent } = usePalette()
+  const state = locked ? 'locked' : error ? 'invalid' : focused ? 'focused' : 'idle'
   return (
     <Stack gap={4} grow={grow}>
-      <View>
+      <Outline label={label} state={state}>
         <TextInput
           ref={ref}
-          mode="outlined"
-          label={label}
-          accessibilityLabel={label}
+          aria-label={label}
           aria-invalid={Boolean(error)}
-          error={Boolean(error)}
+          accessibilityHint={error?.message ?? hint}
           value={value ?? ''}
-          editable={!locked}
+          readOnly={locked}
           maxFontSizeMultiplier={2}
-          {...(locked && { outlineColor: border, textColor: muted })}
-          contentStyle={[input.multiline && styles.tall, Boolean(action) && styles.clearOfAction]}
-          onBlur={onBlur}
-          onChangeText={(text) => {
-            onChange(text)
-            onChangeText?.(text)
+          cursorColor={accent}
+          style={[styles.input, input.multiline && styles.tall, { color: locked ? muted : text }]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onChangeText={(typed) => {
+            onChange(typed)
+            onChangeText?.(typed)
           }}
           {...input}
         />
-        {action && <View style={styles.action}>{action}</View>}
-      </View>
+        {action}
+      </Outline>
       <FieldNote error={error?.message} hint={hint} />
     </Stack>
   )
 }
 
 const styles = StyleSheet.create({
-  tall: { minHeight: 88 },
-  clearOfAction: { paddingRight: SIZES.target + 6 },
-  action: { position: 'absolute', right: 4, top: 6, bottom: 0, justifyContent: 'center' },
+  // The outline shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 14,
+    paddingRight: 4,
+    fontFamily: FONTS.regular,
+    fontSize: TYPE.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  tall: { minHeight: 96, verticalAlign: 'top' },
 })
 
 export default TextField

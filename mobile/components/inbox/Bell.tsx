@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { Badge } from 'react-native-paper'
 import IconButton from '@/components/ui/IconButton'
-import Text from '@/components/ui/Text'
+import { FONTS } from '@/config/theme.config'
 import { useAuth } from '@/context/AuthContext'
 import { usePalette } from '@/context/PaletteContext'
 import { useInbox } from '@/hooks/useInbox'
@@ -12,7 +13,7 @@ import type { Navigation } from '@/types/navigation'
 const Bell = (): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const { requireUser } = useAuth()
-  const { onBrand, header } = usePalette()
+  const { onBrand, brand } = usePalette()
   const count = useInbox().firstPage?.unreadCount ?? 0
   const label = count > 0 ? `${t('inbox.title')}, ${t('inbox.unread', { count })}` : t('inbox.title')
   return (
@@ -23,27 +24,16 @@ const Bell = (): ReactNode => {
       onPress={() => requireUser(() => navigation.navigate('Notifications'))}
     >
       {count > 0 && (
-        <View style={[styles.badge, { backgroundColor: onBrand, borderColor: header }]}>
-          <Text kind="label" ink="brand" allowFontScaling={false} style={styles.count}>
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
+        <Badge size={18} allowFontScaling={false} style={[styles.badge, { backgroundColor: onBrand, color: brand }]}>
+          {count > 99 ? '99+' : count}
+        </Badge>
       )}
     </IconButton>
   )
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 2,
-    right: 0,
-    minWidth: 21,
-    paddingHorizontal: 4,
-    borderWidth: 2,
-    borderRadius: 11,
-  },
-  count: { fontSize: 11, lineHeight: 17, textAlign: 'center' },
+  badge: { position: 'absolute', top: 3, right: 1, fontFamily: FONTS.bold, fontSize: 11 },
 })
 
 export default Bell

@@ -1,6 +1,6 @@
 import type { NearbyZone } from '@baylet/types'
 import BottomSheet, { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet'
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, use, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 import PassCard from '@/components/booking/PassCard'
@@ -11,7 +11,9 @@ import Row from '@/components/ui/Row'
 import Spinner from '@/components/ui/Spinner'
 import Text from '@/components/ui/Text'
 import { COLUMN, FLOATING, RADII } from '@/config/theme.config'
+import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
+import { useBackButton } from '@/hooks/useBackButton'
 import type { Nearby } from '@/hooks/useNearby'
 import { useOnline } from '@/hooks/useOnline'
 import * as format from '@/lang/format'
@@ -64,6 +66,8 @@ const NearbySheet = ({
       list.current?.scrollToOffset({ offset: 0, animated: false })
     }
   }, [selectedId])
+
+  useBackButton(use(FocusContext) && raised, () => sheet.current?.snapToIndex(AT_REST))
 
   const priceNote = stay ? t('map.forStay', { length: format.length(stay.unit, stay.quantity) }) : t('map.perHour')
   return (

@@ -1,14 +1,5 @@
 import { type ReactNode, use, useEffect, useId } from 'react'
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -20,6 +11,8 @@ import { FLOATING, RADII, SIZES } from '@/config/theme.config'
 import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
 import { SheetContext } from '@/context/SheetContext'
+import { useBackButton } from '@/hooks/useBackButton'
+import { useBottomInset } from '@/hooks/useBottomInset'
 import { t } from '@/lang/i18n'
 import Layer from './Layer'
 
@@ -41,7 +34,8 @@ const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps):
   const id = useId()
   const [open, setOpen] = use(SheetContext)
   const { card, scrim } = usePalette()
-  const { top, bottom } = useSafeAreaInsets()
+  const { top } = useSafeAreaInsets()
+  const bottom = useBottomInset()
   const rise = useReducedMotion() ? null : { animationName: RISE, animationDuration: 160 }
 
   useEffect(() => {
@@ -53,16 +47,7 @@ const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps):
   }, [id, setOpen])
 
   const covered = open.includes(id) && open.at(-1) !== id
-  useEffect(() => {
-    if (Platform.OS !== 'android' || covered) {
-      return
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => subscription.remove()
-  }, [covered, onClose])
+  useBackButton(!covered, onClose)
 
   return (
     <Layer covered={covered}>

@@ -12,6 +12,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress(): void
 }
 
+/** A browser would otherwise wait 50 ms before it shows a press; a phone does not. */
+const AT_ONCE = { delayPressIn: 0 }
+
 /** The base of everything that can be tapped: big enough for a thumb, and visibly pressed or disabled. */
 const Touchable = ({ style, needsServer, disabled, onPress, ...rest }: TouchableProps): ReactNode => {
   const online = useOnline()
@@ -19,6 +22,7 @@ const Touchable = ({ style, needsServer, disabled, onPress, ...rest }: Touchable
   return (
     <Pressable
       role="button"
+      {...AT_ONCE}
       {...rest}
       disabled={off}
       onPress={() => onPress()}

@@ -14,7 +14,7 @@ const BUILD = path.join(OUTPUT, 'web')
 export const buildPreview = () => {
   if (process.env.E2E_SKIP_BUILD !== '1' || !existsSync(path.join(BUILD, 'index.html'))) {
     console.log('Building the browser preview…')
-    execFileSync(...expoCommand('browser', ['export', '--platform', 'web', '--no-minify', '--output-dir', BUILD]))
+    execFileSync(...expoCommand('browser', ['export', '--platform', 'web', '--output-dir', BUILD]))
   }
 }
 

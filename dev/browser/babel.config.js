@@ -1,0 +1,1 @@
+module.exports = require('@baylet/mobile/babel.config')
