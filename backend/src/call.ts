@@ -21,7 +21,7 @@ export type Call<Name extends RouteName> = (Routes[Name]['access'] extends 'gues
   body: Body<Name>
 }
 
-/** The nearby zones are put together from JSON that is already written, so that reply is text. */
-type Answer<Name extends RouteName> = Name extends 'findZones' ? string : Reply<Name>
+/** These routes put their JSON together from pieces. */
+type Answer<Name extends RouteName> = Name extends 'findZones' | 'exportMe' ? string | Buffer : Reply<Name>
 
 export type Handler<Name extends RouteName> = (call: Call<Name>) => Promise<Answer<Name>>

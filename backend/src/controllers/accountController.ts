@@ -1,8 +1,10 @@
+import { Readable } from 'node:stream'
 import type { User as UserReply } from '@baylet/types'
 import type { Handler, SignedIn } from '../call'
 import { networkOf } from '../middlewares/caller'
 import * as PersonalData from '../models/account/PersonalData'
 import * as User from '../models/account/User'
+import { transaction } from '../models/database'
 import { found, Refusal } from '../refusal'
 import { redeemCode, requestCode } from '../services/account/codes'
 import { checkPassword, hashPassword } from '../services/account/passwords'
@@ -41,5 +43,9 @@ export const confirmAddress: Handler<'confirmAddress'> = async (call) => {
 
 export const exportMe: Handler<'exportMe'> = async (call) => {
   await call.limits.spend('exports', call.userId)
-  return { user: await readMe(call), ...(await PersonalData.collect(call.db, call.userId)) }
+  const user = await readMe(call)
+  // Gathered before it is sent, so that a slow reader holds no connection.
+  return transaction(call.db, async (tx) =>
+    Buffer.concat(await Readable.from(PersonalData.writeJson(tx, user)).toArray()),
+  )
 }

@@ -9,6 +9,8 @@ import { settle } from '../services/booking/settle'
 import { checkProvider } from '../services/money/reconcile'
 
 const BATCH = 250
+/** Batches that are settled side by side, each on a connection of its own. */
+const LANES = 2
 /** Each of these is a call to the provider. */
 const PROVIDER_BATCH = 25
 
@@ -26,7 +28,13 @@ const settleAll = async ({ db }: Runtime, due: Booking.BookingKeys[], now: numbe
 /** Reminders, no-shows and overstays. These never wait for the wallet. */
 export const settleDeadlines = async (runtime: Runtime): Promise<number> => {
   const now = runtime.clock()
-  return settleAll(runtime, await Booking.listDue(runtime.db, { now: toIso(now), holding: false, limit: BATCH }), now)
+  const due = await Booking.listDue(runtime.db, { now: toIso(now), holding: false, limit: BATCH * LANES })
+  await Promise.all(
+    Array.from({ length: LANES }, (_slot, lane) =>
+      settleAll(runtime, due.slice(lane * BATCH, (lane + 1) * BATCH), now),
+    ),
+  )
+  return due.length
 }
 
 /** Asks the provider before a hold lapses, in case it was paid and the app died before it could say so. */

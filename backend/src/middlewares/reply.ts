@@ -10,7 +10,7 @@ const FASTEST = { level: 1 }
 
 const gzipAside = promisify(gzip)
 
-export const sendText = async ({ request, response }: Visit, type: string, text: string): Promise<void> => {
+export const sendText = async ({ request, response }: Visit, type: string, text: string | Buffer): Promise<void> => {
   response.setHeader('content-type', `${type}; charset=utf-8`)
   if (text.length < WORTH_COMPRESSING || !request.acceptsEncodings('gzip')) {
     response.end(text)

@@ -72,11 +72,8 @@ const serve =
     if (route.gives === 'image/jpeg') {
       response.type(route.gives).end(reply)
     } else if (route.gives || route.reply) {
-      await sendText(
-        visit,
-        route.gives ?? 'application/json',
-        typeof reply === 'string' ? reply : JSON.stringify(reply),
-      )
+      const written = typeof reply === 'string' || Buffer.isBuffer(reply)
+      await sendText(visit, route.gives ?? 'application/json', written ? reply : JSON.stringify(reply))
     } else {
       response.end()
     }

@@ -109,3 +109,11 @@ describe('the day at a glance', () => {
     expect(await rowsOf({ date: '2027-03-02' })).toEqual([['A1'], ['B2'], ['B10', day.arriving.id]])
   })
 })
+
+test('a driver who has changed their name is found by the new one alone', async () => {
+  const booking = await scene.book('10:00')
+  await scene.driver.call('editMe', { body: { displayName: 'Renommé driver' } })
+  await scene.runJobs()
+  const find = async (q) => idsOf(await allPages(scene.host, 'listHostBookings', { query: { q } }))
+  expect([await find('renomme'), await find('test driver')]).toEqual([[booking.id], []])
+})

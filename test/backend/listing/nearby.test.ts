@@ -37,3 +37,22 @@ test.each([
     expect(metres(found)).toEqual(metres(expected).sort((a, b) => a - b))
   }
 })
+
+test('a search shows every change made since the last one, by whoever made it', async () => {
+  const place = { lat: 53.48, lng: -2.24 }
+  const zone = await scene.addZone({ ...place, accessNotes: 'Gate 1234' })
+  const spot = await scene.host.addSpot(zone)
+  const search = () => allPages(scene.guest, 'findZones', { query: place })
+  expect(await search()).toMatchObject([{ name: zone.name, freeSpots: 1 }])
+
+  const name = 'Yard "}, {" é'
+  await scene.host.call('editZone', { id: zone.id, body: { name } })
+  expect(await search()).toMatchObject([{ name, closed: false }])
+  await scene.driver.book(spot, scene.clock())
+  expect(await search()).toMatchObject([{ freeSpots: 0 }])
+  await scene.sql("update zones set open_time = '12:00' where id = $1", zone.id)
+  expect(await search()).toMatchObject([{ openTime: '12:00', closed: true }])
+  expect(JSON.stringify(await search())).not.toContain('Gate')
+  await scene.sql("update zones set hidden_by = 'operator' where id = $1", zone.id)
+  expect(await search()).toEqual([])
+})

@@ -1,45 +1,56 @@
-import { eq, getTableColumns, inArray } from 'drizzle-orm'
-import { bookingFields } from '../booking/BookingList'
-import type { Db } from '../database'
+import type { User } from '@baylet/types'
+import { type Column, eq, getTableColumns, inArray, type SQL, sql, type Table } from 'drizzle-orm'
+import * as BookingList from '../booking/BookingList'
+import type { Transaction } from '../database'
 import { spotFields } from '../listing/Spot'
 import { ownZoneFields } from '../listing/Zone'
-import { users, vehicles } from '../tables/accounts'
-import { bookings, extensions, notifications } from '../tables/bookings'
+import { selectList } from '../statement'
+import { vehicles } from '../tables/accounts'
+import { extensions, notifications } from '../tables/bookings'
 import { blocks } from '../tables/claims'
 import { reports, savedZones, spots, zones } from '../tables/listings'
 import { payments } from '../tables/payments'
 
+type Fields = Record<string, Column | SQL>
+
+const BATCH = 250
+
 /** Everything stored about a user, by subject, without secrets or other people's details. */
-export const collect = async (db: Db, userId: string): Promise<Record<string, unknown[]>> => {
-  const ownZones = db.select({ id: zones.id }).from(zones).where(eq(zones.ownerId, userId))
-  const ownBookings = db.select({ id: bookings.id }).from(bookings).where(eq(bookings.driverId, userId))
+const subjectsOf = (userId: string): Record<string, SQL> => {
+  const ownZones = sql`(select id from zones where owner_id = ${userId})`
+  const ownBookings = sql`(select id from bookings where driver_id = ${userId})`
   const { providerRef: _theirs, ...received } = getTableColumns(payments)
   const { kind, bookingId, read, createdAt } = notifications
+  const rows = (table: Table, where: SQL, fields: Fields = getTableColumns(table)): SQL =>
+    sql`select ${selectList(fields)} from ${table} where ${where}`
 
-  const queries = {
-    vehicles: db.select().from(vehicles).where(eq(vehicles.userId, userId)),
-    zones: db.select(ownZoneFields).from(zones).where(eq(zones.ownerId, userId)),
-    spots: db.select(spotFields).from(spots).where(inArray(spots.zoneId, ownZones)),
-    blocks: db.select().from(blocks).where(inArray(blocks.zoneId, ownZones)),
-    bookings: db
-      .select(bookingFields)
-      .from(bookings)
-      .innerJoin(users, eq(users.id, bookings.driverId))
-      .where(eq(bookings.driverId, userId)),
-    extensions: db.select().from(extensions).where(inArray(extensions.bookingId, ownBookings)),
-    paymentsMade: db.select().from(payments).where(inArray(payments.bookingId, ownBookings)),
-    paymentsReceived: db.select(received).from(payments).where(eq(payments.hostId, userId)),
-    notifications: db
-      .select({ kind, bookingId, read, createdAt })
-      .from(notifications)
-      .where(eq(notifications.userId, userId)),
-    savedZones: db.select().from(savedZones).where(eq(savedZones.userId, userId)),
-    reports: db.select().from(reports).where(eq(reports.reporterId, userId)),
+  return {
+    vehicles: rows(vehicles, eq(vehicles.userId, userId)),
+    zones: rows(zones, eq(zones.ownerId, userId), ownZoneFields),
+    spots: rows(spots, inArray(spots.zoneId, ownZones), spotFields),
+    blocks: rows(blocks, inArray(blocks.zoneId, ownZones)),
+    bookings: sql`${BookingList.SELECT} where driver_id = ${userId}`,
+    extensions: rows(extensions, inArray(extensions.bookingId, ownBookings)),
+    paymentsMade: rows(payments, inArray(payments.bookingId, ownBookings)),
+    paymentsReceived: rows(payments, eq(payments.hostId, userId), received),
+    notifications: rows(notifications, eq(notifications.userId, userId), { kind, bookingId, read, createdAt }),
+    savedZones: rows(savedZones, eq(savedZones.userId, userId)),
+    reports: rows(reports, eq(reports.reporterId, userId)),
   }
+}
 
-  const data: Record<string, unknown[]> = {}
-  for (const [subject, query] of Object.entries(queries)) {
-    data[subject] = await query
+/** The export's JSON, piece by piece: a big host's rows would take 100 MB as objects. */
+export const writeJson = async function* (tx: Transaction, user: User): AsyncGenerator<Buffer> {
+  yield Buffer.from(`{"user":${JSON.stringify(user)}`)
+  for (const [subject, query] of Object.entries(subjectsOf(user.id))) {
+    await tx.execute(sql`declare ${sql.identifier(subject)} cursor for ${query}`)
+    yield Buffer.from(`,"${subject}":[`)
+    for (let more = true, comma = ''; more; comma = ',') {
+      const { rows } = await tx.$client.query(`fetch ${BATCH} from "${subject}"`)
+      yield Buffer.from(rows.length > 0 ? comma + JSON.stringify(rows).slice(1, -1) : '')
+      more = rows.length === BATCH
+    }
+    yield Buffer.from(']')
   }
-  return data
+  yield Buffer.from('}')
 }

@@ -48,7 +48,8 @@ const updateGiven = statement<{ json: string; ids: string[] }>(
       delete from claims where booking_id = any(array(select id from saved where status not in ${LIVE}))
     ) ${CLAIM_SAVED}
     on conflict (booking_id) do update
-    set spot_id = excluded.spot_id, start_at = excluded.start_at, end_at = excluded.end_at, parked = excluded.parked`,
+    set spot_id = excluded.spot_id, start_at = excluded.start_at, end_at = excluded.end_at, parked = excluded.parked
+    where claims is distinct from excluded`,
 )
 
 export const insert = (tx: Transaction, rows: BookingRow[]): Promise<unknown> => insertGiven(tx, toJson(rows))

@@ -26,7 +26,7 @@ export const bookingFields: Record<string, PgColumn> = Object.fromEntries(
   bookingSchema.keyof().options.map((key) => [key, available[key]]),
 )
 
-const SELECT = sql`select ${selectList(bookingFields)} from bookings join users on users.id = driver_id`
+export const SELECT = sql`select ${selectList(bookingFields)} from bookings join users on users.id = driver_id`
 
 type View = BookingTab | HostFilter | 'all'
 

@@ -1,7 +1,7 @@
 import { type Range, rangeOf, spanOf } from '@baylet/rules'
-import { and, eq, isNotNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { and, isNotNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import type { Db, Transaction } from '../database'
-import { statement } from '../statement'
+import { columnNames, givenRows, givenValues, statement } from '../statement'
 import { claims } from '../tables/claims'
 
 /** A table of the claims that hold a spot: its own, and those on its whole zone. */
@@ -22,19 +22,29 @@ const listOverlapping = statement<
 export const takenRanges = async (db: Db, spot: { id: string; zoneId: string }, within: Range): Promise<Range[]> =>
   (await listOverlapping(db, { spotId: spot.id, zoneId: spot.zoneId, ...spanOf(within) })).map(rangeOf)
 
+const removeOfBlock = statement<{ id: string }>((arg) => sql`delete from claims where block_id = ${arg.id}`)
+
+interface BlockKeys {
+  id: string
+  zoneId: string
+  spotId: string | null
+}
+
+const span = { startAt: claims.startAt, endAt: claims.endAt }
+
+const insertForBlock = statement<BlockKeys & { json: string }>(
+  (arg) => sql`
+    insert into claims (block_id, zone_id, spot_id, ${columnNames(span)})
+    select ${arg.id}, ${arg.zoneId}, ${arg.spotId}, ${givenValues(span)} from ${givenRows(span, arg.json)}
+    on conflict do nothing`,
+)
+
 /** An occurrence that would cover a booking is left out. */
-export const replaceForBlock = async (
-  tx: Transaction,
-  { id: blockId, zoneId, spotId }: { id: string; zoneId: string; spotId: string | null },
-  ranges: Range[],
-): Promise<void> => {
-  await tx.delete(claims).where(eq(claims.blockId, blockId))
-  if (ranges.length > 0) {
-    await tx
-      .insert(claims)
-      .values(ranges.map((range) => ({ blockId, zoneId, spotId, ...spanOf(range) })))
-      .onConflictDoNothing()
-  }
+export const replaceForBlock = async (tx: Transaction, block: BlockKeys, ranges: Range[]): Promise<void> => {
+  await Promise.all([
+    removeOfBlock(tx, block),
+    insertForBlock(tx, { json: JSON.stringify(ranges.map(spanOf)), ...block }),
+  ])
 }
 
 /** A booking's claim goes when the booking ends; a block's is left to this. */

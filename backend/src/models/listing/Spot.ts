@@ -42,9 +42,14 @@ type Locked = Pick<Spot, 'id' | 'ownerId'>
 
 export const lock = statement<{ ids: (string | null)[] }, Locked>((arg) => locking(sql`id = any(${arg.ids})`))
 
-export const lockInZones = statement<{ zoneIds: (string | null)[] }, Locked>((arg) =>
-  locking(sql`zone_id = any(${arg.zoneIds})`),
+const lockAllIn = statement<{ zoneIds: (string | null)[] }, { ids: string[] }>(
+  (arg) =>
+    sql`select array_to_json(array(select id from (${locking(sql`zone_id = any(${arg.zoneIds})`)}) locked)) as ids`,
 )
+
+/** Gives the spots' ids. */
+export const lockInZones = async (tx: Transaction, zoneIds: (string | null)[]): Promise<string[]> =>
+  (await lockAllIn(tx, { zoneIds }))[0].ids
 
 /** What booking or blocking a spot needs to know of it and its zone. */
 export interface SpotTerms extends OpeningHours, Omit<Spot, 'photoUrl' | 'active' | 'createdAt' | 'updatedAt'> {

@@ -1,6 +1,6 @@
 import type { Takings } from '@baylet/types'
-import { getTableColumns, type SQL, sql } from 'drizzle-orm'
-import { type Placeholders, selectList, statement } from '../statement'
+import { type SQL, sql } from 'drizzle-orm'
+import { type Placeholders, selectList, type Statement, statement } from '../statement'
 import { payments } from '../tables/payments'
 import type { PaymentRow } from './Payment'
 
@@ -12,36 +12,38 @@ export interface Scope {
   to: string
 }
 
-const inScope = (table: SQL, arg: Placeholders<Scope>): SQL =>
-  sql`${table}.host_id = ${arg.hostId} and ${table}.zone_id = coalesce(${arg.zoneId}, ${table}.zone_id)`
+const inScope = (table: SQL, arg: Placeholders<Scope>): SQL => sql`
+  ${table}.host_id = ${arg.hostId} and ${table}.zone_id = coalesce(${arg.zoneId}, ${table}.zone_id)
+  and local_date >= ${arg.from} and local_date < ${arg.to}`
 
-const paidIn = (arg: Placeholders<Scope>): SQL =>
-  sql`${inScope(sql`payments`, arg)} and local_date >= ${arg.from} and local_date < ${arg.to}`
+const paidIn = (arg: Placeholders<Scope>): SQL => inScope(sql`payments`, arg)
 
 const sumOf = (...statuses: PaymentRow['status'][]): SQL =>
   sql`coalesce(sum(amount) filter (where status in ${statuses}), 0)::bigint`
 
-export type TakingsRow = Takings & { month: string; zoneId: string; zoneName: string }
+/** Payments count on the day that they were made, and cash due on the day that the stay starts. */
+const takingsBy = <Key>(key: Record<keyof Key, SQL>): Statement<Scope, Takings & Key> =>
+  statement((arg) => {
+    const groups = sql.join(Object.values(key), sql`, `)
+    return sql`
+      select ${selectList(key)}, ${sumOf('paid', 'refund_due')} as wallet, ${sumOf('cash_received')} as "cashReceived",
+        ${sumOf('refunded')} as refunded, 0 as "cashDue"
+      from payments where ${paidIn(arg)} group by ${groups}
+      union all
+      select ${groups}, 0, 0, 0, sum(cash_due)::bigint
+      from bookings, lateral (select to_char(start_at at time zone time_zone, 'YYYY-MM-DD') as local_date) stay
+      where ${inScope(sql`bookings`, arg)} and cash_due > 0 and start_at between ${arg.from}::date - 1 and ${arg.to}::date + 1
+      group by ${groups}`
+  })
 
-/**
- * Payments count in the month that they were made, and cash due in the month that the stay starts. They are summed
- * by the day first, which is the order of their index and needs no sort.
- */
-export const listTakings = statement<Scope, TakingsRow>(
-  (arg) => sql`
-    select left(local_date, 7) as month, zone_id as "zoneId", min(zone_name) as "zoneName", sum(wallet)::bigint as wallet,
-      sum(cash)::bigint as "cashReceived", sum(refunded)::bigint as refunded, 0 as "cashDue"
-    from (
-      select local_date, zone_id, min(zone_name collate "C") as zone_name, ${sumOf('paid', 'refund_due')} as wallet,
-        ${sumOf('cash_received')} as cash, ${sumOf('refunded')} as refunded
-      from payments where ${paidIn(arg)} group by 1, 2
-    ) days group by 1, 2
-    union all
-    select to_char(month, 'YYYY-MM'), zone_id, zone_name, 0, 0, 0, sum(cash_due)::bigint
-    from bookings, date_trunc('month', start_at at time zone time_zone) as month
-    where ${inScope(sql`bookings`, arg)} and cash_due > 0 and start_at between ${arg.from}::date - 1 and ${arg.to}::date + 1
-    group by month, 2, 3`,
-)
+/** A zone can have several rows, as can a day below. */
+export const listByZone = takingsBy<{ zoneId: string; zoneName: string }>({
+  zoneId: sql`zone_id`,
+  zoneName: sql`zone_name`,
+})
+
+/** By the day, which is the order of the payments' index and needs no sort. */
+export const listByDay = takingsBy<{ date: string }>({ date: sql`local_date` })
 
 export interface UseRow {
   zoneId: string
@@ -64,11 +66,14 @@ export const listUse = statement<Scope, UseRow>(
     where owner_id = ${arg.hostId} and id = coalesce(${arg.zoneId}, id)`,
 )
 
-export type PaymentLine = PaymentRow & { spotLabel: string | null; plate: string | null }
+const { localDate, zoneName, method, status, amount, currency } = payments
+const exported = { localDate, zoneName, method, status, amount, currency }
+
+export type PaymentLine = Pick<PaymentRow, keyof typeof exported> & { spotLabel: string | null; plate: string | null }
 
 export const listPayments = statement<Scope, PaymentLine>(
   (arg) => sql`
-    select ${selectList(getTableColumns(payments))}, spot_label as "spotLabel", plate
+    select ${selectList(exported)}, spot_label as "spotLabel", plate
     from payments left join bookings on bookings.id = booking_id
     where ${paidIn(arg)} order by payments.created_at`,
 )

@@ -21,9 +21,9 @@ export const removeAccount = ({ db, now }: Visit, userId: string): Promise<void>
   transaction(db, async (tx) => {
     await User.lock(tx, { id: userId })
     const zoneIds = (await Zone.lockAllOf(tx, { ownerId: userId })).map((zone) => zone.id)
-    const ownSpots = await Spot.lockInZones(tx, { zoneIds })
+    const ownSpots = await Spot.lockInZones(tx, zoneIds)
     const booked = await Booking.listLiveOf(tx, { driverId: userId })
-    const live = await liveOnSpots(tx, [...ownSpots.map((spot) => spot.id), ...booked.map((each) => each.spotId)], now)
+    const live = await liveOnSpots(tx, [...ownSpots, ...booked.map((each) => each.spotId)], now)
     refuseAny(
       'account_has_bookings',
       live.filter((booking) => booking.driverId === userId),

@@ -22,15 +22,25 @@ const reencode = async (upload: Buffer): Promise<Buffer> => {
     return await sharp(upload, { autoOrient: true, limitInputPixels: MAX_PIXELS, failOn: 'error' })
       .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#fff' })
-      .jpeg({ quality: 80 })
+      // Optimal coding saves 3% of the bytes, and holds the whole image in memory for it.
+      .jpeg({ quality: 80, optimiseCoding: false })
       .toBuffer()
   } catch {
     throw new Refusal('not_an_image', { field: 'photo' })
   }
 }
 
+let lastInLine: Promise<unknown> = Promise.resolve()
+
+/** One photo at a time: each takes megabytes, and a thread that password hashing needs too. */
+const reencodeInTurn = (upload: Buffer): Promise<Buffer> => {
+  const jpeg = lastInLine.then(() => reencode(upload))
+  lastInLine = Promise.allSettled([jpeg])
+  return jpeg
+}
+
 export const storePhoto = async (call: Call<'putPhoto'>, upload: Buffer): Promise<SpotReply> => {
-  const jpeg = await reencode(upload)
+  const jpeg = await reencodeInTurn(upload)
   return withOwnSpot(call, async (tx, { id }) => {
     const version = nanoid()
     await Photo.put(tx, { spotId: id, version, jpeg })

@@ -12,11 +12,7 @@ import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
 
 const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise<BookingRow[]> =>
-  liveOnSpots(
-    tx,
-    (await Spot.lockInZones(tx, { zoneIds: [zoneId] })).map((spot) => spot.id),
-    now,
-  )
+  liveOnSpots(tx, await Spot.lockInZones(tx, [zoneId]), now)
 
 export const addZone: Handler<'addZone'> = ({ db, settings, userId, body, now }) =>
   transaction(db, async (tx) => {

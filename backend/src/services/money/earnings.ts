@@ -38,12 +38,12 @@ export const readEarnings: Handler<'readEarnings'> = async (call) => {
   const months = Array.from({ length: CHART_MONTHS }, (_slot, index) =>
     shiftMonth(scope.month, index + 1 - CHART_MONTHS),
   )
-  const [takings, use] = await Promise.all([
-    Earnings.listTakings(call.db, { ...scope, from: `${months[0]}-01` }),
+  const [days, current, use] = await Promise.all([
+    Earnings.listByDay(call.db, { ...scope, from: `${months[0]}-01` }),
+    Earnings.listByZone(call.db, scope),
     Earnings.listUse(call.db, scope),
   ])
-  const ofMonth = (month: string): Earnings.TakingsRow[] => takings.filter((row) => row.month === month)
-  const current = ofMonth(scope.month)
+  const ofMonth = (month: string): Takings[] => days.filter(({ date }) => date.startsWith(month))
   // A deleted zone keeps the name on its payments.
   const names = new Map([...current, ...use].map((row) => [row.zoneId, row.zoneName]))
 
