@@ -28,12 +28,23 @@ module.exports = defineConfig([
   expo,
   {
     languageOptions: { globals: globals.node },
-    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/external-module-folders': ['node_modules', 'packages'],
+      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
+    },
     rules: {
       curly: 'error',
       eqeqeq: 'error',
       'func-style': ['error', 'expression'],
       'prefer-const': 'error',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        },
+      ],
       // The compiler checks these, and far faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -25,7 +25,7 @@ export const useAuth = (): AuthActions & { user: User | null } =>
   use(AuthContext) as AuthActions & { user: User | null }
 
 export const AuthProvider = ({ restored, children }: { restored: Session | null; children: ReactNode }): ReactNode => {
-  const { secureStore } = useAdapters()
+  const { secureStore, outlets } = useAdapters()
   const [session, setSession] = useState(restored)
   const latest = useRef(restored)
   /** What the open prompt was opened with. */
@@ -35,6 +35,7 @@ export const AuthProvider = ({ restored, children }: { restored: Session | null;
     const adopt = (next: Session | null): void => {
       if (latest.current && latest.current.user.id !== next?.user.id) {
         CacheService.forgetPrivate()
+        outlets.forgetShared?.()
       }
       latest.current = next
       void SessionService.keep(secureStore, next)
@@ -54,10 +55,16 @@ export const AuthProvider = ({ restored, children }: { restored: Session | null;
       promptClosed: () => {
         const { token, action } = prompt.current ?? {}
         prompt.current = null
-        return latest.current?.accessToken === token ? adopt(null) : action?.()
+        if (latest.current?.accessToken !== token) {
+          return action?.()
+        }
+        if (token) {
+          adopt(null)
+          navigationRef.reset({ routes: [{ name: 'Tabs' }] })
+        }
       },
     }
-  }, [secureStore])
+  }, [secureStore, outlets])
 
   // The user stays in place behind the prompt, so that the screen is as they left it when they are back.
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { SpotSize, SpotType } from '@baylet/types'
 import { createContext, type ReactNode, use, useMemo, useState } from 'react'
+import { NEXT_HOUR } from '@/services/StayService'
 import type { Stay } from '@/types/stay'
 
 /** What the driver is looking for. It carries from the Map through to the Booking Form. */
@@ -14,6 +15,17 @@ export const ANYTHING_NOW: Search = { stay: null, spot: {}, zone: {} }
 
 export const filterCount = ({ spot, zone }: Search): number =>
   Object.values({ ...spot, ...zone }).filter((value) => value !== undefined).length
+
+/** The top price is for the whole stay, so it follows the stay's length, and is dropped if the unit changes. */
+export const withStay = (search: Search, stay: Stay | null): Search => {
+  const [before, after] = [search.stay ?? NEXT_HOUR, stay ?? NEXT_HOUR]
+  const top = before.unit === after.unit ? search.spot.maxPrice : undefined
+  return {
+    ...search,
+    stay,
+    spot: { ...search.spot, maxPrice: top && Math.round((top * after.quantity) / before.quantity) },
+  }
+}
 
 type SearchValue = [Search, (search: Search) => void]
 

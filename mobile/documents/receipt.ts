@@ -1,4 +1,4 @@
-import type { KnownBooking } from '@/hooks/useBooking'
+import type { KnownBooking } from '@/hooks/booking/useBooking'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { chargesOf } from './charges'

@@ -2,7 +2,7 @@ import type { RefusalBody } from '@baylet/types'
 import { useMutation } from '@tanstack/react-query'
 import { useRef } from 'react'
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
-import { messageOf, refusalOf } from '@/services/apiClient'
+import { isDefinite, messageOf, refusalOf } from '@/services/apiClient'
 import { queryClient } from '@/services/queryClient'
 import * as ToastService from '@/services/ToastService'
 
@@ -13,6 +13,8 @@ export interface Action<Input> {
   /** Of the last run. */
   input: Input | undefined
   refusal: RefusalBody | undefined
+  /** It is under way or got no answer, so it may have happened. */
+  undecided: boolean
 }
 
 interface Options<Input, Result, Values extends FieldValues> {
@@ -61,5 +63,6 @@ export const useAction = <Result, Input = void, Values extends FieldValues = Fie
     busy: mutation.isPending,
     input: mutation.variables,
     refusal: refusalOf(mutation.error),
+    undecided: mutation.isPending || (mutation.isError && !isDefinite(mutation.error)),
   }
 }

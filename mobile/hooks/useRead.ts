@@ -4,6 +4,7 @@ import { use, useEffect, useMemo } from 'react'
 import { useAuth } from '@/context/AuthContext'
 import { FocusContext } from '@/context/FocusContext'
 import { type ItemOf, itemsOf, type ListName, type Read, read } from '@/services/queryClient'
+import { useOnline } from './useOnline'
 
 export interface Loadable<Data> {
   data: Data | undefined
@@ -51,7 +52,7 @@ const useShared = (name: RouteName, request: object, { enabled = true, pollMs, k
       enabled: enabled && !needsUser,
       subscribed: use(FocusContext),
       refetchInterval: pollMs,
-      placeholderData: keepPrevious && !needsUser ? keepPreviousData : undefined,
+      placeholderData: useOnline() && keepPrevious && !needsUser ? keepPreviousData : undefined,
     },
   }
 }

@@ -300,7 +300,7 @@ export const en = {
     torch: 'Torch',
     code: 'Code on the sign',
     codeHint: 'Can’t scan? Type the 8 characters under the QR code.',
-    denied: 'Baylet may not use the camera. Type the code from the sign below.',
+    denied: 'Baylet has no camera access. Type the code from the sign below.',
     noCamera: 'The camera did not start. Type the code from the sign below.',
     allow: 'Allow the camera',
     offline: 'No signal? Note the code under the QR, and enter it once you are outside.',
@@ -320,13 +320,13 @@ export const en = {
   taken: {
     action: 'My spot is taken',
     title: 'Is your spot taken?',
-    body: 'We will tell the host and, if a like spot in this zone is free, move you there at no extra cost. This works once.',
+    body: 'We will tell the host and, if a similar spot in this zone is free, move you there at no extra cost. This works once.',
     confirm: 'Move me',
     previousCar: 'The previous car has not checked out of your spot yet.',
     findAnother: 'It is still there',
     moved: 'You have been moved to spot %{label}, at no extra cost.',
-    no_spot: 'No like spot is free here. The host has been told.',
-    refund_offered: 'No like spot is free, and the previous car is overdue. The host has been told.',
+    no_spot: 'No similar spot is free here. The host has been told.',
+    refund_offered: 'No similar spot is free, and the previous car is overdue. The host has been told.',
     refund: 'Cancel with a full refund',
   },
   cancel: {
@@ -341,7 +341,7 @@ export const en = {
     restBody:
       'From this date on, every booking of the series that has not started is cancelled. Wallet payments are refunded.',
     restDone: { one: '%{count} booking cancelled', other: '%{count} bookings cancelled' },
-    asHost: 'The driver is sent your reason, and gets a full refund.',
+    asHost: 'The driver is sent your reason. A wallet payment is refunded in full; any cash you took, you hand back.',
     reason: 'Reason',
     because: '“%{cancelReason}”',
   },
@@ -424,7 +424,7 @@ export const en = {
     accessNotes: 'Access notes (optional)',
     accessHint: 'A gate code, or which ramp. Shown from 30 minutes before a booking.',
     public:
-      'Everything here except the access notes is public, the address and pin included. Drivers who book see your name, never your email.',
+      'The address, the pin and everything else here is public, except the access notes. Drivers who book see your name, never your email.',
     created: 'Zone created. Now add its spots.',
   },
   spots: {

@@ -263,7 +263,7 @@ export const es: typeof en = {
     title: 'Reserva',
     view: 'Ver reserva',
     startsIn: 'Empieza en %{time}',
-    left: 'Quedan %{time}',
+    left: 'Queda: %{time}',
     over: '%{time} de más',
     startAt: 'Desde',
     endAt: 'Hasta',
@@ -342,7 +342,7 @@ export const es: typeof en = {
     restTitle: '¿Cancelar el resto?',
     restBody: 'Desde esta fecha se cancelan las reservas de la serie que no hayan empezado. Los pagos se reembolsan.',
     restDone: { one: '%{count} reserva cancelada', other: '%{count} reservas canceladas' },
-    asHost: 'El conductor recibirá tu motivo y un reembolso total.',
+    asHost: 'El conductor recibirá tu motivo. Un pago con monedero se reembolsa entero; el efectivo lo devuelves tú.',
     reason: 'Motivo',
     because: '«%{cancelReason}»',
   },
@@ -426,7 +426,7 @@ export const es: typeof en = {
     accessNotes: 'Cómo entrar (opcional)',
     accessHint: 'Código de la puerta o qué rampa usar. Se ve 30 minutos antes de la reserva.',
     public:
-      'Todo es público salvo cómo entrar, incluidos la dirección y el marcador. Quien reserve verá tu nombre, nunca tu correo.',
+      'Todo es público, incluidos la dirección y el marcador, salvo cómo entrar. Quien reserve verá tu nombre, nunca tu correo.',
     created: 'Zona creada. Ahora añade sus plazas.',
   },
   spots: {
@@ -486,7 +486,7 @@ export const es: typeof en = {
     printAll: 'Carteles',
     share: 'Compartir PDF',
     shareAll: 'Compartir carteles en PDF',
-    instructions: 'Reserva en la app Baylet y escanea este código al entrar y al salir.',
+    instructions: 'Reserva en Baylet y escanea o escribe este código al entrar y al salir.',
   },
   blocks: {
     keep: 'Reservar para mí',
@@ -545,7 +545,8 @@ export const es: typeof en = {
     cashDue: 'Efectivo pendiente',
     refunded: 'Reembolsado',
     occupancy: 'Ocupación',
-    payouts: 'Los abonos se hacen fuera de la app. Baylet registra estos importes, pero no te los transfiere.',
+    payouts:
+      'Los pagos a anfitriones se hacen fuera de la app. Baylet registra estos importes, pero no te los transfiere.',
     export: 'Exportar CSV',
   },
   invite: {

@@ -42,7 +42,7 @@ export const fr: typeof en = {
     title: 'Abandonner vos modifications ?',
     body: 'Votre saisie n’a pas été enregistrée.',
     discard: 'Abandonner',
-    keep: 'Continuer',
+    keep: 'Continuer la saisie',
   },
   time: {
     today: 'Aujourd’hui',
@@ -273,8 +273,8 @@ export const fr: typeof en = {
     driver: 'Conducteur',
     host: 'Hôte',
     placeGone: 'Annonce retirée',
-    checkIn: 'Arrivée',
-    checkOut: 'Départ',
+    checkIn: 'Je me gare',
+    checkOut: 'Je repars',
     checkInFrom: 'Arrivée possible dès : %{when}',
     earlyTitle: 'Partir plus tôt ?',
     earlyBody: 'Il vous reste %{time}. Votre départ libère la place, et le temps restant n’est pas remboursé.',
@@ -345,7 +345,8 @@ export const fr: typeof en = {
     restBody:
       'À partir de cette date, toutes les réservations de la série non commencées sont annulées. Les paiements sont remboursés.',
     restDone: { one: '%{count} réservation annulée', other: '%{count} réservations annulées' },
-    asHost: 'Le conducteur reçoit votre motif et un remboursement intégral.',
+    asHost:
+      'Le conducteur reçoit votre motif. Un paiement par portefeuille est remboursé en entier. Les espèces reçues sont à rendre.',
     reason: 'Motif',
     because: '« %{cancelReason} »',
   },
@@ -429,7 +430,7 @@ export const fr: typeof en = {
     accessNotes: 'Consignes d’accès (facultatif)',
     accessHint: 'Code du portail, rampe à prendre. Visible 30 minutes avant une réservation.',
     public:
-      'Tout est public sauf les consignes d’accès, y compris l’adresse et le repère. Vos clients voient votre nom, jamais votre e-mail.',
+      'Tout est public, adresse et repère compris, sauf les consignes d’accès. Vos clients voient votre nom, jamais votre e-mail.',
     created: 'Zone créée. Ajoutez ses places.',
   },
   spots: {
@@ -490,7 +491,7 @@ export const fr: typeof en = {
     printAll: 'Panneaux',
     share: 'Partager le PDF',
     shareAll: 'Partager les panneaux en PDF',
-    instructions: 'Réservez dans l’appli Baylet, puis scannez ce code à l’arrivée et au départ.',
+    instructions: 'Réservez dans Baylet, puis scannez ou saisissez ce code à l’arrivée et au départ.',
   },
   blocks: {
     keep: 'Garder pour moi',

@@ -1,11 +1,16 @@
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import * as Print from 'expo-print'
 import * as Sharing from 'expo-sharing'
 import { Linking, Platform, Share } from 'react-native'
 import type { Outlets } from '@/types/adapters'
 
-/** A name may come from a zone's, so whatever means something in a path or a URL is taken out. */
-const cachedFile = (name: string): File => new File(Paths.cache, name.replace(/[\s/\\:*?"<>|#%[\]{}^`]+/g, '-'))
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared')
+
+/** Whatever means something in a path or a URL is taken out of the name. */
+const cachedFile = (name: string): File => {
+  sharedFolder().create({ idempotent: true })
+  return new File(sharedFolder(), name.replace(/[\s/\\:*?"<>|#%[\]{}^`]+/g, '-'))
+}
 
 export const outlets: Outlets = {
   print: (html) =>
@@ -29,6 +34,8 @@ export const outlets: Outlets = {
     file.write(text)
     await Sharing.shareAsync(file.uri, { mimeType: mediaType })
   },
+
+  forgetShared: () => (sharedFolder().exists ? sharedFolder().delete() : undefined),
 
   shareText: async (message) => {
     await Share.share({ message })

@@ -88,5 +88,8 @@ const forget = (isPrivate: (name: RouteName) => boolean): void => {
 /** For signing out. */
 export const forgetPrivate = (): void => forget((name) => !PUBLIC.includes(name))
 
+/** For deleting the account, whose zones were in the public results too. */
+export const forgetAll = (): void => forget(() => true)
+
 /** For starting as a guest, in case the app was closed between signing out and saving. */
 export const forgetAccount = (): void => forget((name) => routes[name].access !== 'guest')

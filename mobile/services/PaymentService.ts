@@ -1,16 +1,20 @@
 import type { Booking, BookingDetail } from '@baylet/types'
 import { t } from '@/lang/i18n'
-import type { Wallet } from '@/types/wallet'
+import type { Wallet, WalletPayment } from '@/types/wallet'
 import { call, Explained, isDefinite } from './apiClient'
 
 /** Payments that the server has yet to rule on, by booking. Paying again reports the same one, and charges nothing. */
-const unsettled = new Map<string, string>()
+const unsettled = new Map<string, Promise<WalletPayment>>()
 
 /** Gives the booking as the server then has it, which alone says whether the payment counted. */
 export const pay = async (wallet: Wallet, booking: Booking, amount: number): Promise<BookingDetail> => {
   const charge = `${booking.id} ${booking.status} ${booking.endAt} ${amount}`
-  const providerRef = unsettled.get(charge) ?? (await wallet.createPayment(booking.id, amount)).providerRef
-  unsettled.set(charge, providerRef)
+  const payment = unsettled.get(charge) ?? wallet.createPayment(booking.id, amount)
+  unsettled.set(charge, payment)
+  const { providerRef } = await payment.catch((error) => {
+    unsettled.delete(charge)
+    throw error
+  })
   const result = await call('reportPayment', { id: booking.id, body: { providerRef } }).catch((error) => {
     if (isDefinite(error)) {
       unsettled.delete(charge)
@@ -30,9 +34,11 @@ export type SeriesOutcome = { booking: Booking; state: 'booked' | 'released' | '
 /** Pays for each booking in turn. At the first that fails it stops, keeps those before it, and releases the rest. */
 export const payEach = async (wallet: Wallet | undefined, bookings: Booking[]): Promise<SeriesOutcome> => {
   for (const [index, booking] of bookings.entries()) {
+    // After a lost reply the booking itself says whether the payment counted.
+    const reread = (): Promise<BookingDetail | null> => call('readBooking', { id: booking.id }).catch(() => null)
     const result =
       wallet && booking.status === 'pending_payment'
-        ? await pay(wallet, booking, booking.totalPrice).catch(() => null)
+        ? await pay(wallet, booking, booking.totalPrice).catch(reread)
         : booking
     if (result?.status !== 'confirmed') {
       // If this gets no answer either, the unpaid holds lapse by themselves.

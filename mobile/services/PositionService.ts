@@ -12,17 +12,16 @@ const within = <Result>(limit: number, work: Promise<Result>): Promise<Result | 
     void work.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer))
   })
 
+/** Without asking for permission, which on Android would itself send the app to the background and back. */
+export const current = (locator: Locator): Promise<Position | null> => within(FIX_LIMIT_MS, locator.current())
+
 /** Once permission is settled, answers within ten seconds: with a fresh position, the last known one, or the reason. */
 export const locate = async (locator: Locator): Promise<Position | NoPosition> => {
   const permission = await locator.requestPermission().catch(() => 'unavailable' as const)
   if (permission !== 'granted') {
     return permission
   }
-  return (
-    (await within(FIX_LIMIT_MS, locator.current())) ??
-    (await within(LAST_KNOWN_LIMIT_MS, locator.lastKnown())) ??
-    'unavailable'
-  )
+  return (await current(locator)) ?? (await within(LAST_KNOWN_LIMIT_MS, locator.lastKnown())) ?? 'unavailable'
 }
 
 const METRES_PER_DEGREE = 111_200

@@ -1,5 +1,5 @@
 import { HOUR, type Range, stayOf, toIso } from '@baylet/rules'
-import type { Unit } from '@baylet/types'
+import { MAX_QUANTITY, type Unit } from '@baylet/types'
 import type { Stay } from '@/types/stay'
 import { serverNow } from './ClockService'
 
@@ -11,9 +11,14 @@ export const nextFullHour = (now: number): string => toIso(Math.ceil(now / HOUR)
 export const toRange = ({ startAt, unit, quantity }: Stay, now: number): Range =>
   stayOf(startAt ? Date.parse(startAt) : now, unit, quantity)
 
-/** A search whose start has since passed goes on from now. */
+/** A start that has since passed becomes "Now", and a stay that was extended is cut to what one booking can be. */
+export const bookable = ({ startAt, unit, quantity }: Stay): Stay => ({
+  startAt: startAt && Date.parse(startAt) > serverNow() ? startAt : null,
+  unit,
+  quantity: Math.min(quantity, MAX_QUANTITY[unit]),
+})
+
 export const toQuery = (stay: Stay): { from: string; to: string; unit: Unit } => {
-  const now = serverNow()
-  const { start, end } = stayOf(Math.max(now, toRange(stay, now).start), stay.unit, stay.quantity)
+  const { start, end } = toRange(bookable(stay), serverNow())
   return { from: toIso(start), to: toIso(end), unit: stay.unit }
 }

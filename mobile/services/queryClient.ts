@@ -47,14 +47,6 @@ export const readAll = async <Name extends ListName>(
   return nextCursor ? [...items, ...(await readAll(name, request, nextCursor))] : items
 }
 
-/** Lets the next screen draw at once with what this one knows. It still asks the server. */
-export const remember = <Name extends 'readZone' | 'readSpot' | 'readBooking'>(
-  name: Name,
-  thing: Reply<Name> & { id: string },
-): void => {
-  queryClient.setQueryData([name, { id: thing.id }], thing, { updatedAt: Date.now() - FRESH_MS })
-}
-
 export const itemsOf = <Item>(data: InfiniteData<Page<Item>> | undefined): Item[] | undefined =>
   data?.pages.flatMap((page) => page.items)
 
@@ -74,3 +66,18 @@ export const cachedLists = <Name extends ListName>(name: Name): CachedList<Name>
         ({ request: queryKey[1], data: state.data, updatedAt: state.dataUpdatedAt }) as CachedList<Name>,
     )
     .sort((a, b) => b.updatedAt - a.updatedAt)
+
+/** Lets the next screen draw at once with what this one knows, which is as old as the list it is `from`. */
+export const remember = <Name extends 'readZone' | 'readSpot' | 'readBooking'>(
+  name: Name,
+  thing: Reply<Name> & { id: string },
+  from?: 'findZones' | 'listSavedZones' | 'listOwnZones' | 'listZoneSpots' | 'listOwnSpots',
+): void => {
+  const queryKey = [name, { id: thing.id }]
+  const list = from && cachedLists(from).find(({ data }) => itemsOf(data)?.some(({ id }) => id === thing.id))
+  const updatedAt = list?.updatedAt ?? Date.now()
+  if (updatedAt >= (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0)) {
+    queryClient.setQueryData(queryKey, thing, { updatedAt })
+  }
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' })
+}

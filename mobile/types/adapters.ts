@@ -37,6 +37,8 @@ export interface Outlets {
   print(html: string): Promise<void>
   sharePdf(fileName: string, html: string): Promise<void>
   shareFile(fileName: string, mediaType: string, text: string): Promise<void>
+  /** Deletes the copies that sharing files has left on the phone. */
+  forgetShared?(): void
   shareText(text: string): Promise<void>
   /** In the phone's own maps app. */
   openDirections(destination: Position, name: string): Promise<void>

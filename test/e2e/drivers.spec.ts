@@ -1,6 +1,19 @@
 import { LOOP } from '../support/world'
 import { expect, test } from './support/fixtures'
-import { at, button, choose, fill, openTab, pick, sees, smallTown, tap, text } from './support/steps'
+import {
+  at,
+  button,
+  choose,
+  comeBack,
+  fill,
+  openTab,
+  pick,
+  repeatThisWeek,
+  sees,
+  smallTown,
+  tap,
+  text,
+} from './support/steps'
 
 const listedZones = async (page) =>
   (await button(page, /^View spots: /).evaluateAll((all) => all.map((each) => each.ariaLabel))).map((label) =>
@@ -223,13 +236,6 @@ test('a zone is saved, shared and reported', async ({ world, device, page }) => 
   await sees(page, 'No saved zones yet')
 })
 
-const repeatThisWeek = async ({ device, page }, { driver, spot }) => {
-  await device.open({ path: `/spots/${spot.id}/book`, user: driver })
-  await sees(page, /^Free: now/)
-  await page.getByRole('switch', { name: 'Repeat on these weekdays' }).click()
-  await pick(page, 'Last day', '2031-03-07')
-}
-
 test('a repeated booking shows clashes and the total, is paid after one confirmation, and its rest is cancelled', async ({
   world,
   device,
@@ -237,7 +243,7 @@ test('a repeated booking shows clashes and the total, is paid after one confirma
 }) => {
   const town = await smallTown(world)
   await (await world.newDriver()).book(town.spot, at('11:00', 2))
-  await repeatThisWeek({ device, page }, town)
+  await repeatThisWeek(device, town)
   await sees(page, /^1 date will be left out:\s+Wed, Mar 5 · taken/, 'Total $8.00', '4 bookings')
 
   await tap(page, 'Confirm')
@@ -263,7 +269,7 @@ test('when one payment of a repeated booking fails, the paid dates are kept and 
   await page.route('**/dev/wallet/payments', (route) =>
     route.continue({ postData: { ...route.request().postDataJSON(), outcome: ++payments === 3 ? 'failed' : 'paid' } }),
   )
-  await repeatThisWeek({ device, page }, town)
+  await repeatThisWeek(device, town)
   await sees(page, '5 bookings')
   await tap(page, 'Confirm')
 
@@ -302,4 +308,15 @@ test.describe('in yen', () => {
     await sees(page, 'Paid')
     expect(await world.wallet.listPayments((await bookings())[0].id)).toMatchObject([{ amount: 1500, currency: 'JPY' }])
   })
+})
+
+test('coming back to the app somewhere else shows the zones there', async ({ world, device, page }) => {
+  const { host } = await smallTown(world)
+  await host.addZone({ name: 'Uptown lot', lat: LOOP.lat + 0.07 })
+  await device.open()
+  await expect.poll(() => listedZones(page)).toEqual(['Lake Street Garage'])
+
+  await page.context().setGeolocation({ latitude: LOOP.lat + 0.07, longitude: LOOP.lng })
+  await comeBack(page)
+  await expect.poll(() => listedZones(page)).toEqual(['Uptown lot'])
 })

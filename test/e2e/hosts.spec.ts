@@ -246,3 +246,22 @@ test('a spot is deleted from its form, and a zone is edited and deleted by a swi
   await tap(page.getByRole('dialog'), 'Delete')
   await sees(page, 'Create your first zone')
 })
+
+test('an edit leaves alone what was changed elsewhere meanwhile, and a moved pin keeps the address', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { host, zone } = await smallTown(world, { address: 'Rear of 18 W Lake St', accessNotes: 'Gate code 1111' })
+  await device.open({ path: '/my-zones', user: host })
+  await tap(page, /^Options for/, 'Edit')
+  await fill(page, { Name: 'Lakeside Garage' })
+  await page.getByLabel('Map for the zone’s pin').click({ position: { x: 60, y: 60 } })
+
+  await host.call('editZone', { id: zone.id, body: { accessNotes: 'Gate code 2222' } })
+  await tap(page, 'Save', 'Saved')
+
+  const saved = await host.call('readZone', zone)
+  expect(saved).toMatchObject({ name: 'Lakeside Garage', address: zone.address, accessNotes: 'Gate code 2222' })
+  expect(saved.lng).toBeLessThan(zone.lng)
+})

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import path from 'node:path'
 import { defineConfig } from '@playwright/test'
 import { PHONE } from './support/chromium'
@@ -7,7 +8,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './support/globalSetup.ts',
   outputDir: path.join(OUTPUT, 'results'),
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

@@ -6,6 +6,7 @@ import { comeBack, sees } from '../e2e/support/steps'
 const FOLDER = path.resolve(__dirname, '../output/screenshots')
 const LARGE = { width: 390, height: 844 }
 const SMALL = { width: 360, height: 640 }
+const IN_README = ['map', 'spot', 'booking-form', 'earnings']
 const OUT_OF_TOWN = { lat: 41.79, lng: -87.77 }
 
 const draw = async (page, name, sizes = [LARGE, SMALL], themes = ['light', 'dark']) => {
@@ -38,6 +39,9 @@ const doubleText = () => {
 for (const [name, scene] of Object.entries(SCENES)) {
   test(`${name}: full`, async ({ device, page, stage }) => {
     await showScene(device, scene, stage)
+    if (IN_README.includes(name)) {
+      await page.screenshot({ path: path.resolve(__dirname, '../../docs/screens', `${name}.png`) })
+    }
     await draw(page, name)
     await page.evaluate(doubleText)
     await draw(page, `${name}.large-text`, [LARGE], ['light'])

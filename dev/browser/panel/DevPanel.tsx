@@ -1,7 +1,7 @@
 import { formatTime } from '@baylet/rules'
 import type { Booking } from '@baylet/types'
 import { type ReactElement, useState } from 'react'
-import { useLiveBookings } from '@/hooks/useLiveBookings'
+import { useLiveBookings } from '@/hooks/booking/useLiveBookings'
 import { restartWith, settings } from '../settings'
 import { PANEL_ID, PanelPortal } from '../stage/PanelPortal'
 import { deliver, usePushedReminder } from '../standIns/push'

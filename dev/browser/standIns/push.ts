@@ -1,6 +1,6 @@
 import { type ReminderKind, remindersAfter } from '@baylet/rules'
 import { useEffect, useEffectEvent, useState } from 'react'
-import { useLiveBookings } from '@/hooks/useLiveBookings'
+import { useLiveBookings } from '@/hooks/booking/useLiveBookings'
 import { serverNow } from '@/services/ClockService'
 import type { PushChannel, PushMessage } from '@/types/push'
 

@@ -9,6 +9,7 @@ import { deletion, useConfirm } from '@/context/ConfirmContext'
 import { useAction } from '@/hooks/useAction'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
+import * as CacheService from '@/services/CacheService'
 import LanguageRow from './LanguageRow'
 import LegalLinks from './LegalLinks'
 import PasswordSheet from './PasswordSheet'
@@ -23,7 +24,9 @@ const AccountMenu = ({ user }: { user: User }): ReactNode => {
   const download = useAction(async () =>
     outlets.shareFile('baylet-data.json', 'application/json', JSON.stringify(await call('exportMe'), null, 2)),
   )
-  const remove = useAction(() => call('removeMe').then(leave), { toast: t('account.deleted') })
+  const remove = useAction(() => call('removeMe').then(leave).then(CacheService.forgetAll), {
+    toast: t('account.deleted'),
+  })
 
   const signOut = (): void => {
     // Offline too, the phone forgets the token; the server then lets it expire.

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import Notice from '@/components/ui/Notice'
-import type { KnownBooking } from '@/hooks/useBooking'
+import type { KnownBooking } from '@/hooks/booking/useBooking'
 import { t } from '@/lang/i18n'
 
 const CancelNotice = ({ booking: { cancelCause, cancelReason } }: { booking: KnownBooking }): ReactNode =>

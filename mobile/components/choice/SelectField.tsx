@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react'
 import { Keyboard } from 'react-native'
+import PickerField, { type PickerLook } from '@/components/form/PickerField'
 import type { Choice } from './choice'
 import ChoiceSheet from './ChoiceSheet'
-import PickerField, { type PickerLook } from '@/components/form/PickerField'
 
 const SelectField = <Value,>({ options, value, onChange, ...look }: PickerLook & Choice<Value>): ReactNode => {
   const [open, setOpen] = useState(false)

@@ -4,7 +4,7 @@ import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
 import Text from '@/components/ui/Text'
-import { type KnownBooking, useBookingAction } from '@/hooks/useBooking'
+import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 

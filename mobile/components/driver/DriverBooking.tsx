@@ -14,9 +14,8 @@ import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useConfirm } from '@/context/ConfirmContext'
+import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
 import { useAction } from '@/hooks/useAction'
-import { type KnownBooking, useBookingAction } from '@/hooks/useBooking'
-import { useExtend } from '@/hooks/useExtend'
 import { useNow } from '@/hooks/useNow'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -47,7 +46,6 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
   const column = useRef<ScrollView>(null)
   useEffect(() => column.current?.scrollTo({ y: 0 }), [status, takenOutcome])
 
-  const extend = useExtend(id, ({ walletDue }) => show(walletDue > 0 ? 'payment' : undefined))
   const directions = useAction((position: Position) => outlets.openDirections(position, placeOf(booking)))
   const taken = useBookingAction(() => call('reportSpotTaken', { id }))
   const askTaken = (): void =>
@@ -55,7 +53,7 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
 
   const live = isLive(booking)
   const unpaid = booking.cancelCause === 'payment_failed' || booking.cancelCause === 'hold_lapsed'
-  const startAt = unpaid && Date.parse(booking.startAt) > now ? booking.startAt : undefined
+  const startAt = unpaid ? booking.startAt : undefined
   const bookAgain =
     spotId && booking.spotListed
       ? () =>
@@ -117,7 +115,12 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
         </Footer>
       )}
       {open === 'extension' && allows(booking, 'extend', now) && (
-        <ExtendSheet booking={booking} now={now} extend={extend} onClose={() => show()} />
+        <ExtendSheet
+          booking={booking}
+          now={now}
+          onExtended={({ walletDue }) => show(walletDue > 0 ? 'payment' : undefined)}
+          onClose={() => show()}
+        />
       )}
       {open === 'payment' && wallet && Boolean(booking.walletDue) && (
         <PaymentSheet booking={booking} wallet={wallet} onClose={() => show()} />

@@ -1,23 +1,24 @@
 import { stayOf } from '@baylet/rules'
-import type { Booking } from '@baylet/types'
+import type { Booking, BookingDetail } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import FormSheet from '@/components/overlay/FormSheet'
 import LengthStepper from '@/components/reserve/LengthStepper'
 import AmountRow from '@/components/ui/AmountRow'
-import type { Action } from '@/hooks/useAction'
+import { useExtend } from '@/hooks/booking/useExtend'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 
 interface ExtendSheetProps {
   booking: Booking
   now: number
-  extend: Action<number>
+  onExtended(booking: BookingDetail): void
   onClose(): void
 }
 
-const ExtendSheet = ({ booking, now, extend, onClose }: ExtendSheetProps): ReactNode => {
+const ExtendSheet = ({ booking, now, onExtended, onClose }: ExtendSheetProps): ReactNode => {
   const { unit, rate, currency, endAt, timeZone, paymentMethod } = booking
   const [quantity, setQuantity] = useState(1)
+  const extend = useExtend(booking.id, onExtended)
   const submit = {
     label: t('extend.by', { length: format.length(unit, quantity) }),
     busy: extend.busy,

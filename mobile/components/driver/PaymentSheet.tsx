@@ -8,7 +8,7 @@ import Chip from '@/components/ui/Chip'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
-import { type KnownBooking, useBookingAction } from '@/hooks/useBooking'
+import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
 import { useNow } from '@/hooks/useNow'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -63,7 +63,7 @@ const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNod
     </>
   )
   return (
-    <Sheet steady={pay.busy} title={t('pay.wallet')} footer={buttons} onClose={onClose}>
+    <Sheet busy={pay.busy} title={t('pay.wallet')} footer={buttons} onClose={onClose}>
       <Stack gap={2}>
         <Text kind="strong">{format.facts(booking.zoneName, spotOf(booking))}</Text>
         <Text kind="detail" ink="muted">

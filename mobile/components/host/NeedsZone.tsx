@@ -1,4 +1,4 @@
-import type { Zone } from '@baylet/types'
+import type { OwnZone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import Column from '@/components/layout/Column'
@@ -9,7 +9,13 @@ import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
 
 /** Shows its content once the host has a zone, and until then the way to make one. */
-const NeedsZone = ({ zones, children }: { zones: Loadable<Zone[]>; children(zones: Zone[]): ReactNode }): ReactNode => {
+const NeedsZone = ({
+  zones,
+  children,
+}: {
+  zones: Loadable<OwnZone[]>
+  children(zones: OwnZone[]): ReactNode
+}): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const none = (
     <Column>

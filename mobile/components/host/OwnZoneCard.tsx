@@ -33,7 +33,7 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
 
   const open = (screen: 'Zone' | 'ZoneForm'): void => {
     swipeable.current?.close()
-    remember('readZone', zone)
+    remember('readZone', zone, 'listOwnZones')
     navigation.navigate(screen, { id })
   }
   const askRemove = (): void => {

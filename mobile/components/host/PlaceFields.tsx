@@ -12,11 +12,11 @@ import Row from '@/components/ui/Row'
 import { RADII } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useIsDark } from '@/context/PaletteContext'
+import { useField } from '@/hooks/form/useSchemaForm'
+import { useAddresses } from '@/hooks/map/useAddresses'
+import { lastCentre } from '@/hooks/map/useNearby'
 import { useAction } from '@/hooks/useAction'
-import { useAddresses } from '@/hooks/useAddresses'
-import { lastCentre } from '@/hooks/useNearby'
 import { useOnline } from '@/hooks/useOnline'
-import { useField } from '@/hooks/useSchemaForm'
 import { t } from '@/lang/i18n'
 import { call, Explained } from '@/services/apiClient'
 import * as PositionService from '@/services/PositionService'
@@ -31,7 +31,7 @@ const PlaceFields = ({ form: { control, setValue, getValues } }: { form: ZoneFor
   const online = useOnline()
   const pin = useField(control, 'pin')
   const address = useWatch({ control, name: 'address' })
-  const [origin, setOrigin] = useState<'given' | 'typing' | 'typed'>('given')
+  const [origin, setOrigin] = useState<'given' | 'typing' | 'typed'>(address ? 'typed' : 'given')
   const near = pin.value ?? lastCentre()
   const [focus, setFocus] = useState(
     near ? PositionService.regionAround(near, CLOSE_UP_METRES) : PositionService.WHOLE_WORLD,

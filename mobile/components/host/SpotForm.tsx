@@ -21,9 +21,9 @@ import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import { useAdapters } from '@/context/AdaptersContext'
 import { deletion, useConfirm } from '@/context/ConfirmContext'
+import { useSave } from '@/hooks/form/useSave'
+import { changedOnly, submitOrSay, useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useAction } from '@/hooks/useAction'
-import { useSave } from '@/hooks/useSave'
-import { submitOrSay, useField, useSchemaForm } from '@/hooks/useSchemaForm'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 import * as PhotoService from '@/services/PhotoService'
@@ -52,17 +52,20 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
     photo: { stored: spot?.photoUrl ?? null, picked: null },
   })
   const { control } = form
+  const { dirtyFields } = form.formState
 
   const store = async ({ several, lastLabel, photo, ...body }: ParsedSpot): Promise<unknown> => {
     if (several) {
       return call('addSpots', { body: { ...body, firstLabel: body.label, lastLabel } })
     }
-    const stored = await (id ? call('editSpot', { id, body }) : call('addSpot', { body }))
+    const stored = await (id
+      ? call('editSpot', { id, body: spot ? changedOnly(body, dirtyFields) : body })
+      : call('addSpot', { body }))
     setId(stored.id)
     if (photo.picked) {
       return PhotoService.upload(stored.id, await toFormPart(photo.picked))
     }
-    return stored.photoUrl && !photo.stored && call('removePhoto', { id: stored.id })
+    return dirtyFields.photo && !photo.stored && call('removePhoto', { id: stored.id })
   }
   const save = useSave(form, store, t('common.saved'))
   const remove = useAction((spotId: string) => call('removeSpot', { id: spotId }), {

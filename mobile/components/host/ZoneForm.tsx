@@ -14,8 +14,8 @@ import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
-import { useSave } from '@/hooks/useSave'
-import { submitOrSay, useField, useSchemaForm } from '@/hooks/useSchemaForm'
+import { useSave } from '@/hooks/form/useSave'
+import { changedOnly, submitOrSay, useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
@@ -44,9 +44,13 @@ const ZoneForm = ({ zone }: { zone?: Zone }): ReactNode => {
     pin: zone ? { lat: zone.lat, lng: zone.lng } : null,
   })
   const { control } = form
+  const { pin, ...dirty } = form.formState.dirtyFields
   const save = useSave(
     form,
-    (body) => (zone ? call('editZone', { id: zone.id, body }) : call('addZone', { body })),
+    (body) =>
+      zone
+        ? call('editZone', { id: zone.id, body: changedOnly(body, { ...dirty, lat: pin, lng: pin }) })
+        : call('addZone', { body }),
     t(zone ? 'common.saved' : 'zoneForm.created'),
   )
 

@@ -14,22 +14,27 @@ export interface EmptyStateProps {
   compact?: boolean
 }
 
-const EmptyState = ({ icon, title, body, action, compact }: EmptyStateProps): ReactNode => (
-  <View style={[styles.state, !compact && styles.whole]}>
-    <View style={[styles.badge, { backgroundColor: usePalette().tint, padding: compact ? 10 : 22 }]}>
-      <Icon name={icon} size={compact ? 26 : 40} ink="accent" />
-    </View>
-    <Text kind={compact ? 'section' : 'name'} centred>
-      {title}
-    </Text>
-    {body && (
-      <Text kind="detail" ink="muted" centred>
-        {body}
+const EmptyState = ({ icon, title, body, action, compact }: EmptyStateProps): ReactNode => {
+  const { tint } = usePalette()
+  return (
+    <View style={[styles.state, !compact && styles.whole]}>
+      {!(compact && action) && (
+        <View style={[styles.badge, { backgroundColor: tint, padding: compact ? 10 : 22 }]}>
+          <Icon name={icon} size={compact ? 26 : 40} ink="accent" />
+        </View>
+      )}
+      <Text kind={compact ? 'section' : 'name'} centred>
+        {title}
       </Text>
-    )}
-    {action && <Button small={compact} {...action} style={!compact && styles.action} />}
-  </View>
-)
+      {body && (
+        <Text kind="detail" ink="muted" centred>
+          {body}
+        </Text>
+      )}
+      {action && <Button small={compact} {...action} style={!compact && styles.action} />}
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 8 },

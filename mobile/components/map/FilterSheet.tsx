@@ -12,7 +12,7 @@ import Button from '@/components/ui/Button'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { ANYTHING_NOW, useSearch } from '@/context/SearchContext'
-import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
+import { useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { t } from '@/lang/i18n'
 
 const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void }): ReactNode => {

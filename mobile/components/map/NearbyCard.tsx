@@ -23,7 +23,7 @@ interface NearbyCardProps {
 const NearbyCard = ({ zone, priceNote, selected }: NearbyCardProps): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const open = (): void => {
-    remember('readZone', zone)
+    remember('readZone', zone, 'findZones')
     navigation.navigate('Zone', { id: zone.id })
   }
   return (

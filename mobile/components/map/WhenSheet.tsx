@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react'
 import FormSheet from '@/components/overlay/FormSheet'
 import StayFields, { startProblem } from '@/components/reserve/StayFields'
 import Button from '@/components/ui/Button'
-import { useSearch } from '@/context/SearchContext'
+import { useSearch, withStay } from '@/context/SearchContext'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import * as StayService from '@/services/StayService'
@@ -13,7 +13,7 @@ const WhenSheet = ({ timeZone, onClose }: { timeZone: string; onClose(): void })
   const [draft, setDraft] = useState(search.stay ?? StayService.NEXT_HOUR)
   const problem = startProblem(draft, useNow())
   const apply = (stay: Stay | null): void => {
-    setSearch({ ...search, stay })
+    setSearch(withStay(search, stay))
     onClose()
   }
   return (

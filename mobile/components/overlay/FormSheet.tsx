@@ -19,6 +19,7 @@ const FormSheet = ({ title, submit, changed, children, onClose }: FormSheetProps
   return (
     <Sheet
       title={title}
+      busy={submit.busy}
       footer={<Button needsServer {...submit} />}
       onClose={changed ? () => confirm(discarding(onClose)) : onClose}
     >

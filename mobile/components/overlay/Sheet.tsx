@@ -20,8 +20,8 @@ interface SheetProps {
   title: string
   /** For rows that reach from edge to edge. */
   flush?: boolean
-  /** A stray tap beside it does not close it. */
-  steady?: boolean
+  /** It cannot be closed while what it started is under way. */
+  busy?: boolean
   /** Stays in sight while the rest scrolls. */
   footer?: ReactNode
   children: ReactNode
@@ -30,7 +30,8 @@ interface SheetProps {
 
 const RISE = { from: { transform: [{ translateY: 48 }] } }
 
-const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps): ReactNode => {
+const Panel = ({ title, flush, busy, footer, children, onClose: close }: SheetProps): ReactNode => {
+  const onClose = (): void => (busy ? undefined : close())
   const id = useId()
   const [open, setOpen] = use(SheetContext)
   const { card, scrim } = usePalette()
@@ -55,7 +56,7 @@ const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps):
         aria-hidden
         tabIndex={-1}
         style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
-        onPress={steady ? Keyboard.dismiss : onClose}
+        onPress={onClose}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
         <Animated.View
@@ -69,7 +70,7 @@ const Panel = ({ title, flush, steady, footer, children, onClose }: SheetProps):
             <Text kind="name" level={2} numberOfLines={3} grow>
               {title}
             </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} disabled={busy} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
             {children}

@@ -19,11 +19,11 @@ import Text from '@/components/ui/Text'
 import VehiclePicker, { usualVehicle } from '@/components/vehicle/VehiclePicker'
 import VehicleSheet from '@/components/vehicle/VehicleSheet'
 import { useAdapters } from '@/context/AdaptersContext'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { type OnPlaced, useReserve } from '@/hooks/booking/useReserve'
+import { useLeaveGuard } from '@/hooks/form/useLeaveGuard'
+import { useField } from '@/hooks/form/useSchemaForm'
 import { useNow } from '@/hooks/useNow'
 import type { Loadable } from '@/hooks/useRead'
-import { useReserve } from '@/hooks/useReserve'
-import { useField } from '@/hooks/useSchemaForm'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { SeriesOutcome } from '@/services/PaymentService'
@@ -57,12 +57,14 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   const repeat = useField(control, 'repeat')
   const vehicle = useField(control, 'vehicleId')
   const method = useField(control, 'paymentMethod')
-  const saved = useLeaveGuard(formState.isDirty)
   const vehicleId = usualVehicle(vehicles.data, vehicle.value)
   const range = StayService.toRange(stay.value, now)
 
   const order = { stay: stay.value, repeat: repeat.value, vehicleId, paymentMethod: method.value }
-  const { preview, count, total, busy, refusal, confirm } = useReserve(spot, order, (result) => {
+  const { preview, count, total, busy, refusal, confirm } = useReserve(spot, order)
+  const saved = useLeaveGuard(formState.isDirty, busy)
+
+  const onPlaced: OnPlaced = (result) => {
     saved()
     if (Array.isArray(result)) {
       return setOutcome(result)
@@ -70,7 +72,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
     remember('readBooking', result)
     navigation.popToTop()
     navigation.navigate('Booking', { id: result.id, open: result.walletDue > 0 ? 'payment' : undefined })
-  })
+  }
 
   // A repeated stay needs a time of day, so "Now" and repeating each end the other.
   const changeStay = (value: Stay): void => {
@@ -158,8 +160,8 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
               grow
               label={t('common.confirm')}
               busy={busy}
-              disabled={count === 0}
-              onPress={() => (vehicleId ? confirm(vehicleId) : setAddingVehicle(true))}
+              disabled={count === 0 || !(vehicleId ?? vehicles.data)}
+              onPress={() => (vehicleId ? confirm(vehicleId, onPlaced) : setAddingVehicle(true))}
             />
           </Row>
         </Footer>

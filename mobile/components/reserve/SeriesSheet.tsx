@@ -17,7 +17,6 @@ const SeriesSheet = ({ outcome, onClose }: { outcome: SeriesOutcome; onClose(): 
   const booked = outcome.filter(({ state }) => state === 'booked').length
   return (
     <Sheet
-      steady
       title={t('repeat.result', { booked, all: outcome.length })}
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}

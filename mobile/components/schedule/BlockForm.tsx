@@ -1,7 +1,7 @@
 import { HOUR, localDate, rangeOf, toIso } from '@baylet/rules'
 import type { Spot, Zone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import Segments from '@/components/choice/Segments'
 import SelectField from '@/components/choice/SelectField'
 import WeekdayPicker from '@/components/choice/WeekdayPicker'
@@ -16,9 +16,9 @@ import Card from '@/components/ui/Card'
 import MenuRow from '@/components/ui/MenuRow'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
+import { useSave } from '@/hooks/form/useSave'
+import { useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useNow } from '@/hooks/useNow'
-import { useSave } from '@/hooks/useSave'
-import { useField, useSchemaForm } from '@/hooks/useSchemaForm'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
@@ -36,10 +36,11 @@ interface BlockFormProps {
 const BlockForm = ({ zone: { id, name, timeZone }, spots, spotId }: BlockFormProps): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const now = useNow()
+  const [openedAt] = useState(now)
   const form = useSchemaForm(blockFormSchema(localDate(now, timeZone), timeZone), {
     weekly: false,
-    startAt: StayService.nextFullHour(now),
-    endAt: StayService.nextFullHour(now + 3 * HOUR),
+    startAt: StayService.nextFullHour(openedAt),
+    endAt: StayService.nextFullHour(openedAt + 3 * HOUR),
     weekdays: [],
     from: '18:00',
     to: '22:00',

@@ -12,17 +12,20 @@ import FormSheet from '@/components/overlay/FormSheet'
 import Card from '@/components/ui/Card'
 import MenuRow from '@/components/ui/MenuRow'
 import Text from '@/components/ui/Text'
-import { type KnownBooking, useBookingAction } from '@/hooks/useBooking'
+import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
+import { useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useNow } from '@/hooks/useNow'
-import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 
 const HostBooking = ({ booking, reload }: { booking: KnownBooking; reload(): Promise<unknown> }): ReactNode => {
   const now = useNow()
   const [cancelling, setCancelling] = useState(false)
-  const close = (): void => setCancelling(false)
   const form = useSchemaForm(hostCancelSchema, { reason: '' })
+  const close = (): void => {
+    form.reset(undefined, { keepDirtyValues: false })
+    setCancelling(false)
+  }
   const cancel = useBookingAction((body: Body<'cancelAsHost'>) => call('cancelAsHost', { id: booking.id, body }), close)
   return (
     <>
@@ -44,6 +47,7 @@ const HostBooking = ({ booking, reload }: { booking: KnownBooking; reload(): Pro
       {cancelling && (
         <FormSheet
           title={t('cancel.title')}
+          changed={form.formState.isDirty}
           submit={{ look: 'danger', label: t('cancel.yes'), busy: cancel.busy, onPress: form.handleSubmit(cancel.run) }}
           onClose={close}
         >

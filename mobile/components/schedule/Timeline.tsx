@@ -1,5 +1,5 @@
 import { localDate, rangeOf, shiftDate } from '@baylet/rules'
-import type { TimelineRow, Zone } from '@baylet/types'
+import type { OwnZone, TimelineRow } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -18,10 +18,12 @@ import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
 import TimelineLane, { LABEL_WIDTH, lookOf } from './TimelineLane'
 
-const Timeline = ({ zones, pollMs }: { zones: Zone[]; pollMs: number }): ReactNode => {
+const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const now = useNow()
-  const [chosenId, setChosenId] = useState(zones[0].id)
+  const [chosenId, setChosenId] = useState(
+    zones.reduce((largest, zone) => (zone.spotCount > largest.spotCount ? zone : largest)).id,
+  )
   const [daysAhead, setDaysAhead] = useState(0)
   const [open, setOpen] = useState<TimelineRow | null>(null)
 

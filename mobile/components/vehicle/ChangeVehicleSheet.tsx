@@ -1,7 +1,7 @@
 import type { Booking } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import FormSheet from '@/components/overlay/FormSheet'
-import { useBookingAction } from '@/hooks/useBooking'
+import { useBookingAction } from '@/hooks/booking/useBooking'
 import { useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'

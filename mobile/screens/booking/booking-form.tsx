@@ -19,7 +19,7 @@ const BookingFormScreen = ({ route }: ScreenProps<'BookingForm'>): ReactNode => 
   const vehicles = useOwn('listVehicles')
 
   const order: Order = {
-    stay: unit && quantity ? { startAt, unit, quantity } : (search.stay ?? StayService.NEXT_HOUR),
+    stay: StayService.bookable(unit && quantity ? { startAt, unit, quantity } : (search.stay ?? StayService.NEXT_HOUR)),
     repeat: null,
     vehicleId,
     paymentMethod: wallet ? (paymentMethod ?? usualMethod ?? 'wallet') : 'cash',

@@ -4,7 +4,7 @@ import Loaded from '@/components/layout/Loaded'
 import Screen from '@/components/layout/Screen'
 import HostBooking from '@/components/schedule/HostBooking'
 import { useAuth } from '@/context/AuthContext'
-import { useBooking } from '@/hooks/useBooking'
+import { useBooking } from '@/hooks/booking/useBooking'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/types/navigation'
 

@@ -1,5 +1,5 @@
 import { scanSchema } from '@baylet/types'
-import { type ReactNode, useRef } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import Viewfinder from '@/components/driver/Viewfinder'
 import Form from '@/components/form/Form'
 import { UPPER_CASE_INPUT } from '@/components/form/inputs'
@@ -9,13 +9,14 @@ import Footer from '@/components/layout/Footer'
 import Screen from '@/components/layout/Screen'
 import Button from '@/components/ui/Button'
 import Text from '@/components/ui/Text'
+import { useBooking } from '@/hooks/booking/useBooking'
+import { useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useAction } from '@/hooks/useAction'
-import { useBooking } from '@/hooks/useBooking'
 import { useOnline } from '@/hooks/useOnline'
-import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 import { remember } from '@/services/queryClient'
+import * as ToastService from '@/services/ToastService'
 import type { ScreenProps } from '@/types/navigation'
 
 /** How long the camera's repeats of one code are ignored. */
@@ -24,21 +25,28 @@ const SAME_CODE_MS = 6000
 const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode => {
   const { id, action } = route.params
   const online = useOnline()
-  const label = useBooking(id).data?.spotLabel
+  const booking = useBooking(id).data
+  const label = booking?.spotLabel
   const form = useSchemaForm(scanSchema, { code: '' })
-  const lastRead = useRef<{ code: string; time: number } | 'accepted' | null>(null)
+  const lastRead = useRef<{ code: string; time: number } | null>(null)
 
   const attend = useAction(
-    async (body: { code: string }) => {
-      remember('readBooking', await call(action, { id, body }))
-      lastRead.current = 'accepted'
-    },
-    { form, toast: t(`scan.${action}Done`), onDone: () => navigation.goBack() },
+    async (body: { code: string }) => remember('readBooking', await call(action, { id, body })),
+    { form },
   )
+
+  // Told by the booking and not by the reply, which may have been lost.
+  const done = Boolean(action === 'checkIn' ? booking?.checkedInAt : booking?.checkedOutAt)
+  useEffect(() => {
+    if (done) {
+      ToastService.show('done', t(`scan.${action}Done`))
+      navigation.goBack()
+    }
+  }, [done, action, navigation])
 
   const onRead = (code: string): void => {
     const last = lastRead.current
-    if (online && last !== 'accepted' && (last?.code !== code || Date.now() - last.time > SAME_CODE_MS)) {
+    if (online && !done && (last?.code !== code || Date.now() - last.time > SAME_CODE_MS)) {
       lastRead.current = { code, time: Date.now() }
       attend.run({ code })
     }

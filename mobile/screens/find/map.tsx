@@ -15,7 +15,7 @@ import { FLOATING } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { usePalette } from '@/context/PaletteContext'
 import { ANYTHING_NOW, filterCount, useSearch } from '@/context/SearchContext'
-import { useMapView } from '@/hooks/useMapView'
+import { useMapView } from '@/hooks/map/useMapView'
 import { t } from '@/lang/i18n'
 
 const CONTROLS_HEIGHT = 122

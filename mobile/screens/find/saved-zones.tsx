@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/types/navigation'
 const SavedZonesScreen = ({ navigation }: ScreenProps<'SavedZones'>): ReactNode => {
   const zones = useOwn('listSavedZones')
   const open = (zone: Zone): void => {
-    remember('readZone', zone)
+    remember('readZone', zone, 'listSavedZones')
     navigation.navigate('Zone', { id: zone.id })
   }
   return (

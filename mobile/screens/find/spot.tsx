@@ -56,7 +56,9 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
                       <Text kind="detail" ink="muted" grow>
                         {zone.address}
                       </Text>
-                      <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
+                      {!stay && (
+                        <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
+                      )}
                     </Row>
                   </Stack>
                   <Row wrap top>

@@ -45,7 +45,7 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const open = useCallback(
     (spot: ListedSpot) => {
       if (known) {
-        remember('readSpot', { ...spot, zone: known })
+        remember('readSpot', { ...spot, zone: known }, 'listZoneSpots')
         navigation.navigate('Spot', { id: spot.id })
       }
     },

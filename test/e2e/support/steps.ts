@@ -69,3 +69,10 @@ export const smallTown = async (world, zoneValues?) => {
 
 /** As when the user returns to the app, which then looks at its connection and its data at once. */
 export const comeBack = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+
+export const repeatThisWeek = async ({ open, page }, { driver, spot }) => {
+  await open({ path: `/spots/${spot.id}/book`, user: driver })
+  await sees(page, /^Free: now/)
+  await page.getByRole('switch', { name: 'Repeat on these weekdays' }).click()
+  await pick(page, 'Last day', '2031-03-07')
+}

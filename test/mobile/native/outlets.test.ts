@@ -30,14 +30,22 @@ test('a PDF is shared under its name, a second time too', async () => {
   await outlets.sharePdf('receipt.pdf', 'first')
   await outlets.sharePdf('receipt.pdf', 'second')
 
-  expect(await lastShared()).toEqual({ path: 'receipt.pdf', mimeType: 'application/pdf', text: 'second' })
+  expect(await lastShared()).toEqual({ path: 'shared/receipt.pdf', mimeType: 'application/pdf', text: 'second' })
 })
 
 test('a shared file replaces an earlier one, and stays in the cache whatever its name', async () => {
   await outlets.shareFile('../Lot #2 / 50%.csv', 'text/csv', 'an earlier, longer text')
   await outlets.shareFile('../Lot #2 / 50%.csv', 'text/csv', 'Café,12.50')
 
-  expect(await lastShared()).toEqual({ path: '..-Lot-2-50-.csv', mimeType: 'text/csv', text: 'Café,12.50' })
+  expect(await lastShared()).toEqual({ path: 'shared/..-Lot-2-50-.csv', mimeType: 'text/csv', text: 'Café,12.50' })
+})
+
+test('shared files can be forgotten, also when there are none', async () => {
+  await outlets.shareFile('data.json', 'application/json', '{}')
+  outlets.forgetShared()
+  outlets.forgetShared()
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false)
 })
 
 test("directions open in the phone's maps app, with the name kept as text", async () => {

@@ -1,9 +1,9 @@
 import type { Place } from '@baylet/types'
+import { useOnline } from '@/hooks/useOnline'
+import { type Loadable, useList } from '@/hooks/useRead'
+import { useSettled } from '@/hooks/useSettled'
 import { cachedLists, itemsOf } from '@/services/queryClient'
 import type { Position } from '@/types/map'
-import { useOnline } from './useOnline'
-import { type Loadable, useList } from './useRead'
-import { useSettled } from './useSettled'
 
 const LIMIT = 5
 

@@ -1,8 +1,8 @@
 import type { Booking, BookingDetail } from '@baylet/types'
 import { useMemo } from 'react'
+import { type Action, useAction } from '@/hooks/useAction'
+import { type Loadable, useRead } from '@/hooks/useRead'
 import { cachedLists, itemsOf, remember } from '@/services/queryClient'
-import { type Action, useAction } from './useAction'
-import { type Loadable, useRead } from './useRead'
 
 const POLL_MS = 10_000
 

@@ -1,11 +1,11 @@
 import { DEFAULT_RADIUS, MAX_PAGE_SIZE, type NearbyZone } from '@baylet/types'
 import { useMemo } from 'react'
 import { useSearch } from '@/context/SearchContext'
+import { useOnline } from '@/hooks/useOnline'
+import { type Loadable, useList } from '@/hooks/useRead'
 import { cachedLists, itemsOf } from '@/services/queryClient'
 import type { Position } from '@/types/map'
 import type { Stay } from '@/types/stay'
-import { useOnline } from './useOnline'
-import { type Loadable, useList } from './useRead'
 
 const POLL_MS = 60_000
 

@@ -2,18 +2,18 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
 import { discarding, useConfirm } from '@/context/ConfirmContext'
 
-/** Asks before a changed form is dropped. Gives the function to call once it has been saved. */
-export const useLeaveGuard = (changed: boolean): (() => void) => {
+/** Asks before a changed form is dropped, and stays while it is being sent. Gives the function to call once it is saved. */
+export const useLeaveGuard = (changed: boolean, busy: boolean): (() => void) => {
   const navigation = useNavigation()
   const confirm = useConfirm()
   const saved = useRef(false)
 
-  usePreventRemove(changed, ({ data }) => {
+  usePreventRemove(changed || busy, ({ data }) => {
     const onConfirm = (): void => navigation.dispatch(data.action)
     if (saved.current) {
       return onConfirm()
     }
-    confirm(discarding(onConfirm))
+    return busy || confirm(discarding(onConfirm))
   })
 
   return () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
-import { type Action, useAction } from './useAction'
+import { type Action, useAction } from '@/hooks/useAction'
 import { useLeaveGuard } from './useLeaveGuard'
 
 /** For a form that fills a screen: guards its changes until they are saved, and then goes back. */
@@ -10,10 +10,11 @@ export const useSave = <Typed extends FieldValues, Parsed>(
   toast: string,
 ): Action<Parsed> & { leave(): void } => {
   const navigation = useNavigation()
-  const saved = useLeaveGuard(form.formState.isDirty)
+  const save = useAction(store, { form, toast, onDone: (): void => leave() })
+  const saved = useLeaveGuard(form.formState.isDirty, save.busy)
   const leave = (): void => {
     saved()
     navigation.goBack()
   }
-  return { ...useAction(store, { form, toast, onDone: leave }), leave }
+  return { ...save, leave }
 }

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
+import { AppState } from 'react-native'
 import { useAdapters } from '@/context/AdaptersContext'
 import * as PositionService from '@/services/PositionService'
 import type { Position, Region } from '@/types/map'
@@ -76,6 +77,18 @@ export const useMapView = (): MapView => {
     [locator, searchAt],
   )
   useEffect(() => void locate(), [locate])
+
+  // Someone who comes back to the app from elsewhere wants the zones around them.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', async (state) => {
+      const found = state === 'active' && position && (await PositionService.current(locator))
+      if (found) {
+        setPosition(found)
+        return PositionService.isBeyond(PAN_METRES, position, found) && searchAt(found, true)
+      }
+    })
+    return () => subscription.remove()
+  }, [locator, position, searchAt])
 
   const recentre = (): void => {
     following.current = true

@@ -1,6 +1,6 @@
 import { type Booking, type BookingTab, MAX_PAGE_SIZE } from '@baylet/types'
 import { useMemo } from 'react'
-import { type Listing, useList } from './useRead'
+import { type Listing, useList } from '@/hooks/useRead'
 
 const POLL_MS = 30_000
 

@@ -1,0 +1,100 @@
+import { expect, test } from './support/fixtures'
+import { at, button, fill, repeatThisWeek, sees, smallTown, tap } from './support/steps'
+
+/** The server gets the next such request, and the app never hears back. */
+const loseOneReply = (page, path) =>
+  page.route(path, (route) => route.fetch().then(() => route.abort('connectionreset')), { times: 1 })
+
+test('a closed payment sheet is resumed, a lost reply does not charge twice, and cancelling refunds', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { driver, spot } = await smallTown(world)
+  const { id } = await driver.book(spot, at('15:00'), { paymentMethod: 'wallet' })
+  await device.open({ user: driver })
+  await tap(page, 'Pay $4.00', 'Close')
+  await sees(page, 'Awaiting payment')
+
+  await loseOneReply(page, '**/bookings/*/payments')
+  await tap(page, 'Pay $4.00')
+  await tap(page.getByRole('dialog'), 'Pay $4.00')
+  await sees(page, 'Confirmed')
+
+  await tap(page, 'Cancel booking')
+  await sees(page, '$4.00 goes back to your wallet.')
+  await tap(page, 'Yes, cancel')
+  await sees(page, 'Cancelled', 'Refunded')
+  expect(await world.wallet.listPayments(id)).toMatchObject([{ amount: 400, status: 'refunded' }])
+})
+
+test('tapping again after the reply to a cash extension is lost makes one extension', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { driver, spot, bookings } = await smallTown(world)
+  const { id } = await driver.book(spot, at('10:00'))
+  await device.open({ path: `/bookings/${id}`, user: driver })
+
+  await loseOneReply(page, '**/extend')
+  await tap(page, 'Extend', 'Extend +1 hour')
+  await sees(page, /^Baylet did not answer/)
+  await tap(page, 'Extend +1 hour')
+
+  await sees(page, 'Your booking is extended')
+  expect(await bookings()).toMatchObject([{ endAt: at('13:00'), cashDue: 600 }])
+})
+
+test('a later extension is a new one, although the reply to the last was lost', async ({ world, device, page }) => {
+  const { driver, spot, bookings } = await smallTown(world)
+  const { id } = await driver.book(spot, at('10:00'))
+  await device.open({ path: `/bookings/${id}`, user: driver })
+
+  await loseOneReply(page, '**/extend')
+  await tap(page, 'Extend', 'Extend +1 hour', /^Baylet did not answer/, 'Close', 'Extend', 'Extend +1 hour')
+
+  await sees(page, 'Your booking is extended')
+  expect(await bookings()).toMatchObject([{ endAt: at('14:00') }])
+})
+
+test('a repeated booking survives losing its own reply and that of a payment', async ({ world, device, page }) => {
+  const town = await smallTown(world)
+  await repeatThisWeek(device, town)
+  await sees(page, '5 bookings')
+
+  await loseOneReply(page, '**/bookings/series')
+  await loseOneReply(page, '**/bookings/*/payments')
+  await tap(page, 'Confirm', /^Baylet did not answer/)
+  await sees(page, /^Taken: /)
+  await tap(page, 'Confirm')
+
+  await sees(page, '5 of 5 booked')
+  expect((await town.bookings()).map(({ paymentStatus }) => paymentStatus)).toEqual(Array(5).fill('paid'))
+})
+
+test('a check-in whose reply is lost still ends at the pass', async ({ world, device, page }) => {
+  const { host, driver, spot } = await smallTown(world)
+  const { id } = await driver.book(spot, at('10:00'))
+  await device.open({ path: `/bookings/${id}`, user: driver, camera: 'denied' })
+  await tap(page, 'Check-in')
+
+  await loseOneReply(page, '**/checkin')
+  await fill(page, { 'Code on the sign': (await host.call('readQr', spot)).shortCode })
+  await tap(page, 'Check-in')
+  await sees(page, 'Checked in')
+})
+
+test('the payment sheet cannot be closed and paid again while the wallet is slow', async ({ world, device, page }) => {
+  const { driver, spot } = await smallTown(world)
+  const { id } = await driver.book(spot, at('15:00'), { paymentMethod: 'wallet' })
+  await device.open({ path: `/bookings/${id}?open=payment`, user: driver })
+  const waiting = new Promise((resolve) => page.route('**/dev/wallet/payments', resolve))
+
+  await tap(page.getByRole('dialog'), 'Pay $4.00', 'Pay $4.00')
+  await expect(button(page, 'Close')).toBeDisabled()
+  await (await waiting).continue()
+
+  await sees(page, 'Confirmed')
+  expect(await world.wallet.listPayments(id)).toHaveLength(1)
+})
