@@ -40,8 +40,6 @@ export const percent = (share: number): string => percentages(voice.locale).form
 export const time = (at: number | string, style: TimeStyle, timeZone: string): string =>
   formatTime(at, style, timeZone, voice.locale)
 
-export const range = (span: Range, timeZone: string): string => formatRange(span, timeZone, voice.locale)
-
 export const clockRange = ({ start, end }: Range, timeZone: string): string =>
   `${time(start, 'time', timeZone)} – ${time(end, 'time', timeZone)}`
 
@@ -75,11 +73,17 @@ export const timeZoneNote = (timeZone: string, at: number): string | null =>
     ? null
     : t('time.zoneNote', { place: timeZone.replace(/.*\//, '').replace(/_/g, ' ') })
 
-/** A range, with its time zone named if need be. */
-export const labelledRange = (span: Range, timeZone: string): string => {
-  const note = timeZoneNote(timeZone, span.start)
-  return range(span, timeZone) + (note ? ` (${note})` : '')
+const labelled = (text: string, timeZone: string, at: number): string => {
+  const note = timeZoneNote(timeZone, at)
+  return note ? `${text} (${note})` : text
 }
+
+/** These two name the time zone if need be. */
+export const labelledRange = (span: Range, timeZone: string): string =>
+  labelled(formatRange(span, timeZone, voice.locale), timeZone, span.start)
+
+export const labelledMoment = (at: number, timeZone: string, now: number): string =>
+  labelled(moment(at, timeZone, now), timeZone, at)
 
 export const length = (unit: Unit, count: number): string => t(unit === 'hour' ? 'time.hours' : 'time.days', { count })
 

@@ -48,5 +48,5 @@ const LOADERS: Record<Locale, () => void> = {
 
 export const loadLocale = (locale: Locale): void => LOADERS[locale]()
 
-// Time zone offsets and a currency's decimals are read in English, whatever the user's language.
+// Time zone offsets are read in English, whatever the user's language.
 loadLocale('en')

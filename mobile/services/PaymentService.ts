@@ -3,13 +3,17 @@ import { t } from '@/lang/i18n'
 import type { Wallet, WalletPayment } from '@/types/wallet'
 import { call, Explained, isDefinite } from './apiClient'
 
-/** Payments that the server has yet to rule on, by booking. Paying again reports the same one, and charges nothing. */
+/** Payments that the server has yet to rule on, by booking or extension. Paying again reports the same one, and charges nothing. */
 const unsettled = new Map<string, Promise<WalletPayment>>()
 
 /** Gives the booking as the server then has it, which alone says whether the payment counted. */
-export const pay = async (wallet: Wallet, booking: Booking, amount: number): Promise<BookingDetail> => {
-  const charge = `${booking.id} ${booking.status} ${booking.endAt} ${amount}`
-  const payment = unsettled.get(charge) ?? wallet.createPayment(booking.id, amount)
+export const pay = async (
+  wallet: Wallet,
+  booking: Booking,
+  extension?: { id: string; price: number },
+): Promise<BookingDetail> => {
+  const charge = (extension ?? booking).id
+  const payment = unsettled.get(charge) ?? wallet.createPayment(booking.id, extension?.price ?? booking.totalPrice)
   unsettled.set(charge, payment)
   const { providerRef } = await payment.catch((error) => {
     unsettled.delete(charge)
@@ -36,14 +40,11 @@ export const payEach = async (wallet: Wallet | undefined, bookings: Booking[]): 
   for (const [index, booking] of bookings.entries()) {
     // After a lost reply the booking itself says whether the payment counted.
     const reread = (): Promise<BookingDetail | null> => call('readBooking', { id: booking.id }).catch(() => null)
-    const result =
-      wallet && booking.status === 'pending_payment'
-        ? await pay(wallet, booking, booking.totalPrice).catch(reread)
-        : booking
+    const result = wallet && booking.status === 'pending_payment' ? await pay(wallet, booking).catch(reread) : booking
     if (result?.status !== 'confirmed') {
       // If this gets no answer either, the unpaid holds lapse by themselves.
       const released = await call('cancelRest', { id: booking.id }).catch(() => null)
-      const failed = result || released ? 'released' : 'unknown'
+      const failed = released || result?.status === 'cancelled' ? 'released' : 'unknown'
       return bookings.map((each, at) => ({
         booking: each,
         state: at < index ? 'booked' : at === index ? failed : 'released',

@@ -5,7 +5,7 @@ export interface PushMessage {
 }
 
 export interface PushChannel {
-  /** Called after each sign-in. The token is stored as the user's `pushToken`. Rejects if the user says no. */
+  /** Called after signing in, and again at each start and reconnection. The token is stored as the user's `pushToken`. Rejects if the user says no. */
   register(): Promise<string>
   /** Gives the function that removes the handler. */
   onReceive(handler: (message: PushMessage) => void): () => void

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { tmpdir, userInfo } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
 
@@ -16,7 +16,7 @@ export const SETTINGS = {
 }
 
 /** Metro's cache is here too, so that no real build picks up code with these settings in it. */
-export const SCRATCH = path.join(tmpdir(), 'baylet-native-check')
+export const SCRATCH = path.join(tmpdir(), `baylet-native-check-${userInfo().uid}`)
 mkdirSync(SCRATCH, { recursive: true })
 
 export const run = (tool, args, cwd, settings = {}) =>

@@ -91,7 +91,9 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
         <Footer>
           {eventRefusal(booking, 'check_in', now) === 'too_early' && (
             <Text kind="detail" ink="muted" centred>
-              {t('booking.checkInFrom', { when: format.moment(opensAt(booking, 'check_in'), booking.timeZone, now) })}
+              {t('booking.checkInFrom', {
+                when: format.labelledMoment(opensAt(booking, 'check_in'), booking.timeZone, now),
+              })}
             </Text>
           )}
           <Row wrap gap={8}>

@@ -29,7 +29,7 @@ const ExtendSheet = ({ booking, now, onExtended, onClose }: ExtendSheetProps): R
       <LengthStepper unit={unit} value={quantity} onChange={setQuantity} />
       <AmountRow
         label={t('extend.newEnd')}
-        amount={format.moment(stayOf(Date.parse(endAt), unit, quantity).end, timeZone, now)}
+        amount={format.labelledMoment(stayOf(Date.parse(endAt), unit, quantity).end, timeZone, now)}
       />
       <AmountRow total label={t(`pay.${paymentMethod}`)} amount={format.money(rate * quantity, currency)} />
     </FormSheet>

@@ -30,7 +30,7 @@ const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNod
   const extension = booking.extensions?.find(({ paymentStatus }) => paymentStatus === 'pending')
 
   const pay = useBookingAction(
-    () => PaymentService.pay(wallet, booking, walletDue),
+    () => PaymentService.pay(wallet, booking, extension),
     (result) => {
       const paid = extension ? result.endAt !== booking.endAt : result.status === 'confirmed'
       const failure = result.refundPending > 0 ? 'pay.tooLate' : 'pay.failed'

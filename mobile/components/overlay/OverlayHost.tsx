@@ -1,5 +1,5 @@
+import { PortalProvider } from '@gorhom/portal'
 import { type ComponentProps, type ReactNode, useState } from 'react'
-import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 import { SIZES } from '@/config/theme.config'
@@ -20,10 +20,10 @@ const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => {
   return (
     <SheetContext value={sheets}>
       <ConfirmContext value={setQuestion}>
-        <Portal.Host>
+        <PortalProvider>
           <Layer covered={sheets[0].length > 0}>{children}</Layer>
           {question && <ConfirmSheet question={question} onClose={() => setQuestion(null)} />}
-        </Portal.Host>
+        </PortalProvider>
         <Toast type="done" config={TOASTS} topOffset={top + SIZES.header + 8} />
       </ConfirmContext>
     </SheetContext>

@@ -1,6 +1,6 @@
+import { Portal } from '@gorhom/portal'
 import { type ReactNode, use, useEffect, useId } from 'react'
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import IconButton from '@/components/ui/IconButton'

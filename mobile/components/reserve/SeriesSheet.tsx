@@ -25,7 +25,7 @@ const SeriesSheet = ({ outcome, onClose }: { outcome: SeriesOutcome; onClose(): 
       {outcome.map(({ booking, state }) => (
         <Row key={booking.id}>
           <Text kind="detail" grow>
-            {format.range(rangeOf(booking), booking.timeZone)}
+            {format.labelledRange(rangeOf(booking), booking.timeZone)}
           </Text>
           <Pill tone={TONES[state]} label={t(`repeat.${state}`)} />
         </Row>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import NeedsZone from '@/components/host/NeedsZone'
-import SpotForm from '@/components/host/SpotForm'
+import NeedsZone from '@/components/editor/NeedsZone'
+import SpotForm from '@/components/editor/SpotForm'
 import Loaded from '@/components/layout/Loaded'
 import Screen from '@/components/layout/Screen'
 import { useOwn, useRead } from '@/hooks/useRead'

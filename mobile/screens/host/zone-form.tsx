@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import ZoneForm from '@/components/host/ZoneForm'
+import ZoneForm from '@/components/editor/ZoneForm'
 import Loaded from '@/components/layout/Loaded'
 import Screen from '@/components/layout/Screen'
 import { useRead } from '@/hooks/useRead'
@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/types/navigation'
 const ZoneFormScreen = ({ route }: ScreenProps<'ZoneForm'>): ReactNode => {
   const id = route.params?.id
   const source = useRead('readZone', { id: id ?? '' }, { enabled: id !== undefined })
-  // A copy saved from search lacks the access notes, and saving it would wipe them.
+  // A copy saved from search lacks the access notes.
   const ownersCopy = source.data?.accessNotes === undefined ? undefined : source.data
   return (
     <Screen title={t(id ? 'zoneForm.edit' : 'zoneForm.new')}>

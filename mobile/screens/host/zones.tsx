@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import GuestInvite from '@/components/account/GuestInvite'
-import OwnZoneCard from '@/components/host/OwnZoneCard'
+import OwnZoneCard from '@/components/editor/OwnZoneCard'
 import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
 import IconButton from '@/components/ui/IconButton'

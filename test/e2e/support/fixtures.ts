@@ -36,7 +36,7 @@ export const test = base.extend({
   settings: [{}, { option: true }],
 
   world: async ({ preview, settings }, provide) => {
-    const world = await startWorld({ CORS_ORIGINS: preview.url, ...settings })
+    const world = await startWorld({ CORS_ORIGINS: preview.url, DATABASE_POOL_SIZE: '4', ...settings })
     mountPreviewRoutes(world)
     await provide(world)
     await world.stop()

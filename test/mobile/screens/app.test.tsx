@@ -135,6 +135,7 @@ describe('a driver', () => {
     })
 
     goTo('Booking', { id, open: 'payment' })
+    await screen.findByText(t('pay.release'))
     await press(t('pay.amount', { price: '$4.00' }))
     await expectMinutesFromStart([-30, 105])
     expect((await driver.call('readMe')).pushToken).toMatch(/^notifee:/)

@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import SelectField from '@/components/choice/SelectField'
 import Stepper from '@/components/choice/Stepper'
+import { zoneOptions } from '@/components/editor/ZoneFilter'
 import FieldNote from '@/components/form/FieldNote'
-import { zoneOptions } from '@/components/host/ZoneFilter'
 import PagedList from '@/components/layout/PagedList'
 import Toolbar from '@/components/layout/Toolbar'
 import HourRuler from '@/components/listing/HourRuler'
@@ -63,7 +63,7 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
             ...open.entries.map((entry) => ({
               opens: true,
               icon: lookOf(entry, now).icon,
-              label: format.range(rangeOf(entry), timeZone),
+              label: format.labelledRange(rangeOf(entry), timeZone),
               detail: lookOf(entry, now).label,
               onPress: () =>
                 entry.kind === 'block'

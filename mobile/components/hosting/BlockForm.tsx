@@ -109,7 +109,7 @@ const BlockForm = ({ zone: { id, name, timeZone }, spots, spotId }: BlockFormPro
               <MenuRow
                 key={clash.bookingId}
                 opens
-                label={format.range(rangeOf(clash), timeZone)}
+                label={format.labelledRange(rangeOf(clash), timeZone)}
                 detail={format.facts(t('spot.named', { label: clash.spotLabel }), clash.driverName)}
                 onPress={() => navigation.navigate('Booking', { id: clash.bookingId })}
               />
