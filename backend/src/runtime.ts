@@ -3,6 +3,7 @@ import type { Settings } from './config/settings.config'
 import type { Geocoder } from './geocoding/Geocoder'
 import type { Mailer } from './mail/Mailer'
 import type { Limits } from './models/account/RateLimit'
+import type { SessionReader } from './models/account/Session'
 import type { Database } from './models/database'
 import type { PaymentProvider } from './payment/PaymentProvider'
 import type { Tokens } from './services/account/tokens'
@@ -17,6 +18,7 @@ export interface Runtime {
   clock: Clock
   logger: Logger
   tokens: Tokens
+  sessions: SessionReader
   limits: Limits
   mailer: Mailer
   geocoder: Geocoder

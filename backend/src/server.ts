@@ -11,6 +11,7 @@ import { catchUp, startJobs } from './jobs/schedule'
 import type { Mailer } from './mail/Mailer'
 import { migrateDatabase } from './migrate'
 import { createLimits } from './models/account/RateLimit'
+import { createSessionReader } from './models/account/Session'
 import { isPassingTrouble, openDatabase } from './models/database'
 import * as Deployment from './models/Deployment'
 import type { PaymentProvider } from './payment/PaymentProvider'
@@ -71,6 +72,7 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
     mailer,
     logger: createLogger(settings.LOG_LEVEL),
     tokens: createTokens(settings.BAYLET_SECRET),
+    sessions: createSessionReader(db),
     limits: createLimits(db, settings),
     geocoder: options.geocoder ?? createAddressTable(db),
     wallet: wallet && withTimeouts(wallet),

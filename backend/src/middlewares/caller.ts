@@ -1,22 +1,21 @@
-import { localeFor, toIso } from '@baylet/rules'
+import { localeFor } from '@baylet/rules'
 import { LANGUAGES } from '@baylet/types'
 import type { Request } from 'express'
 import ipaddr from 'ipaddr.js'
 import type { SignedIn, Visit } from '../call'
 import type { Voice } from '../lang/i18n'
-import * as Session from '../models/account/Session'
 
 /** Undefined without a token that is genuine, unexpired and not revoked. */
 export const identify = async ({
   request,
   tokens,
-  db,
+  sessions,
   now,
 }: Visit): Promise<Pick<SignedIn, 'userId' | 'sessionId'> | undefined> => {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
   const sessionId = token && (await tokens.verify(token))
-  const session = sessionId && (await Session.readLive(db, { id: sessionId, now: toIso(now) }))
-  return session ? { userId: session.userId, sessionId } : undefined
+  const session = sessionId && (await sessions.load(sessionId))
+  return session && Date.parse(session.expiresAt) > now ? { userId: session.userId, sessionId } : undefined
 }
 
 export const voiceOf = (request: Request): Voice => {

@@ -1,6 +1,7 @@
-import { and, eq, lte, ne, sql } from 'drizzle-orm'
+import DataLoader from 'dataloader'
+import { and, eq, getTableColumns, lte, ne, sql } from 'drizzle-orm'
 import type { Db } from '../database'
-import { lookup } from '../statement'
+import { selectList, statement } from '../statement'
 import { sessions } from '../tables/accounts'
 
 export const insert = async (db: Db, userId: string, expiresAt: string): Promise<string> => {
@@ -8,9 +9,23 @@ export const insert = async (db: Db, userId: string, expiresAt: string): Promise
   return session.id
 }
 
-export const readLive = lookup<{ id: string; now: string }, { userId: string }>(
-  (arg) => sql`select user_id as "userId" from sessions where id = ${arg.id} and expires_at > ${arg.now}`,
+type SessionRow = typeof sessions.$inferSelect
+
+const listByIds = statement<{ ids: readonly string[] }, SessionRow>(
+  (arg) => sql`select ${selectList(getTableColumns(sessions))} from sessions where id = any(${arg.ids})`,
 )
+
+export type SessionReader = DataLoader<string, SessionRow | undefined>
+
+/** Requests that arrive together share one query. Nothing is kept, so a revoked token fails at once. */
+export const createSessionReader = (db: Db): SessionReader =>
+  new DataLoader(
+    async (ids) => {
+      const rows = new Map((await listByIds(db, { ids })).map((row) => [row.id, row]))
+      return ids.map((id) => rows.get(id))
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  )
 
 export const remove = async (db: Db, id: string): Promise<void> => {
   await db.delete(sessions).where(eq(sessions.id, id))
