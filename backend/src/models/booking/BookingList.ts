@@ -30,15 +30,17 @@ export const SELECT = sql`select ${selectList(bookingFields)} from bookings join
 
 type View = BookingTab | HostFilter | 'all'
 
+/** `is true` hides the rest from the planner, which then reads the small index of live bookings in order. */
+const liveAnd = (rest: SQL): SQL => sql`status in ${LIVE} and (${rest}) is true`
+
 const VIEWS: Record<View, (now: Placeholder) => SQL> = {
   all: () => sql`true`,
-  upcoming: (now) =>
-    sql`status in ${LIVE} and (status = 'pending_payment' or status = 'confirmed' and start_at > ${now})`,
-  active: (now) => sql`status in ${LIVE} and (status = 'checked_in' or status = 'confirmed' and start_at <= ${now})`,
+  upcoming: (now) => liveAnd(sql`status = 'pending_payment' or status = 'confirmed' and start_at > ${now}`),
+  active: (now) => liveAnd(sql`status = 'checked_in' or status = 'confirmed' and start_at <= ${now}`),
   past: () => sql`status not in ${LIVE}`,
-  arriving: (now) => sql`status = 'confirmed' and start_at < ${now}::timestamptz + interval '24 hours'`,
-  parked: () => sql`status = 'checked_in'`,
-  overdue: (now) => sql`status = 'checked_in' and end_at <= ${now}`,
+  arriving: (now) => liveAnd(sql`status = 'confirmed' and start_at < ${now}::timestamptz + interval '24 hours'`),
+  parked: () => liveAnd(sql`status = 'checked_in'`),
+  overdue: (now) => liveAnd(sql`status = 'checked_in' and end_at <= ${now}`),
   cash_due: () => sql`cash_due > 0`,
 }
 
