@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat')
 const { defineConfig, globalIgnores } = require('eslint/config')
+const expo = require('eslint-config-expo/flat')
 const globals = require('globals')
 
 const NOT_SHIPPED = ['@baylet/dev*', '@baylet/test', '**/dev/**', '**/test/**']

@@ -1,4 +1,4 @@
-import { readFile, rm } from 'node:fs/promises'
+import { readFile } from 'node:fs/promises'
 import { build } from 'esbuild'
 
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'))
@@ -6,7 +6,6 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'))
 // Baylet's own packages are TypeScript, and of these libraries it uses a small part: the rest would only fill memory.
 const COMPILED_IN = /^(@baylet\/.+|drizzle-orm|i18n-js|jose|zod)$/
 
-await rm('dist', { recursive: true, force: true })
 await build({
   entryPoints: ['src/index.ts', 'src/server.ts', 'src/setup/operator.ts', 'src/setup/importAddresses.ts'],
   entryNames: '[name]',

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net'
 import type { RequestHandler } from 'express'
 import { createApp, serverOf } from './app'
 import { createLogger } from './config/logger.config'
-import { type Settings, SetupError } from './config/settings.config'
+import { reportFailure, type Settings, SetupError } from './config/settings.config'
 import { createAddressTable } from './geocoding/addressTable'
 import type { Geocoder } from './geocoding/Geocoder'
 import { catchUp, startJobs } from './jobs/schedule'
@@ -121,7 +121,6 @@ export const runUntilStopped = async (start: () => Promise<Pick<RunningServer, '
     await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
     await running.stop()
   } catch (error) {
-    console.error(error instanceof SetupError ? error.message : error)
-    process.exitCode = 1
+    reportFailure(error)
   }
 }

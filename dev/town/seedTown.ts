@@ -1,5 +1,5 @@
-import { isLive } from '@baylet/rules'
 import { loadAddresses } from '@baylet/backend/src/geocoding/loadAddresses'
+import { isLive } from '@baylet/rules'
 import { MAX_PAGE_SIZE } from '@baylet/types'
 import type { DevBackend } from '../backend/devBackend'
 import { playBookings } from './seed/bookings'

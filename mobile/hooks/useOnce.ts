@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { useRef } from 'react'
 import { call, isDefinite, type Request } from '@/services/apiClient'
 
-type Once = <Name extends 'reserve' | 'reserveSeries' | 'extend'>(
+type Once = <Name extends 'addZone' | 'reserve' | 'reserveSeries' | 'extend'>(
   wish: string,
   name: Name,
   request: Request<Name>,

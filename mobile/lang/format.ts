@@ -1,4 +1,5 @@
 import {
+  cityOf,
   DAY,
   formatMoney,
   formatMoneyBriefly,
@@ -71,7 +72,7 @@ export const openingHours = (hours: OpeningHours): string =>
 export const timeZoneNote = (timeZone: string, at: number): string | null =>
   offsetAt(at, timeZone) === -new Date(at).getTimezoneOffset() * MINUTE
     ? null
-    : t('time.zoneNote', { place: timeZone.replace(/.*\//, '').replace(/_/g, ' ') })
+    : t('time.zoneNote', { place: cityOf(timeZone).replace(/_/g, ' ') })
 
 const labelled = (text: string, timeZone: string, at: number): string => {
   const note = timeZoneNote(timeZone, at)

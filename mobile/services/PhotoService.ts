@@ -1,9 +1,8 @@
+import { MAX_PHOTO_SIDE } from '@baylet/types'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { t } from '@/lang/i18n'
 import { call, Explained } from './apiClient'
-
-const MAX_SIDE = 1280
 
 /** Gives the address of a resized JPEG on the phone, or null if the user backs out. */
 export const pick = async (): Promise<string | null> => {
@@ -13,8 +12,8 @@ export const pick = async (): Promise<string | null> => {
       return null
     }
     const context = ImageManipulator.manipulate(asset.uri)
-    if (Math.max(asset.width, asset.height) > MAX_SIDE) {
-      context.resize(asset.width > asset.height ? { width: MAX_SIDE } : { height: MAX_SIDE })
+    if (Math.max(asset.width, asset.height) > MAX_PHOTO_SIDE) {
+      context.resize(asset.width > asset.height ? { width: MAX_PHOTO_SIDE } : { height: MAX_PHOTO_SIDE })
     }
     const image = await context.renderAsync()
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri

@@ -32,3 +32,6 @@ export const formatRange = ({ start, end }: Range, timeZone: string, locale: str
   const endStyle = localDate(start, timeZone) === localDate(end, timeZone) ? 'time' : 'dateTime'
   return `${formatTime(start, 'dateTime', timeZone, locale)} – ${formatTime(end, endStyle, timeZone, locale)}`
 }
+
+/** "Los Angeles", of America/Los_Angeles. */
+export const cityOf = (timeZone: string): string => timeZone.replace(/.*\//, '').replace(/_/g, ' ')

@@ -38,7 +38,8 @@ const TRANSITIONS = {
   change_vehicle: { from: ['pending_payment', 'confirmed'], actor: 'driver' },
   read_access_notes: { from: ['confirmed', 'checked_in'], actor: 'driver', opens: ['startAt', -30 * MINUTE] },
   report_taken: { from: ['confirmed'], actor: 'driver', opens: ARRIVAL, closes: END },
-  refund_taken: { from: ['confirmed'], to: 'cancelled', actor: 'driver' },
+  // The previous car is overdue for half an hour at most, so this leaves an hour to decide.
+  refund_taken: { from: ['confirmed'], to: 'cancelled', actor: 'driver', closes: ['startAt', 90 * MINUTE] },
   check_in: { from: ['confirmed'], to: 'checked_in', actor: 'driver', opens: ARRIVAL, closes: END },
   expire: { from: ['confirmed'], to: 'expired', actor: 'clock', opens: END },
   extend: { from: ['confirmed', 'checked_in'], actor: 'driver' },
@@ -78,8 +79,8 @@ export const eventRefusal = (
 
 export const allows = (booking: Timed, event: BookingEvent, now: number): boolean => !eventRefusal(booking, event, now)
 
-export const eventsFor = (booking: Timed, actor: Actor, now: number): BookingEvent[] =>
-  EVENTS.filter((event) => LIFECYCLE[event].actor === actor && allows(booking, event, now))
+export const driverMayCancel = (booking: Timed, now: number): boolean =>
+  allows(booking, 'release', now) || allows(booking, 'cancel', now)
 
 /** What the clock will do to a booking that nobody touches. Every live status has one deadline. */
 export const deadlineOf = (booking: Timed): { event: BookingEvent; time: number } | null => {

@@ -98,3 +98,13 @@ test('the payment sheet cannot be closed and paid again while the wallet is slow
   await sees(page, 'Confirmed')
   expect(await world.wallet.listPayments(id)).toHaveLength(1)
 })
+
+test('creating a zone again after a lost reply makes one zone', async ({ world, device, page }) => {
+  const host = await world.newHost()
+  await device.open({ path: '/zone-form', user: host })
+  await fill(page, { Name: 'Dearborn driveway', Address: '180 N Dearborn St' })
+
+  await loseOneReply(page, `${world.url}/zones`)
+  await tap(page, 'Pin the centre', 'Create', /^Baylet did not answer/, 'Create', /^Zone created/)
+  expect((await host.call('listOwnZones')).items).toHaveLength(1)
+})

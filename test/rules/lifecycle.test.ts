@@ -1,7 +1,10 @@
-import { allows, deadlineOf, eventsFor, isLive, LIFECYCLE, MINUTE, remindersAfter } from '@baylet/rules'
+import { allows, deadlineOf, isLive, LIFECYCLE, MINUTE, remindersAfter } from '@baylet/rules'
 import { BOOKING_STATUSES } from '@baylet/types'
 import fc from 'fast-check'
 import { forAll } from './generated'
+
+const eventsFor = (booking, actor, now) =>
+  Object.keys(LIFECYCLE).filter((event) => LIFECYCLE[event].actor === actor && allows(booking, event, now))
 
 const at = (clock) => Date.parse(`2027-03-01T${clock}Z`)
 

@@ -42,6 +42,11 @@ export type Environment = Record<string, string | undefined>
 /** A fault that the operator can mend. Its message is all that they need to see. */
 export class SetupError extends Error {}
 
+export const reportFailure = (error: unknown): void => {
+  console.error(error instanceof SetupError ? error.message : error)
+  process.exitCode = 1
+}
+
 const parse = <Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> => {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
   const result = schema.safeParse(Object.fromEntries(given))

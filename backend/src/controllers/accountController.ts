@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream'
 import type { User as UserReply } from '@baylet/types'
 import type { Handler, SignedIn } from '../call'
-import { networkOf } from '../middlewares/caller'
+import { networkOf } from '../http/caller'
 import * as PersonalData from '../models/account/PersonalData'
 import * as User from '../models/account/User'
 import { transaction } from '../models/database'
@@ -10,8 +10,6 @@ import { redeemCode, requestCode } from '../services/account/codes'
 import { checkPassword, hashPassword } from '../services/account/passwords'
 import { removeAccount } from '../services/account/removeAccount'
 import { setPassword } from '../services/account/sessions'
-
-export { editMe } from '../services/account/profile'
 
 export const readMe = async ({ db, userId }: SignedIn): Promise<UserReply> => found(await User.read(db, { id: userId }))
 

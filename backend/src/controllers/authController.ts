@@ -1,7 +1,7 @@
 import { toIso } from '@baylet/rules'
 import type { Handler } from '../call'
+import { networkOf, voiceOf } from '../http/caller'
 import { translate } from '../lang/i18n'
-import { networkOf, voiceOf } from '../middlewares/caller'
 import * as Session from '../models/account/Session'
 import * as User from '../models/account/User'
 import { Refusal } from '../refusal'

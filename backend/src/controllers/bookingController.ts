@@ -1,19 +1,9 @@
 import { toIso } from '@baylet/rules'
 import type { Handler } from '../call'
 import { calendarFile } from '../documents/calendarFile'
-import { voiceOf } from '../middlewares/caller'
+import { voiceOf } from '../http/caller'
 import * as BookingDetail from '../models/booking/BookingDetail'
 import * as BookingList from '../models/booking/BookingList'
-
-export { checkIn, checkOut } from '../services/booking/attend'
-export { cancel, cancelAsHost, cancelRest } from '../services/booking/cancel'
-export { changeVehicle } from '../services/booking/changeVehicle'
-export { dropExtension, extend } from '../services/booking/extend'
-export { reserve } from '../services/booking/reserve'
-export { previewSeries, reserveSeries } from '../services/booking/series'
-export { acceptTakenRefund, reportSpotTaken } from '../services/booking/spotTaken'
-export { markCash } from '../services/money/cash'
-export { reportPayment } from '../services/money/reconcile'
 
 export const listBookings: Handler<'listBookings'> = ({ db, userId, query, now }) =>
   BookingList.list(db, 'driver', userId, query, toIso(now))

@@ -2,7 +2,7 @@ import { type RefusalBody, routes } from '@baylet/types'
 import type { Request, Response } from 'express'
 import type { Handler } from '../call'
 import { deletionPage } from '../documents/deletionPage'
-import { networkOf, voiceOf } from '../middlewares/caller'
+import { networkOf, voiceOf } from '../http/caller'
 import { checkCode, requestCode } from '../services/account/codes'
 import { removeAccount } from '../services/account/removeAccount'
 

@@ -2,16 +2,13 @@ import { dayRange, localDate, occurrencesOf, spanOf, toIso } from '@baylet/rules
 import type { TimelineEntry } from '@baylet/types'
 import type { Handler } from '../call'
 import { earningsCsv } from '../documents/earningsCsv'
-import { voiceOf } from '../middlewares/caller'
+import { voiceOf } from '../http/caller'
 import * as Block from '../models/booking/Block'
 import * as Timeline from '../models/booking/Timeline'
 import * as Zone from '../models/listing/Zone'
 import * as Earnings from '../models/money/Earnings'
 import { owned } from '../refusal'
 import { scopeOf } from '../services/money/earnings'
-
-export { blockSpot, blockZone, removeBlock, removeBlockDate } from '../services/booking/blocks'
-export { readEarnings } from '../services/money/earnings'
 
 export const listBlocks: Handler<'listBlocks'> = async ({ db, userId, params, query, now }) =>
   Block.listCurrent(db, owned(await Zone.readOwner(db, params), userId).id, query, toIso(now))

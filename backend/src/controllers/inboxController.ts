@@ -1,6 +1,6 @@
 import type { Handler } from '../call'
 import { wordNotification } from '../documents/notificationText'
-import { voiceOf } from '../middlewares/caller'
+import { voiceOf } from '../http/caller'
 import * as Notification from '../models/booking/Notification'
 
 export const listNotifications: Handler<'listNotifications'> = async ({ db, userId, query, request, now }) => {
@@ -8,7 +8,7 @@ export const listNotifications: Handler<'listNotifications'> = async ({ db, user
   const page = await Notification.list(db, userId, query)
   const items = page.items.map((facts) => {
     const { id, bookingId, kind, read, createdAt } = facts
-    const { body, offer } = wordNotification(facts, voice, now)
+    const { body, offer } = wordNotification(facts, voice, now, query.utcOffset)
     return { id, userId, bookingId, kind, body, read, createdAt, offer }
   })
   return { ...page, items }

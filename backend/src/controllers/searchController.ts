@@ -2,7 +2,7 @@ import { DAY, END_HORIZON, isClosedFor, isOpenAt, mergeRanges, nextFreeStart, sp
 import { fields, type ListedSpot, type NearbyZone, type Zone as ZoneReply } from '@baylet/types'
 import * as z from 'zod'
 import type { Handler, Visit } from '../call'
-import { identify } from '../middlewares/caller'
+import { identify } from '../http/caller'
 import * as Claim from '../models/booking/Claim'
 import * as Search from '../models/listing/Search'
 import * as Spot from '../models/listing/Spot'
@@ -11,7 +11,7 @@ import * as ZoneCard from '../models/listing/ZoneCard'
 import { LOWEST_ID, onlyPage, readCursor, toPage } from '../models/paging'
 import { chordOf, metresOf } from '../models/sphere'
 import { found, invalidField } from '../refusal'
-import { likeSpot, searchedStay, wishOf } from '../services/listing/wanted'
+import { emptyOnArrival, likeSpot, searchedStay, wishOf } from '../services/listing/wanted'
 
 const nearbyCursor = z.tuple([z.number(), fields.id])
 
@@ -71,7 +71,13 @@ export const findBestSpot: Handler<'findBestSpot'> = async ({ db, params, query,
   // Unasked, nobody should be sent to a motorbike, charging or accessible bay.
   const spot = closed
     ? null
-    : await Search.cheapestFree(db, { zoneId: zone.id, exceptId: null, ...wish, type: wish.type ?? 'car' })
+    : await Search.cheapestFree(db, {
+        zoneId: zone.id,
+        exceptId: null,
+        ...wish,
+        type: wish.type ?? 'car',
+        parkedBy: emptyOnArrival(wish.stay, now),
+      })
   return { spot: spot ?? null }
 }
 
@@ -117,7 +123,7 @@ export const findAlternatives: Handler<'findAlternatives'> = async (call) => {
   const stay = searchedStay(query.from, query.to, query.unit, now)
   const spot = await visibleSpot(call, call.params.id)
   const [like, taken] = await Promise.all([
-    isClosedFor(spot, query.unit, stay) ? null : Search.cheapestFree(db, likeSpot(spot, query.unit, stay)),
+    isClosedFor(spot, query.unit, stay) ? null : Search.cheapestFree(db, likeSpot(spot, query.unit, stay, now)),
     Claim.takenRanges(db, spot, { start: stay.start, end: now + END_HORIZON }),
   ])
   const next = nextFreeStart(spot, query.unit, stay, taken, now)

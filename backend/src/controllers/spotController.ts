@@ -1,16 +1,13 @@
 import { qrContent, shortCodeOf } from '@baylet/rules'
 import type { SpotQr } from '@baylet/types'
 import type { Handler } from '../call'
-import { readUpload } from '../middlewares/body'
+import { readUpload } from '../http/body'
 import * as Photo from '../models/listing/Photo'
 import * as Spot from '../models/listing/Spot'
 import * as Zone from '../models/listing/Zone'
 import { found, owned } from '../refusal'
 import { storePhoto } from '../services/listing/photos'
 import { randomQrSecret, withOwnSpot } from '../services/listing/spots'
-
-export { removePhoto } from '../services/listing/photos'
-export { addSpot, addSpots, editSpot, editSpots, removeSpot } from '../services/listing/spots'
 
 export const listOwnSpots: Handler<'listOwnSpots'> = ({ db, userId, query }) => Spot.listOwn(db, userId, query)
 

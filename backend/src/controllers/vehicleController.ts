@@ -3,8 +3,6 @@ import type { Handler } from '../call'
 import * as Vehicle from '../models/account/Vehicle'
 import { found } from '../refusal'
 
-export { removeVehicle } from '../services/account/removeVehicle'
-
 export const listVehicles: Handler<'listVehicles'> = ({ db, userId, query }) => Vehicle.listOwn(db, userId, query)
 
 export const addVehicle: Handler<'addVehicle'> = ({ db, userId, body, now }) =>

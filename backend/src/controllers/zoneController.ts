@@ -1,12 +1,10 @@
 import { toIso } from '@baylet/rules'
 import type { Handler } from '../call'
-import { identify } from '../middlewares/caller'
+import { identify } from '../http/caller'
 import * as Report from '../models/listing/Report'
 import * as SavedZone from '../models/listing/SavedZone'
 import * as Zone from '../models/listing/Zone'
 import { found } from '../refusal'
-
-export { addZone, editZone, removeZone } from '../services/listing/zones'
 
 export const readZone: Handler<'readZone'> = async (call) =>
   found(await Zone.readFor(call.db, call.params.id, (await identify(call))?.userId))

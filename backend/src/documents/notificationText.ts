@@ -1,4 +1,15 @@
-import { extensionRefusal, formatMoney, formatRange, formatTime, rangeOf, stayOf } from '@baylet/rules'
+import {
+  cityOf,
+  extensionRefusal,
+  formatMoney,
+  formatRange,
+  formatTime,
+  memoize,
+  MINUTE,
+  offsetAt,
+  rangeOf,
+  stayOf,
+} from '@baylet/rules'
 import type { Booking, Language, Notification } from '@baylet/types'
 import { type TextKey, translate, type Voice } from '../lang/i18n'
 import type { NotificationFacts } from '../models/booking/Notification'
@@ -10,6 +21,10 @@ export const placeName = (
   zoneName && spotLabel
     ? translate(language, 'common.place', { zoneName, spotLabel })
     : translate(language, 'common.removedPlace')
+
+const zoneNote = memoize((language: Language, timeZone: string) =>
+  translate(language, 'common.zoneTime', { city: cityOf(timeZone) }),
+)
 
 const keyOf = ({ kind, userId, driverId, cancelCause, cancelReason }: NotificationFacts): TextKey => {
   const toDriver = userId === driverId
@@ -31,22 +46,30 @@ const keyOf = ({ kind, userId, driverId, cancelCause, cancelReason }: Notificati
   }
 }
 
-/** Made on reading, so that it follows the reader's language and forgets whoever has left. */
+/**
+ * Made on reading, so that it follows the reader's language and forgets whoever has left. Times name their zone unless
+ * the reader's clock, `readerOffset` minutes ahead of UTC, is known to show the same.
+ */
 export const wordNotification = (
   facts: NotificationFacts,
   { language, locale }: Voice,
   now: number,
+  readerOffset?: number,
 ): Pick<Notification, 'body' | 'offer'> => {
   const { timeZone, currency, unit, rate, room } = facts
+  const zoned = (time: string): string =>
+    readerOffset !== undefined && readerOffset * MINUTE === offsetAt(now, timeZone)
+      ? time
+      : `${time} ${zoneNote(language, timeZone)}`
   const values = {
     driver: facts.driverName,
     plate: facts.plate,
     reason: facts.cancelReason ?? '',
     place: () => placeName(facts, language),
     taken: () => placeName({ ...facts, spotLabel: facts.movedFrom ?? facts.spotLabel }, language),
-    when: () => formatRange(rangeOf(facts), timeZone, locale),
-    start: () => formatTime(facts.startAt, 'time', timeZone, locale),
-    end: () => formatTime(facts.endAt, 'time', timeZone, locale),
+    when: () => zoned(formatRange(rangeOf(facts), timeZone, locale)),
+    start: () => zoned(formatTime(facts.startAt, 'time', timeZone, locale)),
+    end: () => zoned(formatTime(facts.endAt, 'time', timeZone, locale)),
     amount: () => formatMoney(facts.amount ?? rate, currency, locale),
   }
   const body = translate(language, keyOf(facts), values)

@@ -44,7 +44,7 @@ const queueOptions = (runtime: Runtime): RunnerOptions & { pgPool: pg.Pool } => 
   noHandleSignals: true,
   logger: new Logger(() => (level, message) => {
     if (level === 'error' && !message.startsWith('Failed task')) {
-      runtime.logger.warn(message)
+      runtime.logger.warn('The job queue failed, and will try again')
     }
   }),
 })

@@ -2,6 +2,7 @@ export const en = {
   common: {
     unnamed: 'Baylet member',
     place: '%{zoneName}, spot %{spotLabel}',
+    zoneTime: '(%{city} time)',
     removedPlace: 'a spot that is no longer listed',
   },
   refusal: {

@@ -4,6 +4,7 @@ export const es: typeof en = {
   common: {
     unnamed: 'Miembro de Baylet',
     place: '%{zoneName}, plaza %{spotLabel}',
+    zoneTime: '(hora de %{city})',
     removedPlace: 'una plaza que ya no se ofrece',
   },
   refusal: {

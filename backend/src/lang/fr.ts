@@ -4,6 +4,7 @@ export const fr: typeof en = {
   common: {
     unnamed: 'Membre Baylet',
     place: '%{zoneName}, place %{spotLabel}',
+    zoneTime: '(heure de %{city})',
     removedPlace: 'une place qui n’est plus proposée',
   },
   refusal: {

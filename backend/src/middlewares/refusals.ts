@@ -1,11 +1,11 @@
 import { describeProblem, type Language, REFUSAL_STATUS, type RefusalBody } from '@baylet/types'
 import type { ErrorRequestHandler, Request, Response } from 'express'
 import { describeError } from '../config/logger.config'
+import { voiceOf } from '../http/caller'
 import { translate } from '../lang/i18n'
 import { databaseErrorOf, isPassingTrouble } from '../models/database'
 import { Refusal } from '../refusal'
 import type { Runtime } from '../runtime'
-import { voiceOf } from './caller'
 import { REQUEST_ID_HEADER } from './requestLog'
 
 const FOREIGN_KEY_VIOLATION = '23503'

@@ -1,8 +1,10 @@
-import type { Page } from '@baylet/types'
-import type * as z from 'zod'
+import { fields, type Page } from '@baylet/types'
+import * as z from 'zod'
 import { invalidField } from '../refusal'
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000'
+
+export const timeCursor = z.tuple([fields.instant, fields.id])
 
 /** A cursor is the sort key of the last row given. Without one, a list starts after `first`. */
 export const readCursor = <Key>(cursor: string | undefined, schema: z.ZodType<Key>, first: NoInfer<Key>): Key => {

@@ -1,41 +1,15 @@
 import { fields, problemMessages, type RouteDefinition, type RouteName, routes, successStatus } from '@baylet/types'
 import type { IRouter, RequestHandler } from 'express'
 import * as z from 'zod'
-import type { Handler, Visit } from '../call'
-import * as accountController from '../controllers/accountController'
-import * as authController from '../controllers/authController'
-import * as bookingController from '../controllers/bookingController'
-import * as deletionPageController from '../controllers/deletionPageController'
-import * as hostingController from '../controllers/hostingController'
-import * as inboxController from '../controllers/inboxController'
-import * as searchController from '../controllers/searchController'
-import * as spotController from '../controllers/spotController'
-import * as vehicleController from '../controllers/vehicleController'
-import * as zoneController from '../controllers/zoneController'
-import { readBody } from '../middlewares/body'
-import { identify, voiceOf } from '../middlewares/caller'
+import type { Visit } from '../call'
+import { presentRefusal } from '../controllers/deletionPageController'
+import { readBody } from '../http/body'
+import { identify, voiceOf } from '../http/caller'
+import { sendText } from '../http/reply'
 import { answerRefusals } from '../middlewares/refusals'
-import { sendText } from '../middlewares/reply'
-import * as Deployment from '../models/Deployment'
 import { found, Refusal } from '../refusal'
 import type { Runtime } from '../runtime'
-
-const handlers: { [Name in RouteName]: Handler<Name> } = {
-  ...accountController,
-  ...authController,
-  ...bookingController,
-  ...deletionPageController,
-  ...hostingController,
-  ...inboxController,
-  ...searchController,
-  ...spotController,
-  ...vehicleController,
-  ...zoneController,
-  health: async ({ db, settings }) => {
-    await Deployment.ping(db)
-    return { status: 'ok', currency: settings.CURRENCY }
-  },
-}
+import { handlers } from './handlers'
 
 const paramsSchema = z.object({ id: fields.id.optional(), date: fields.calendarDate.optional() })
 
@@ -79,10 +53,10 @@ const serve =
     }
   }
 
-/** Mounts every route of the contract on its controller. */
+/** Mounts every route of the contract on its handler. */
 export const mountRoutes = (router: IRouter, runtime: Runtime): void => {
   for (const [name, route] of Object.entries<RouteDefinition>(routes)) {
-    const asPage = route.gives === 'text/html' ? [answerRefusals(runtime, deletionPageController.presentRefusal)] : []
+    const asPage = route.gives === 'text/html' ? [answerRefusals(runtime, presentRefusal)] : []
     router[route.method](route.path, serve(runtime, route, handlers[name as RouteName]), ...asPage)
   }
 }

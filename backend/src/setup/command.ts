@@ -1,5 +1,5 @@
 import type { Command } from 'commander'
-import { readDatabaseUrl, SetupError } from '../config/settings.config'
+import { readDatabaseUrl, reportFailure } from '../config/settings.config'
 import { migrateDatabase } from '../migrate'
 import { type Database, openDatabase } from '../models/database'
 
@@ -11,9 +11,4 @@ export const onDatabase = async (work: (db: Database) => Promise<string>): Promi
   console.log(await work(db).finally(() => db.$client.end()))
 }
 
-export const runCommand = (program: Command): void => {
-  program.parseAsync().catch((error) => {
-    console.error(error instanceof SetupError ? error.message : error)
-    process.exitCode = 1
-  })
-}
+export const runCommand = (program: Command): void => void program.parseAsync().catch(reportFailure)

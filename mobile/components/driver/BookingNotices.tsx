@@ -21,7 +21,7 @@ interface BookingNoticesProps {
 const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNoticesProps): ReactNode => {
   const { id, takenOutcome, accessNotes } = booking
   const refund = useBookingAction(() => call('acceptTakenRefund', { id }))
-  const stranded = allows(booking, 'refund_taken', now) && takenOutcome !== 'moved' && takenOutcome
+  const stranded = allows(booking, 'report_taken', now) && takenOutcome !== 'moved' && takenOutcome
   return (
     <>
       {allows(booking, 'extend', now) && Boolean(booking.walletDue) && (
@@ -39,7 +39,7 @@ const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNotic
       )}
       {stranded && (
         <Notice tone="due" icon="info" text={t(`taken.${stranded}`)}>
-          {stranded === 'refund_offered' && (
+          {stranded === 'refund_offered' && allows(booking, 'refund_taken', now) && (
             <Button small needsServer look="plain" label={t('taken.refund')} busy={refund.busy} onPress={refund.run} />
           )}
         </Notice>

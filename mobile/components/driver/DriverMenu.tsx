@@ -1,4 +1,4 @@
-import { allows, isLive } from '@baylet/rules'
+import { allows, driverMayCancel, isLive } from '@baylet/rules'
 import { type ReactNode, useState } from 'react'
 import { paymentOf } from '@/components/booking/wording'
 import Card from '@/components/ui/Card'
@@ -39,7 +39,7 @@ const DriverMenu = ({ booking, now, onTaken, onBookAgain }: DriverMenuProps): Re
     outlets.sharePdf('baylet-receipt.pdf', receiptHtml(booking, paymentOf(booking).label)),
   )
 
-  const cancellable = allows(booking, 'cancel', now) || allows(booking, 'release', now)
+  const cancellable = driverMayCancel(booking, now)
   const refund = booking.paymentStatus === 'paid' && totalPrice > 0
   const ask = (title: string, body: string, onConfirm: () => void): void =>
     confirm({ title, body, action: t('cancel.yes'), keep: t('cancel.keep'), danger: true, onConfirm })

@@ -16,6 +16,7 @@ import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import { useSave } from '@/hooks/form/useSave'
 import { changedOnly, submitOrSay, useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
+import { useOnce } from '@/hooks/useOnce'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
@@ -44,13 +45,14 @@ const ZoneForm = ({ zone }: { zone?: Zone }): ReactNode => {
     pin: zone ? { lat: zone.lat, lng: zone.lng } : null,
   })
   const { control } = form
+  const once = useOnce()
   const { pin, ...dirty } = form.formState.dirtyFields
   const save = useSave(
     form,
     (body) =>
       zone
         ? call('editZone', { id: zone.id, body: changedOnly(body, { ...dirty, lat: pin, lng: pin }) })
-        : call('addZone', { body }),
+        : once(JSON.stringify(body), 'addZone', { body }),
     t(zone ? 'common.saved' : 'zoneForm.created'),
   )
 

@@ -17,7 +17,7 @@ const isOldNews = ({ kind, bookingId }: Notification): boolean =>
 
 /** Shows a banner for a notification that arrives while the app is open. */
 const NewsBanner = (): null => {
-  const { data } = useInbox(POLL_MS)
+  const { data } = useInbox({ pollMs: POLL_MS })
   const seen = useRef<Set<string> | null>(null)
 
   useEffect(() => {

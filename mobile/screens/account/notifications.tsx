@@ -4,14 +4,14 @@ import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
 import IconButton from '@/components/ui/IconButton'
 import { useAction } from '@/hooks/useAction'
+import { useInbox } from '@/hooks/useInbox'
 import { useNow } from '@/hooks/useNow'
-import { useList } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 
 const NotificationsScreen = (): ReactNode => {
   const now = useNow()
-  const notifications = useList('listNotifications', {})
+  const notifications = useInbox({ limit: 50 })
   const readAll = useAction(() => call('readNotifications', { body: {} }))
   const unread = Boolean(notifications.firstPage?.unreadCount)
   return (

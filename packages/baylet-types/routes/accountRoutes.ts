@@ -12,7 +12,12 @@ import {
   userSchema,
 } from '../schemas/account'
 import { pageOf, pageQuery } from '../schemas/fields'
-import { notificationPageSchema, readNotificationsSchema, unreadSchema } from '../schemas/notification'
+import {
+  notificationPageSchema,
+  notificationsQuery,
+  readNotificationsSchema,
+  unreadSchema,
+} from '../schemas/notification'
 import { vehicleInputSchema, vehicleSchema } from '../schemas/vehicle'
 import type { RouteGroup } from './definition'
 
@@ -156,7 +161,7 @@ export const accountRoutes = {
     path: '/me/notifications',
     access: 'user',
     summary: 'My notifications, newest first',
-    query: pageQuery,
+    query: notificationsQuery,
     reply: notificationPageSchema,
   },
   readNotifications: {

@@ -60,6 +60,7 @@ export const zoneRoutes = {
     path: '/zones',
     access: 'user',
     summary: 'Create a zone',
+    idempotent: true,
     status: 201,
     body: zoneInputSchema,
     reply: zoneSchema,

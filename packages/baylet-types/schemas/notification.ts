@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { UNITS } from './booking'
-import { amount, id, instant, MAX_PAGE_SIZE, pageOf } from './fields'
+import { amount, id, instant, MAX_PAGE_SIZE, pageOf, pageQuery, queryNumber } from './fields'
 
 export const NOTIFICATION_KINDS = [
   'start_reminder',
@@ -32,6 +32,12 @@ const notificationSchema = z.object({
     .describe('Set while the booking can be extended by one unit.'),
 })
 export type Notification = z.output<typeof notificationSchema>
+
+export const notificationsQuery = pageQuery.extend({
+  utcOffset: queryNumber(z.int().min(-1440).max(1440))
+    .optional()
+    .describe("Minutes that the reader's clock is ahead of UTC. Times in such a zone are not labelled."),
+})
 
 export const unreadSchema = z.object({ unreadCount: z.int().describe('Counts to 100 at most.') })
 export const notificationPageSchema = pageOf(notificationSchema).extend(unreadSchema.shape)

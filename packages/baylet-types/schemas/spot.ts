@@ -12,6 +12,9 @@ export type SpotSize = (typeof SPOT_SIZES)[number]
 export const MAX_SPOTS_AT_ONCE = 500
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024
 
+/** Pixels. */
+export const MAX_PHOTO_SIDE = 1280
+
 const label = line(1, 20)
 
 export const spotInputSchema = z.object({

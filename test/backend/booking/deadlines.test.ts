@@ -170,3 +170,11 @@ describe('two instances on one database', () => {
     expect(await scene.read(hold)).toMatchObject({ status: 'cancelled', refundedAmount: 400 })
   })
 })
+
+test("a notification names the zone's time unless the reader's clock shows the same", async () => {
+  await scene.book('10:00')
+  const bodyAt = async (utcOffset) =>
+    (await scene.driver.call('listNotifications', { query: { utcOffset } })).items[0].body
+  expect(await bodyAt(60)).toMatch(/12:00\sPM \(London time\)\.$/)
+  expect(await bodyAt(0)).toMatch(/12:00\sPM\.$/)
+})

@@ -83,3 +83,20 @@ test('with none free and the previous car overdue, a full refund is offered', as
   await scene.runJobs()
   expect(await scene.read(booking)).toMatchObject({ status: 'cancelled', refundedAmount: 400 })
 })
+
+test('the offer of a refund closes 90 minutes into the stay', async () => {
+  const booking = await bookBehindParkedCar()
+  expect((await reportAt(booking, '11:05')).takenOutcome).toBe('refund_offered')
+  scene.jumpTo(at('12:30'))
+  await expectRefusal(scene.attempt('acceptTakenRefund', booking), '409 too_late')
+})
+
+test('the best free spot is not one with an overdue car in it, unless the stay is for later', async () => {
+  await scene.addSpot('Dearer', { pricePerHour: 900 })
+  await scene.scan('checkIn', await scene.other.book(scene.spot, at('09:00')))
+  scene.jumpTo(at('11:05'))
+  const bestFrom = async (clock) =>
+    (await scene.guest.call('findBestSpot', { id: scene.zone.id, query: { from: at(clock), to: at('14:00') } })).spot
+      .label
+  expect([await bestFrom('11:05'), await bestFrom('13:00')]).toEqual(['Dearer', 'A1'])
+})

@@ -156,3 +156,19 @@ describe('a refund', () => {
     expect(await scene.read(hold)).toMatchObject({ status: 'expired', paymentStatus: 'paid', refundedAmount: 0 })
   })
 })
+
+test('a second payment, made as the job confirms an unreported first, is refunded without a report', async () => {
+  await scene.pay(hold)
+  await scene.runJobs(at('09:10'))
+  await scene.pay(hold)
+  await scene.runJobs(at('09:12'))
+  expect([(await scene.read(hold)).status, await scene.keptFor(hold)]).toEqual(['confirmed', 400])
+})
+
+test('a second payment that is reported while the wallet is down is refunded later', async () => {
+  await scene.payAndReport(hold)
+  scene.provider.listPayments.mockRejectedValueOnce(new Error('Down'))
+  await expectRefusal(tryToReport(await scene.pay(hold)), '503 wallet_down')
+  await scene.runJobs(at('09:02'))
+  expect(await scene.keptFor(hold)).toBe(400)
+})

@@ -1,6 +1,6 @@
 /* eslint-disable no-empty-pattern -- Playwright reads what a fixture needs from its first parameter's pattern. */
-import { test as base, expect } from '@playwright/test'
 import { mountPreviewRoutes } from '@baylet/dev/town/previewRoutes'
+import { test as base, expect } from '@playwright/test'
 import { startWorld } from '../../support/world'
 import { createCamera } from './camera'
 import { launchOptionsWith } from './chromium'

@@ -1,8 +1,8 @@
-import { device } from '../support/device'
 import PhoneFormData from 'react-native/Libraries/Network/FormData'
 import { locator } from '@/native/locator'
 import { secureStore } from '@/native/secureStore'
 import { toFormPart } from '@/native/toFormPart'
+import { device } from '../support/device'
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],

@@ -1,8 +1,8 @@
-import { notifications } from '../support/notifee'
 import { HOUR, MINUTE } from '@baylet/rules'
 import { EventType } from '@notifee/react-native'
 import { Platform } from 'react-native'
 import { createNotifeeChannel } from '../../../dev/phone/notifeeChannel'
+import { notifications } from '../support/notifee'
 
 const alarm = (id, fromNow, values?) => ({
   id,

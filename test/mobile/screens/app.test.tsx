@@ -1,5 +1,3 @@
-import { device, goTo, openApp, press, pressAndroidBack, world } from '../support/app'
-import { notifications } from '../support/notifee'
 import { createLocalWallet } from '@baylet/dev/app/localWallet'
 import { HOUR, MINUTE } from '@baylet/rules'
 import { EventType } from '@notifee/react-native'
@@ -11,7 +9,9 @@ import { Linking, Platform } from 'react-native'
 import { t } from '@/lang/i18n'
 import { createNotifeeChannel } from '../../../dev/phone/notifeeChannel'
 import { ReminderFeed } from '../../../dev/phone/ReminderFeed'
+import { device, goTo, openApp, press, pressAndroidBack, world } from '../support/app'
 import { layOutMap, loadMap } from '../support/googleMap'
+import { notifications } from '../support/notifee'
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }))
 

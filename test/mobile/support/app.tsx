@@ -1,4 +1,3 @@
-import { device } from './device'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
@@ -9,6 +8,7 @@ import { navigationRef } from '@/navigation/navigationRef'
 import { queryClient } from '@/services/queryClient'
 import * as SessionService from '@/services/SessionService'
 import { world } from './backend'
+import { device } from './device'
 
 export { device, world }
 

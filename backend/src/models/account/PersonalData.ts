@@ -6,9 +6,10 @@ import { spotFields } from '../listing/Spot'
 import { ownZoneFields } from '../listing/Zone'
 import { selectList } from '../statement'
 import { vehicles } from '../tables/accounts'
-import { extensions, notifications } from '../tables/bookings'
+import { extensions } from '../tables/bookings'
 import { blocks } from '../tables/claims'
 import { reports, savedZones, spots, zones } from '../tables/listings'
+import { notifications } from '../tables/notifications'
 import { payments } from '../tables/payments'
 
 type Fields = Record<string, Column | SQL>

@@ -1,8 +1,7 @@
-import { type Body, fields, type Page, type PageQuery, type Vehicle } from '@baylet/types'
+import { type Body, type Page, type PageQuery, type Vehicle } from '@baylet/types'
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
-import * as z from 'zod'
 import type { Db, Transaction } from '../database'
-import { LOWEST_ID, readCursor, toPage } from '../paging'
+import { LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
 import { lookup, selectList, statement } from '../statement'
 import { vehicles } from '../tables/accounts'
 
@@ -28,14 +27,12 @@ const listAfter = statement<
     order by created_at, id limit ${arg.limit} + 1`,
 )
 
-const cursorSchema = z.tuple([fields.instant, fields.id])
-
 export const listOwn = async (
   db: Db,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Vehicle & { lastUsed: boolean }>> => {
-  const [createdAt, id] = readCursor(cursor, cursorSchema, ['-infinity', LOWEST_ID])
+  const [createdAt, id] = readCursor(cursor, timeCursor, ['-infinity', LOWEST_ID])
   return toPage(await listAfter(db, { userId, createdAt, id, limit }), limit, (row) => [row.createdAt, row.id])
 }
 

@@ -1,8 +1,7 @@
-import { type Block, fields, type Page, type PageQuery } from '@baylet/types'
+import { type Block, type Page, type PageQuery } from '@baylet/types'
 import { and, eq, getTableColumns, isNull, lte, sql } from 'drizzle-orm'
-import * as z from 'zod'
 import type { Db, Transaction } from '../database'
-import { LOWEST_ID, readCursor, toPage } from '../paging'
+import { LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
 import { lookup, selectList, statement } from '../statement'
 import { blocks, claims } from '../tables/claims'
 import { spots } from '../tables/listings'
@@ -25,15 +24,13 @@ const listAfter = statement<{ zoneId: string; now: string; startAt: string; id: 
     order by start_at, blocks.id limit ${arg.limit} + 1`,
 )
 
-const cursorSchema = z.tuple([fields.instant, fields.id])
-
 export const listCurrent = async (
   db: Db,
   zoneId: string,
   { cursor, limit }: PageQuery,
   now: string,
 ): Promise<Page<Block>> => {
-  const [startAt, id] = readCursor(cursor, cursorSchema, ['-infinity', LOWEST_ID])
+  const [startAt, id] = readCursor(cursor, timeCursor, ['-infinity', LOWEST_ID])
   return toPage(await listAfter(db, { zoneId, now, startAt, id, limit }), limit, (row) => [row.startAt, row.id])
 }
 

@@ -3,7 +3,6 @@ import {
   type Booking,
   bookingSchema,
   type BookingTab,
-  fields,
   type HostFilter,
   normalizePlate,
   type Page,
@@ -11,9 +10,8 @@ import {
 } from '@baylet/types'
 import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
-import * as z from 'zod'
 import type { Db } from '../database'
-import { LOWEST_ID, readCursor, toPage } from '../paging'
+import { LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
 import { searchText } from '../searchText'
 import { selectList, statement } from '../statement'
 import { users } from '../tables/accounts'
@@ -78,8 +76,6 @@ const listing = memoize(
     }),
 )
 
-const cursorSchema = z.tuple([fields.instant, fields.id])
-
 export const list = async (
   db: Db,
   side: 'driver' | 'host',
@@ -88,10 +84,7 @@ export const list = async (
   now: string,
 ): Promise<Page<Booking>> => {
   const views = [tab ?? 'all', filter ?? 'all'] as const
-  const [startAt, id] = readCursor(cursor, cursorSchema, [
-    isLatestFirst(...views) ? 'infinity' : '-infinity',
-    LOWEST_ID,
-  ])
+  const [startAt, id] = readCursor(cursor, timeCursor, [isLatestFirst(...views) ? 'infinity' : '-infinity', LOWEST_ID])
   const run = listing(side, ...views, zoneId ? 'one' : 'any', q ? 'text' : 'none')
   const rows = await run(db, {
     userId,

@@ -13,8 +13,8 @@ const { point: _point, hiddenBy, accessNotes, ...publicColumns } = getTableColum
 export const zoneFields = publicColumns
 export const ownZoneFields = { ...zoneFields, accessNotes, hidden: sql<boolean>`${hiddenBy} is not null` }
 
-export const insert = async (tx: Transaction, values: Values): Promise<Zone> =>
-  (await tx.insert(zones).values(values).returning(ownZoneFields))[0]
+export const insert = async (tx: Transaction, values: Values): Promise<string> =>
+  (await tx.insert(zones).values(values).returning({ id: zones.id }))[0].id
 
 export const update = async (db: Db, id: string, values: Partial<Values>): Promise<Zone | undefined> =>
   (await db.update(zones).set(values).where(eq(zones.id, id)).returning(ownZoneFields))[0]

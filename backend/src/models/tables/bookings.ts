@@ -1,15 +1,7 @@
 import { LIVE_STATUSES } from '@baylet/rules'
-import type {
-  BookingStatus,
-  CancelCause,
-  NotificationKind,
-  PaymentMethod,
-  PaymentStatus,
-  TakenOutcome,
-  Unit,
-} from '@baylet/types'
+import type { BookingStatus, CancelCause, PaymentMethod, PaymentStatus, TakenOutcome, Unit } from '@baylet/types'
 import { sql } from 'drizzle-orm'
-import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from './accounts'
 import { instant, money } from './columns'
 
@@ -123,38 +115,8 @@ export const requestKeys = pgTable(
     key: text().notNull(),
     bodyHash: text().notNull(),
     /** What the request made or changed. */
-    bookingIds: uuid().array().notNull(),
+    resultIds: uuid().array().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] }), index('request_keys_by_age').on(table.createdAt)],
 )
-
-export const notifications = pgTable(
-  'notifications',
-  {
-    serial: bigint({ mode: 'number' }).primaryKey().generatedByDefaultAsIdentity(),
-    id: uuid().notNull().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    kind: text().$type<NotificationKind>().notNull(),
-    bookingId: uuid()
-      .notNull()
-      .references(() => bookings.id, { onDelete: 'cascade' }),
-    /** The booking's end when this was written. If it has moved since, a reminder of it no longer holds. */
-    endAt: instant().notNull(),
-    amount: money(),
-    read: boolean().notNull().default(false),
-    createdAt: instant().notNull(),
-  },
-  (table) => [
-    index('notifications_by_user').on(table.userId, table.serial),
-    index('unread_notifications')
-      .on(table.userId)
-      .where(sql`not read`),
-    index('notifications_by_booking').on(table.bookingId),
-  ],
-)
-
-/** Notifications whose mail is yet to be queued. Queueing sends a NOTIFY, and transactions that do so commit one by one. */
-export const outbox = pgTable('outbox', { serial: bigint({ mode: 'number' }).primaryKey() })

@@ -42,7 +42,7 @@ export const payments = pgTable(
   ],
 )
 
-/** Bookings whose hold ended unpaid, about which the provider is asked again in case money comes late. */
+/** Bookings about which the provider is asked again in case money comes late. */
 export const paymentWatches = pgTable(
   'payment_watches',
   {

@@ -1,4 +1,4 @@
-import { allows } from '@baylet/rules'
+import { allows, driverMayCancel } from '@baylet/rules'
 import type { RefusalCode } from '@baylet/types'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
@@ -44,7 +44,7 @@ export const cancelRest: Handler<'cancelRest'> = (call) =>
 
     const spotIds = (await Booking.listLiveOf(tx, { driverId: userId })).filter(inRest).map((booking) => booking.spotId)
     const rest = (await liveOnSpots(tx, spotIds, now)).filter(
-      (booking) => inRest(booking) && (allows(booking, 'release', now) || allows(booking, 'cancel', now)),
+      (booking) => inRest(booking) && driverMayCancel(booking, now),
     )
     await saveChanges(tx, await Promise.all(rest.map((booking) => withdraw(tx, booking, now))), now)
     return onlyPage(await BookingList.listByIds(tx, { ids: rest.map((booking) => booking.id) }))

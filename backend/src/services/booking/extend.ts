@@ -7,9 +7,9 @@ import * as Extension from '../../models/booking/Extension'
 import * as Surroundings from '../../models/booking/Surroundings'
 import type { Transaction } from '../../models/database'
 import { found, invalidField, Refusal } from '../../refusal'
+import { atMostOnce, type Work } from '../idempotency'
 import { changeBooking, lockOwnBooking } from './access'
 import { NO_EXTENSION, requireEvent, saveChanges, transition } from './changes'
-import { atMostOnce, type Work } from './idempotency'
 import { chargeStatus, checkUnpaidAtOnce } from './unpaid'
 
 /** What changes when an extension takes effect. It is priced at the booked rate. */
@@ -57,7 +57,7 @@ const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<Work> => 
     paymentStatus,
     createdAt: toIso(now),
   })
-  return { bookingIds: [booking.id], writing: saveChanges(tx, [transition(booking, 'extend', now, values)], now) }
+  return { resultIds: [booking.id], writing: saveChanges(tx, [transition(booking, 'extend', now, values)], now) }
 }
 
 export const extend: Handler<'extend'> = (call) =>

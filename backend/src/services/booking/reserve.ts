@@ -9,8 +9,8 @@ import * as Notification from '../../models/booking/Notification'
 import type { Transaction } from '../../models/database'
 import * as Spot from '../../models/listing/Spot'
 import { found, Refusal } from '../../refusal'
+import { atMostOnce, type Work } from '../idempotency'
 import { NO_EXTENSION, toBoth } from './changes'
-import { atMostOnce, type Work } from './idempotency'
 import { settleSpots } from './settle'
 import { chargeStatus, checkUnpaid } from './unpaid'
 
@@ -74,7 +74,9 @@ export const placeOrder = async (
   }
   const totalPrice = priceOf(spot, unit, quantity)
   const paymentStatus = chargeStatus(call, paymentMethod, totalPrice)
-  checkUnpaid(call, unpaid, stays)
+  if (paymentStatus !== 'paid') {
+    checkUnpaid(call, unpaid, stays)
+  }
 
   const status = paymentStatus === 'pending' ? 'pending_payment' : 'confirmed'
   const createdAt = toIso(now)
@@ -114,7 +116,7 @@ export const placeOrder = async (
       createdAt,
     ),
   ])
-  return { bookingIds: bookings.map((booking) => booking.id), writing }
+  return { resultIds: bookings.map((booking) => booking.id), writing }
 }
 
 export const reserve: Handler<'reserve'> = (call) =>

@@ -7,7 +7,7 @@ import * as Claim from '../../models/booking/Claim'
 import * as Spot from '../../models/listing/Spot'
 import { onlyPage } from '../../models/paging'
 import { found, Refusal } from '../../refusal'
-import { atMostOnce } from './idempotency'
+import { atMostOnce } from '../idempotency'
 import { placeOrder } from './reserve'
 
 export const previewSeries: Handler<'previewSeries'> = async ({

@@ -6,7 +6,7 @@ import * as Surroundings from '../../models/booking/Surroundings'
 import * as Search from '../../models/listing/Search'
 import * as Spot from '../../models/listing/Spot'
 import { found, Refusal } from '../../refusal'
-import { likeSpot, parkedBy } from '../listing/wanted'
+import { likeSpot } from '../listing/wanted'
 import { changeBooking, findOwnBooking, lockOwnBooking } from './access'
 import { blockOnce } from './blocks'
 import { withdrawalNotices } from './cancel'
@@ -34,8 +34,7 @@ export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
       end: Date.parse(booking.extensionEndAt ?? booking.endAt),
     }
     const free = await Search.cheapestFree(tx, {
-      ...likeSpot(taken, booking.unit, rest),
-      parkedBy: parkedBy(now),
+      ...likeSpot(taken, booking.unit, rest, now),
       maxRate: overdue ? null : Math.max(booking.rate, rateOf(taken, booking.unit)),
     })
 

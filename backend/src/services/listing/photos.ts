@@ -1,5 +1,5 @@
 import { toIso } from '@baylet/rules'
-import { fillPath, routes, type Spot as SpotReply } from '@baylet/types'
+import { fillPath, MAX_PHOTO_SIDE, routes, type Spot as SpotReply } from '@baylet/types'
 import { nanoid } from 'nanoid'
 import sharp from 'sharp'
 import type { Call, Handler } from '../../call'
@@ -8,7 +8,6 @@ import * as Spot from '../../models/listing/Spot'
 import { Refusal } from '../../refusal'
 import { withOwnSpot } from './spots'
 
-const MAX_SIDE = 1280
 const MAX_PIXELS = 64_000_000
 
 // Each upload is read once, and only the decoders of photo formats should ever see one.
@@ -16,11 +15,11 @@ sharp.cache(false)
 sharp.block({ operation: ['VipsForeignLoad'] })
 sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] })
 
-/** Upright, at most `MAX_SIDE` across, and without metadata, which sharp drops unless asked to keep it. */
+/** Upright, at most `MAX_PHOTO_SIDE` across, and without metadata, which sharp drops unless asked to keep it. */
 const reencode = async (upload: Buffer): Promise<Buffer> => {
   try {
     return await sharp(upload, { autoOrient: true, limitInputPixels: MAX_PIXELS, failOn: 'error' })
-      .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#fff' })
       // Optimal coding saves 3% of the bytes, and holds the whole image in memory for it.
       .jpeg({ quality: 80, optimiseCoding: false })

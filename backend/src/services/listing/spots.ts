@@ -61,34 +61,42 @@ export const addSpots: Handler<'addSpots'> = async (call) => {
   return onlyPage(await insertAll(call, shared, labels, 'firstLabel'))
 }
 
-/** Runs `work` with the caller's spot locked. */
+/** Runs `work` with the caller's spot locked, after the zone that it may move to. */
 export const withOwnSpot = <Result>(
   { db, userId, params }: SignedIn & { params: { id: string } },
   work: (tx: Transaction, spot: Spot.SpotTerms) => Promise<Result>,
+  targetZoneId?: string,
 ): Promise<Result> =>
   transaction(db, async (tx) => {
+    if (targetZoneId) {
+      await Zone.lock(tx, { id: targetZoneId })
+    }
     const [, spot] = await Promise.all([Spot.lock(tx, { ids: [params.id] }), Spot.readTerms(tx, params)])
     return work(tx, owned(spot, userId))
   })
 
 export const editSpot: Handler<'editSpot'> = (call) =>
-  withOwnSpot(call, async (tx, { id, zoneId, label }) => {
-    const { body, now } = call
-    if (body.zoneId && body.zoneId !== zoneId) {
-      const { timeZone } = owned(await Zone.lock(tx, { id: body.zoneId }), call.userId)
-      if ((await liveOnSpots(tx, [id], now)).length > 0) {
-        throw new Refusal('cannot_move_booked', { field: 'zoneId' })
+  withOwnSpot(
+    call,
+    async (tx, { id, zoneId, label }) => {
+      const { body, now } = call
+      if (body.zoneId && body.zoneId !== zoneId) {
+        const { timeZone } = owned(await Zone.lock(tx, { id: body.zoneId }), call.userId)
+        if ((await liveOnSpots(tx, [id], now)).length > 0) {
+          throw new Refusal('cannot_move_booked', { field: 'zoneId' })
+        }
+        await Block.followSpot(tx, id, body.zoneId)
+        await keepBlocksLocal(tx, body.zoneId, timeZone, now)
       }
-      await Block.followSpot(tx, id, body.zoneId)
-      await keepBlocksLocal(tx, body.zoneId, timeZone, now)
-    }
-    const [spot] = await Spot.update(tx, [id], { ...body, updatedAt: toIso(now) }).catch((error) => {
-      throw databaseErrorOf(error)?.constraint === 'one_label_per_zone'
-        ? labelTaken('label', [body.label ?? label])
-        : error
-    })
-    return spot
-  })
+      const [spot] = await Spot.update(tx, [id], { ...body, updatedAt: toIso(now) }).catch((error) => {
+        throw databaseErrorOf(error)?.constraint === 'one_label_per_zone'
+          ? labelTaken('label', [body.label ?? label])
+          : error
+      })
+      return spot
+    },
+    call.body.zoneId,
+  )
 
 export const editSpots: Handler<'editSpots'> = ({ db, userId, body: { ids, ...values }, now }) =>
   transaction(db, async (tx) => {

@@ -41,15 +41,24 @@ export const wishOf = ({ from, to, unit, type, size, maxPrice }: Query<'findBest
 }
 
 /** The claim of any car that is checked in starts before this. */
-export const parkedBy = (now: number): string => toIso(now + CHECK_IN_LEAD + 1)
+const parkedBy = (now: number): string => toIso(now + CHECK_IN_LEAD + 1)
+
+/** A spot that we choose for a driver who is about to arrive must also have no car in it, overdue or early. */
+export const emptyOnArrival = (stay: Range | null, now: number): string | null =>
+  stay && stay.start > now + CHECK_IN_LEAD ? null : parkedBy(now)
 
 /** Another spot of the zone, of the same type and at least the same size. */
-export const likeSpot = (spot: SpotTerms, unit: Unit, stay: Range): Wanted & { zoneId: string; exceptId: string } => ({
+export const likeSpot = (
+  spot: SpotTerms,
+  unit: Unit,
+  stay: Range,
+  now: number,
+): Wanted & { zoneId: string; exceptId: string } => ({
   zoneId: spot.zoneId,
   exceptId: spot.id,
   from: toIso(stay.start),
   to: toIso(stay.end),
-  parkedBy: null,
+  parkedBy: emptyOnArrival(stay, now),
   type: spot.type,
   sizes: SPOT_SIZES.slice(SPOT_SIZES.indexOf(spot.size)),
   byDay: unit === 'day',

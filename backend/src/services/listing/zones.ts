@@ -1,7 +1,6 @@
 import { toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
 import { timeZoneAt } from '../../geocoding/timeZoneAt'
-import * as User from '../../models/account/User'
 import type { BookingRow } from '../../models/booking/Booking'
 import { transaction, type Transaction } from '../../models/database'
 import * as Spot from '../../models/listing/Spot'
@@ -10,22 +9,27 @@ import { found, owned, Refusal } from '../../refusal'
 import { keepBlocksLocal } from '../booking/blocks'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
+import { atMostOnce } from '../idempotency'
 
 const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise<BookingRow[]> =>
   liveOnSpots(tx, await Spot.lockInZones(tx, [zoneId]), now)
 
-export const addZone: Handler<'addZone'> = ({ db, settings, userId, body, now }) =>
-  transaction(db, async (tx) => {
-    await User.lock(tx, { id: userId })
-    return Zone.insert(tx, {
-      ...body,
-      ownerId: userId,
-      timeZone: timeZoneAt(body),
-      currency: settings.CURRENCY,
-      createdAt: toIso(now),
-      updatedAt: toIso(now),
-    })
-  })
+export const addZone: Handler<'addZone'> = (call) => {
+  const { settings, userId, body, now } = call
+  const values = {
+    ...body,
+    ownerId: userId,
+    timeZone: timeZoneAt(body),
+    currency: settings.CURRENCY,
+    createdAt: toIso(now),
+    updatedAt: toIso(now),
+  }
+  return atMostOnce(
+    call,
+    async (tx) => ({ resultIds: [await Zone.insert(tx, values)] }),
+    async (db, [id]) => found(await Zone.read(db, { id })),
+  )
+}
 
 export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now }) =>
   transaction(db, async (tx) => {

@@ -94,7 +94,11 @@ export const checkProvider = async (runtime: Runtime, bookingId: string): Promis
       // Once a deleted booking's watch has ended its references are forgotten, and money counted would look new.
       if (booking || (await PaymentWatch.lock(tx, bookingId))) {
         const { change } = await reconcile(tx, bookingId, booking, payments, now)
-        await saveChanges(tx, change ? [change] : [], now)
+        if (change) {
+          await saveChanges(tx, [change], now)
+          // An app that died after paying may be paying again at this moment.
+          await PaymentWatch.start(tx, [bookingId], now)
+        }
       }
     })
   }
@@ -112,9 +116,13 @@ const fail = (booking: Booking.BookingRow, payment: ProviderPayment, now: number
 export const reportPayment: Handler<'reportPayment'> = async (call) => {
   const { now, body } = call
   const keys = await findOwnBooking(call.db, call, 'driver')
+  if (!call.wallet) {
+    throw new Refusal('wallet_unavailable')
+  }
   const payments = await askProvider(call, keys.id)
   if (!payments) {
-    throw new Refusal(call.wallet ? 'wallet_down' : 'wallet_unavailable')
+    await transaction(call.db, async (tx) => (await Booking.lock(tx, keys)) && PaymentWatch.start(tx, [keys.id], now))
+    throw new Refusal('wallet_down')
   }
   const reported = payments.find((payment) => payment.providerRef === body.providerRef)
   if (!reported) {

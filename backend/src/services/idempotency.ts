@@ -1,37 +1,37 @@
 import { hash } from 'node:crypto'
 import { toIso } from '@baylet/rules'
-import type { SignedIn } from '../../call'
-import * as User from '../../models/account/User'
-import * as RequestKey from '../../models/booking/RequestKey'
-import { type Db, isPassingTrouble, transaction, type Transaction } from '../../models/database'
-import { Refusal } from '../../refusal'
+import type { SignedIn } from '../call'
+import * as User from '../models/account/User'
+import * as RequestKey from '../models/booking/RequestKey'
+import { type Db, isPassingTrouble, transaction, type Transaction } from '../models/database'
+import { Refusal } from '../refusal'
 
 const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url')
 
 export interface Work {
   /** What was made or changed. */
-  bookingIds: string[]
+  resultIds: string[]
   /** The last statements, sent and not awaited, so that the reply is read in the same round trip. */
-  writing: Promise<unknown>
+  writing?: Promise<unknown>
 }
 
 /**
  * Commits `work` unless a request with the same Idempotency-Key has succeeded. Either way the answer is `reply` of
- * its bookings as they are now.
+ * its results as they are now.
  */
 export const atMostOnce = <Reply>(
   { db, request, userId, now, params, body }: SignedIn & { params: object; body: object },
   work: (tx: Transaction) => Promise<Work>,
-  reply: (db: Db, bookingIds: string[]) => Promise<Reply>,
+  reply: (db: Db, resultIds: string[]) => Promise<Reply>,
 ): Promise<Reply> => {
   const given = request.headers['idempotency-key']
   const keyed = given && { userId, key: fingerprint([request.route.path, params, given]), bodyHash: fingerprint(body) }
 
   const attempt = async (tx: Transaction): Promise<Reply> => {
-    const [, { bookingIds, writing }] = await Promise.all([User.lock(tx, { id: userId }), work(tx)])
-    const storing = keyed && RequestKey.insert(tx, { bookingIds, createdAt: toIso(now), ...keyed })
+    const [, { resultIds, writing }] = await Promise.all([User.lock(tx, { id: userId }), work(tx)])
+    const storing = keyed && RequestKey.insert(tx, { resultIds, createdAt: toIso(now), ...keyed })
     // A write that fails takes the statements behind it along, and its error is the one to tell.
-    const [answer] = await Promise.all([reply(tx, bookingIds), storing, writing]).finally(() => writing)
+    const [answer] = await Promise.all([reply(tx, resultIds), storing, writing]).finally(() => writing)
     return answer
   }
 
@@ -44,6 +44,6 @@ export const atMostOnce = <Reply>(
     if (earlier.bodyHash !== keyed.bodyHash) {
       throw new Refusal('idempotency_mismatch')
     }
-    return reply(db, earlier.bookingIds)
+    return reply(db, earlier.resultIds)
   })
 }

@@ -1,0 +1,78 @@
+import type { RouteName } from '@baylet/types'
+import type { Handler } from '../call'
+import * as accountController from '../controllers/accountController'
+import * as authController from '../controllers/authController'
+import * as bookingController from '../controllers/bookingController'
+import * as deletionPageController from '../controllers/deletionPageController'
+import * as hostingController from '../controllers/hostingController'
+import * as inboxController from '../controllers/inboxController'
+import * as searchController from '../controllers/searchController'
+import * as spotController from '../controllers/spotController'
+import * as vehicleController from '../controllers/vehicleController'
+import * as zoneController from '../controllers/zoneController'
+import * as Deployment from '../models/Deployment'
+import { editMe } from '../services/account/profile'
+import { removeVehicle } from '../services/account/removeVehicle'
+import { checkIn, checkOut } from '../services/booking/attend'
+import { blockSpot, blockZone, removeBlock, removeBlockDate } from '../services/booking/blocks'
+import { cancel, cancelAsHost, cancelRest } from '../services/booking/cancel'
+import { changeVehicle } from '../services/booking/changeVehicle'
+import { dropExtension, extend } from '../services/booking/extend'
+import { reserve } from '../services/booking/reserve'
+import { previewSeries, reserveSeries } from '../services/booking/series'
+import { acceptTakenRefund, reportSpotTaken } from '../services/booking/spotTaken'
+import { removePhoto } from '../services/listing/photos'
+import { addSpot, addSpots, editSpot, editSpots, removeSpot } from '../services/listing/spots'
+import { addZone, editZone, removeZone } from '../services/listing/zones'
+import { markCash } from '../services/money/cash'
+import { readEarnings } from '../services/money/earnings'
+import { reportPayment } from '../services/money/reconcile'
+
+/** By route name. A route that is one transaction goes straight to its service. */
+export const handlers: { [Name in RouteName]: Handler<Name> } = {
+  ...accountController,
+  ...authController,
+  ...bookingController,
+  ...deletionPageController,
+  ...hostingController,
+  ...inboxController,
+  ...searchController,
+  ...spotController,
+  ...vehicleController,
+  ...zoneController,
+  acceptTakenRefund,
+  addSpot,
+  addSpots,
+  addZone,
+  blockSpot,
+  blockZone,
+  cancel,
+  cancelAsHost,
+  cancelRest,
+  changeVehicle,
+  checkIn,
+  checkOut,
+  dropExtension,
+  editMe,
+  editSpot,
+  editSpots,
+  editZone,
+  extend,
+  markCash,
+  previewSeries,
+  readEarnings,
+  removeBlock,
+  removeBlockDate,
+  removePhoto,
+  removeSpot,
+  removeVehicle,
+  removeZone,
+  reportPayment,
+  reportSpotTaken,
+  reserve,
+  reserveSeries,
+  health: async ({ db, settings }) => {
+    await Deployment.ping(db)
+    return { status: 'ok', currency: settings.CURRENCY }
+  },
+}
