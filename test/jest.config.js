@@ -35,6 +35,8 @@ const onPhone = (platform) => {
     setupFilesAfterEnv: [
       '<rootDir>/test/mobile/support/hermesIntl.ts',
       '<rootDir>/test/mobile/support/nativeModules.ts',
+      '<rootDir>/test/mobile/support/device.ts',
+      '<rootDir>/test/mobile/support/notifee.ts',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@baylet/rules'
 import { at, expectRefusal, setScene, WALLET } from '../booking/scene'
 
-const scene = setScene()
+const scene = setScene({ LOG_LEVEL: 'silent' })
 
 let hold
 
