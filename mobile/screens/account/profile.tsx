@@ -12,7 +12,6 @@ import Screen from '@/components/layout/Screen'
 import Card from '@/components/ui/Card'
 import IconButton from '@/components/ui/IconButton'
 import MenuRow from '@/components/ui/MenuRow'
-import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
@@ -61,9 +60,13 @@ const ProfileScreen = (): ReactNode => {
             <IconButton needsServer icon="edit" label={t('account.editName')} onPress={() => setRenaming(true)} />
           </Row>
           {!user.emailConfirmed && <ConfirmEmail email={user.email} />}
-          <MenuRow opens icon="notifications-none" label={t('inbox.title')} onPress={() => navigate('Notifications')}>
-            {unread > 0 && <Pill tone="due" label={t('inbox.unread', { count: unread })} />}
-          </MenuRow>
+          <MenuRow
+            opens
+            icon="notifications-none"
+            label={t('inbox.title')}
+            detail={unread > 0 ? t('inbox.unread', { count: unread }) : undefined}
+            onPress={() => navigate('Notifications')}
+          />
         </Card>
         <Card flush title={t('profile.driving')}>
           <MenuRow opens icon="event-note" label={t('bookings.title')} onPress={() => navigate('MyBookings')} />

@@ -1,9 +1,11 @@
 import type { Zone } from '@baylet/types'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
 import Card from '@/components/ui/Card'
 import MenuRow from '@/components/ui/MenuRow'
+import { SIZES } from '@/config/theme.config'
 import { useOwn } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -31,6 +33,7 @@ const SavedZonesScreen = ({ navigation }: ScreenProps<'SavedZones'>): ReactNode 
             <MenuRow
               opens
               icon="favorite"
+              style={styles.row}
               label={zone.name}
               detail={`${zone.address}\n${format.openingHours(zone)}`}
               onPress={() => open(zone)}
@@ -41,5 +44,7 @@ const SavedZonesScreen = ({ navigation }: ScreenProps<'SavedZones'>): ReactNode 
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: SIZES.inset } })
 
 export default SavedZonesScreen
