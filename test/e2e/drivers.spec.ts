@@ -248,9 +248,18 @@ test('a repeated booking shows clashes and the total, is paid after one confirma
 
   await tap(page, 'Confirm')
   await sees(page, '4 of 4 booked')
+
+  // The refunds are done before the reply arrives, so their news comes right behind the confirmation.
+  await page.route('**/cancel-rest', async (route) => {
+    const response = await route.fetch()
+    await expect
+      .poll(async () => (await town.bookings()).filter(({ paymentStatus }) => paymentStatus === 'refunded'))
+      .toHaveLength(2)
+    await route.fulfill({ response })
+  })
   await tap(page, 'Done', /Thu, Mar 6/, 'Cancel the rest of the series', 'Yes, cancel')
 
-  await sees(page, '2 bookings cancelled')
+  await sees(page, 'Refunded', '2 bookings cancelled', '$2.00 for Lake Street Garage, spot A1 has been refunded.')
   expect((await town.bookings()).map(({ status }) => status)).toEqual([
     'cancelled',
     'cancelled',

@@ -1,10 +1,11 @@
 import { PortalProvider } from '@gorhom/portal'
-import { type ComponentProps, type ReactNode, useState } from 'react'
+import { type ComponentProps, type ReactNode, useEffect, useState } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 import { SIZES } from '@/config/theme.config'
 import { ConfirmContext, type Question } from '@/context/ConfirmContext'
 import { SheetContext } from '@/context/SheetContext'
+import * as ToastService from '@/services/ToastService'
 import ConfirmSheet from './ConfirmSheet'
 import Layer from './Layer'
 import ToastCard from './ToastCard'
@@ -17,6 +18,8 @@ const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => {
   const sheets = useState<string[]>([])
   const [question, setQuestion] = useState<Question | null>(null)
   const { top } = useSafeAreaInsets()
+  // A toast that went with an earlier host, as after a crash, never reported that it hid.
+  useEffect(() => ToastService.advance(), [])
   return (
     <SheetContext value={sheets}>
       <ConfirmContext value={setQuestion}>
