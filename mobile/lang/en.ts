@@ -343,6 +343,7 @@ export const en = {
     restDone: { one: '%{count} booking cancelled', other: '%{count} bookings cancelled' },
     asHost: 'The driver is sent your reason. A wallet payment is refunded in full; any cash you took, you hand back.',
     reason: 'Reason',
+    byYou: 'You cancelled this booking.',
     because: '“%{cancelReason}”',
   },
   cause: {

@@ -344,6 +344,7 @@ export const es: typeof en = {
     restDone: { one: '%{count} reserva cancelada', other: '%{count} reservas canceladas' },
     asHost: 'El conductor recibirá tu motivo. Un pago con monedero se reembolsa entero; el efectivo lo devuelves tú.',
     reason: 'Motivo',
+    byYou: 'Cancelaste esta reserva.',
     because: '«%{cancelReason}»',
   },
   cause: {

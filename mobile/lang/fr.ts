@@ -348,6 +348,7 @@ export const fr: typeof en = {
     asHost:
       'Le conducteur reçoit votre motif. Un paiement par portefeuille est remboursé en entier. Les espèces reçues sont à rendre.',
     reason: 'Motif',
+    byYou: 'Vous avez annulé cette réservation.',
     because: '« %{cancelReason} »',
   },
   cause: {

@@ -3,13 +3,18 @@ import Notice from '@/components/ui/Notice'
 import type { KnownBooking } from '@/hooks/booking/useBooking'
 import { t } from '@/lang/i18n'
 
-const CancelNotice = ({ booking: { cancelCause, cancelReason } }: { booking: KnownBooking }): ReactNode =>
-  cancelCause && (
-    <Notice
-      tone="cancelled"
-      icon="info"
-      text={t(`cause.${cancelCause}`) + (cancelReason ? `\n${t('cancel.because', { cancelReason })}` : '')}
-    />
-  )
+interface CancelNoticeProps {
+  booking: KnownBooking
+  toDriver?: boolean
+}
+
+const CancelNotice = ({ booking: { cancelCause, cancelReason }, toDriver }: CancelNoticeProps): ReactNode => {
+  if (!cancelCause) {
+    return null
+  }
+  const cause = toDriver && cancelCause === 'driver' ? t('cancel.byYou') : t(`cause.${cancelCause}`)
+  const reason = cancelReason ? `\n${t('cancel.because', { cancelReason })}` : ''
+  return <Notice tone="cancelled" icon="info" text={cause + reason} />
+}
 
 export default CancelNotice

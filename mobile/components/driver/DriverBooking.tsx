@@ -70,7 +70,7 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
   return (
     <>
       <Column ref={column} reload={reload}>
-        <CancelNotice booking={booking} />
+        <CancelNotice booking={booking} toDriver />
         <BookingNotices booking={booking} now={now} onPay={() => show('payment')} onTaken={askTaken}>
           <Pass booking={booking} now={now}>
             {live && typeof lat === 'number' && typeof lng === 'number' && (
