@@ -53,7 +53,7 @@ const PickerField = ({ label, text, icon, grow, small, error, hint, onPress }: P
 
 const styles = StyleSheet.create({
   filter: { minHeight: SIZES.target, paddingLeft: 12, paddingRight: 8, borderWidth: 1, borderRadius: RADII.control },
-  value: { paddingLeft: 14, paddingVertical: 12 },
+  value: { marginLeft: 14, marginVertical: 12 },
 })
 
 export default PickerField
