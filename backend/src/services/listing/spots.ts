@@ -1,5 +1,6 @@
 import { labelRange, QR_ALPHABET, QR_SECRET_LENGTH, toIso } from '@baylet/rules'
 import { type Body, MAX_SPOTS_AT_ONCE, type Spot as SpotReply } from '@baylet/types'
+import { Semaphore } from 'async-mutex'
 import { customAlphabet } from 'nanoid'
 import type { Handler, SignedIn } from '../../call'
 import * as Block from '../../models/booking/Block'
@@ -13,6 +14,9 @@ import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
 
 export const randomQrSecret = customAlphabet(QR_ALPHABET, QR_SECRET_LENGTH)
+
+/** Each holds a connection and a megabyte of rows, and two keep the thread busy. */
+const bulkWrites = new Semaphore(2)
 
 const labelTaken = (field: string, labels: string[]): Refusal =>
   new Refusal('label_taken', {
@@ -58,7 +62,7 @@ export const addSpots: Handler<'addSpots'> = async (call) => {
   if (typeof labels === 'string') {
     throw invalidField('lastLabel', labels, MAX_SPOTS_AT_ONCE)
   }
-  return onlyPage(await insertAll(call, shared, labels, 'firstLabel'))
+  return onlyPage(await bulkWrites.runExclusive(() => insertAll(call, shared, labels, 'firstLabel')))
 }
 
 /** Runs `work` with the caller's spot locked, after the zone that it may move to. */
@@ -99,11 +103,13 @@ export const editSpot: Handler<'editSpot'> = (call) =>
   )
 
 export const editSpots: Handler<'editSpots'> = ({ db, userId, body: { ids, ...values }, now }) =>
-  transaction(db, async (tx) => {
-    const own = (await Spot.lock(tx, { ids })).filter((spot) => spot.ownerId === userId)
-    found(own.length === new Set(ids).size)
-    return onlyPage(await Spot.update(tx, ids, { ...values, updatedAt: toIso(now) }))
-  })
+  bulkWrites.runExclusive(() =>
+    transaction(db, async (tx) => {
+      const own = (await Spot.lock(tx, { ids })).filter((spot) => spot.ownerId === userId)
+      found(own.length === new Set(ids).size)
+      return onlyPage(await Spot.update(tx, ids, { ...values, updatedAt: toIso(now) }))
+    }),
+  )
 
 export const removeSpot: Handler<'removeSpot'> = (call) =>
   withOwnSpot(call, async (tx, spot) => {
