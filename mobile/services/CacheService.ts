@@ -2,10 +2,17 @@ import { DAY } from '@baylet/rules'
 import { type RouteName, routes } from '@baylet/types'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client'
+import type { Query } from '@tanstack/react-query'
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client'
 import { queryClient } from './queryClient'
 
 const KEEP_MS = 14 * DAY
+/** Saving writes the whole cache, so it waits until what has changed is drawn. */
+const SAVE_AFTER_MS = 500
 
 /** What stays readable offline, and how many replies of each kind. Nothing else is ever written to the phone. */
 const SAVED: Partial<Record<RouteName, number>> = {
@@ -53,26 +60,43 @@ const trimmed = (client: PersistedClient): PersistedClient => {
   return { ...client, clientState: { queries, mutations: [] } }
 }
 
+const isSaved = ({ queryKey }: Query): boolean => String(queryKey[0]) in SAVED
+
+const store = {
+  queryClient,
+  maxAge: KEEP_MS,
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'baylet.cache',
+    throttleTime: 0,
+    serialize: (client) => JSON.stringify(trimmed(client)),
+  }),
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query: Query): boolean => isSaved(query) && query.state.data !== undefined,
+  },
+}
+
+let nextSave: ReturnType<typeof setTimeout> | undefined
+
+const save = (): void => {
+  clearTimeout(nextSave)
+  nextSave = undefined
+  void persistQueryClientSave(store)
+}
+
 /** Fills the cache from the phone's storage, and keeps saving it there. */
 export const restore = async (): Promise<void> => {
   for (const name of Object.keys(SAVED)) {
     queryClient.setQueryDefaults([name], { gcTime: KEEP_MS })
   }
-  const [, restored] = persistQueryClient({
-    queryClient,
-    maxAge: KEEP_MS,
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: 'baylet.cache',
-      throttleTime: 500,
-      serialize: (client) => JSON.stringify(trimmed(client)),
-    }),
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) => String(queryKey[0]) in SAVED && state.data !== undefined,
-    },
-  })
   // A cache that cannot be read has been discarded, and the app starts without it.
-  await restored.catch(() => {})
+  await persistQueryClientRestore(store).catch(() => {})
+  queryClient.getQueryCache().subscribe((event) => {
+    const changed = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')
+    if (changed && isSaved(event.query)) {
+      nextSave ??= setTimeout(save, SAVE_AFTER_MS)
+    }
+  })
 }
 
 const forget = (isPrivate: (name: RouteName) => boolean): void => {
@@ -83,6 +107,7 @@ const forget = (isPrivate: (name: RouteName) => boolean): void => {
     // `reset` goes back to what was restored from storage.
     query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' })
   }
+  save()
 }
 
 /** For signing out. */
