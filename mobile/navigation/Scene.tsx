@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react'
 import ErrorBoundary from '@/components/layout/ErrorBoundary'
 import { FocusContext } from '@/context/FocusContext'
 import { usePreferences } from '@/context/PreferencesContext'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
 
 /** Surrounds every screen: a fault stays inside it, and a new language draws it afresh. */
 const Scene = ({ children }: { children: ReactNode }): ReactElement => (
-  <FocusContext value={useIsFocused()}>
+  <FocusContext value={useAfterFrame(useIsFocused())}>
     <ErrorBoundary key={usePreferences().language}>{children}</ErrorBoundary>
   </FocusContext>
 )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { usePalette } from '@/context/PaletteContext'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useOnline } from '@/hooks/useOnline'
 import Header, { type HeaderProps } from './Header'
 import OfflineBanner from './OfflineBanner'
@@ -11,14 +12,16 @@ interface ScreenProps extends HeaderProps {
   children: ReactNode
 }
 
-const Screen = ({ updatedAt, children, ...header }: ScreenProps): ReactNode => {
+/** Its title bar is drawn first, so that it starts to slide in while the rest is laid out. */
+const Screen = ({ updatedAt, actions, children, ...header }: ScreenProps): ReactNode => {
   const online = useOnline()
+  const arrived = useAfterFrame(true, false)
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: usePalette().page }]}>
-      <Header {...header} />
+      <Header {...header} actions={arrived && actions} />
       {!online && <OfflineBanner updatedAt={updatedAt} />}
       <View role="main" style={styles.fill}>
-        {children}
+        {arrived && children}
       </View>
     </KeyboardAvoidingView>
   )

@@ -1,13 +1,4 @@
-import {
-  dayRange,
-  type OpeningHours,
-  overlaps,
-  type Range,
-  rangeOf,
-  type Stretch,
-  stretchesOf,
-  toIso,
-} from '@baylet/rules'
+import { dayRange, type OpeningHours, overlaps, type Range, type Stretch, stretchesOf } from '@baylet/rules'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Row from '@/components/ui/Row'
@@ -16,13 +7,13 @@ import Text from '@/components/ui/Text'
 import { usePalette } from '@/context/PaletteContext'
 import { useNow } from '@/hooks/useNow'
 import { useOnline } from '@/hooks/useOnline'
-import { useRead } from '@/hooks/useRead'
+import type { Loadable } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import HourRuler, { placeWithin } from './HourRuler'
 
 interface DayStripProps {
-  spotId: string
+  taken: Loadable<Range[]>
   hours: OpeningHours
   date: string
   /** Outlined on the bar. */
@@ -32,16 +23,12 @@ interface DayStripProps {
 const STATES = ['free', 'taken', 'closed'] as const
 
 /** The rest of a day's free, taken and closed hours: as a bar, and in words. */
-const DayStrip = ({ spotId, hours, date, stay }: DayStripProps): ReactNode => {
+const DayStrip = ({ taken: { data, error }, hours, date, stay }: DayStripProps): ReactNode => {
   const { tones, accent, border } = usePalette()
   const now = useNow()
   const online = useOnline()
   const day = dayRange(date, hours.timeZone)
-  const { data, error } = useRead('readAvailability', {
-    id: spotId,
-    query: { from: toIso(day.start), to: toIso(day.end) },
-  })
-  const stretches = data ? stretchesOf(hours, data.taken.map(rangeOf), { ...day, start: Math.max(day.start, now) }) : []
+  const stretches = data ? stretchesOf(hours, data, { ...day, start: Math.max(day.start, now) }) : []
   const colours = { free: tones.free.fill, taken: tones.expired.text, closed: tones.expired.fill }
 
   const inWords = ({ start, end }: Stretch): string => {

@@ -1,10 +1,11 @@
-import { daySaving, isClosedFor, localDate, type Range } from '@baylet/rules'
+import { dayRange, daySaving, isClosedFor, localDate, type Range } from '@baylet/rules'
 import type { SpotDetail } from '@baylet/types'
 import type { ReactNode } from 'react'
 import DayStrip from '@/components/listing/DayStrip'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
+import { useTakenTimes } from '@/hooks/booking/useTakenTimes'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Stay } from '@/types/stay'
@@ -20,6 +21,8 @@ interface WhenCardProps {
 
 const WhenCard = ({ spot, stay, range, children, onChange }: WhenCardProps): ReactNode => {
   const { zone } = spot
+  const date = localDate(range.start, zone.timeZone)
+  const taken = useTakenTimes(spot.id, dayRange(date, zone.timeZone))
   const saving = stay.unit === 'hour' ? daySaving(spot, stay.quantity) : 0
   return (
     <Card title={t('stay.when')}>
@@ -41,7 +44,7 @@ const WhenCard = ({ spot, stay, range, children, onChange }: WhenCardProps): Rea
           />
         </Notice>
       )}
-      <DayStrip spotId={spot.id} hours={zone} date={localDate(range.start, zone.timeZone)} stay={range} />
+      <DayStrip taken={taken} hours={zone} date={date} stay={range} />
       {children}
     </Card>
   )

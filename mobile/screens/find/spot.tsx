@@ -1,4 +1,4 @@
-import { localDate, shiftDate, START_HORIZON } from '@baylet/rules'
+import { dayRange, localDate, shiftDate, START_HORIZON } from '@baylet/rules'
 import { type ReactNode, useState } from 'react'
 import Stepper from '@/components/choice/Stepper'
 import Column from '@/components/layout/Column'
@@ -17,6 +17,7 @@ import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { useAuth } from '@/context/AuthContext'
 import { useSearch } from '@/context/SearchContext'
+import { useTakenTimes } from '@/hooks/booking/useTakenTimes'
 import { useNow } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
@@ -31,6 +32,10 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
   const now = useNow()
   const source = useRead('readSpot', { id })
   const [chosenDate, setChosenDate] = useState<string>()
+  const timeZone = source.data?.zone.timeZone ?? 'UTC'
+  const dateOf = (time: number): string => localDate(time, timeZone)
+  const date = chosenDate ?? dateOf(Math.max(now, StayService.toRange(stay ?? StayService.NEXT_HOUR, now).start))
+  const taken = useTakenTimes(id, source.data && dayRange(date, timeZone))
 
   return (
     <Screen
@@ -39,9 +44,6 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
     >
       <Loaded source={source}>
         {({ zone, ...spot }) => {
-          const dateOf = (time: number): string => localDate(time, zone.timeZone)
-          const date =
-            chosenDate ?? dateOf(Math.max(now, StayService.toRange(stay ?? StayService.NEXT_HOUR, now).start))
           const free = spot.status === 'free'
           return (
             <>
@@ -77,7 +79,7 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
                     atEnd={date >= dateOf(now + START_HORIZON)}
                     onStep={(step) => setChosenDate(shiftDate(date, step))}
                   />
-                  <DayStrip spotId={id} hours={zone} date={date} />
+                  <DayStrip taken={taken} hours={zone} date={date} />
                 </Card>
               </Column>
               <Footer>
