@@ -24,8 +24,8 @@ const METRES_PER_MILE = 1609.344
 const A_SUNDAY = Date.UTC(2023, 0, 1)
 
 const decimals = memoize(
-  (locale: string, digits: '1' | '2') =>
-    new Intl.NumberFormat(locale, { minimumFractionDigits: +digits, maximumFractionDigits: +digits }),
+  (locale: string, digits: number) =>
+    new Intl.NumberFormat(locale, { minimumFractionDigits: digits, maximumFractionDigits: digits }),
 )
 const percentages = memoize(
   (locale: string) => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 1 }),
@@ -72,7 +72,7 @@ export const openingHours = (hours: OpeningHours): string =>
 export const timeZoneNote = (timeZone: string, at: number): string | null =>
   offsetAt(at, timeZone) === -new Date(at).getTimezoneOffset() * MINUTE
     ? null
-    : t('time.zoneNote', { place: cityOf(timeZone).replace(/_/g, ' ') })
+    : t('time.zoneNote', { place: cityOf(timeZone) })
 
 const labelled = (text: string, timeZone: string, at: number): string => {
   const note = timeZoneNote(timeZone, at)
@@ -100,7 +100,7 @@ export const duration = (milliseconds: number): string => {
 }
 
 export const distance = (metres: number): string => {
-  const tenths = decimals(voice.locale, '1')
+  const tenths = decimals(voice.locale, 1)
   if (voice.miles) {
     return metres < METRES_PER_MILE / 10
       ? `${Math.round(metres / 3.048) * 10} ft`
@@ -114,7 +114,7 @@ export const height = (centimetres: number): string => {
   const inches = Math.floor(centimetres / 2.54)
   return voice.miles
     ? `${Math.floor(inches / 12)}′ ${inches % 12}″`
-    : `${decimals(voice.locale, '2').format(centimetres / 100)} m`
+    : `${decimals(voice.locale, 2).format(centimetres / 100)} m`
 }
 
 /** Joins the facts that there are into one line. */

@@ -1,4 +1,4 @@
-import { fillTemplate, type KeysOf, type Locale, localeFor, type TemplateValues } from '@baylet/rules'
+import { fillTemplate, type KeysOf, type Locale, localeFor, memoize, type TemplateValues } from '@baylet/rules'
 import { type Language, LANGUAGES } from '@baylet/types'
 import { getLocales } from 'expo-localization'
 import { I18n } from 'i18n-js'
@@ -36,5 +36,8 @@ export const speak = (choice?: Language): void => {
   loadLocale?.(voice.locale)
 }
 
+const plainText = memoize((locale: Language, key: TextKey): string => i18n.t(key, { locale }))
+
 /** A `count` picks the singular or the plural. */
-export const t = (key: TextKey, values?: TemplateValues): string => i18n.t(key, values)
+export const t = (key: TextKey, values?: TemplateValues): string =>
+  values ? i18n.t(key, values) : plainText(voice.language, key)

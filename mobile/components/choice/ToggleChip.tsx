@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
 import Touchable, { type TouchableProps } from '@/components/ui/Touchable'
+import { edged, filled } from '@/config/paint.config'
 import { FONTS } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 
@@ -20,7 +21,7 @@ const ToggleChip = ({ label, icon, on, role = 'checkbox', style, ...rest }: Togg
       role={role}
       aria-checked={role === 'button' ? undefined : on}
       {...rest}
-      style={[styles.chip, { backgroundColor: on ? brand : card, borderColor: on ? brand : border }, style]}
+      style={[styles.chip, filled(on ? brand : card), edged(on ? brand : border), style]}
     >
       {icon && <Icon name={icon} size={18} ink={ink} />}
       <Text kind="detail" ink={ink} style={[styles.label, on && styles.on]}>

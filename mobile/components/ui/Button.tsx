@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { edged, filled } from '@/config/paint.config'
 import { type Ink, RADII, SIZES } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import Icon, { type IconName } from './Icon'
@@ -34,7 +35,7 @@ export interface ButtonProps extends TouchableProps {
 const Button = ({ label, icon, look = 'main', small, busy, grow, style, ...rest }: ButtonProps): ReactNode => {
   const palette = usePalette()
   const { ink, fill, edge }: Look = LOOKS[look]
-  const colours = { backgroundColor: fill && palette[fill], borderColor: edge ? palette[edge] : 'transparent' }
+  const colours = [fill && filled(palette[fill]), edged(edge ? palette[edge] : 'transparent')]
   return (
     <Touchable
       aria-label={label}

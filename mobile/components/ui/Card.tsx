@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { edged, filled } from '@/config/paint.config'
 import { RADII, SIZES } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import Text from './Text'
@@ -20,7 +21,8 @@ const Card = ({ title, flush, selected, style, children, onPress }: CardProps): 
   const look = [
     styles.card,
     !flush && styles.padded,
-    { backgroundColor: palette.card, borderColor: selected ? palette.accent : palette.border },
+    filled(palette.card),
+    edged(selected ? palette.accent : palette.border),
     style,
   ]
   if (onPress) {

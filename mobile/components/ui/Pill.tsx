@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { filled, inked } from '@/config/paint.config'
 import { RADII, type Tone } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import Text from './Text'
@@ -7,8 +8,8 @@ import Text from './Text'
 const Pill = ({ tone, label }: { tone: Tone; label: string }): ReactNode => {
   const { fill, text } = usePalette().tones[tone]
   return (
-    <View style={[styles.pill, { backgroundColor: fill }]}>
-      <Text kind="label" style={{ color: text }}>
+    <View style={[styles.pill, filled(fill)]}>
+      <Text kind="label" style={inked(text)}>
         {label}
       </Text>
     </View>

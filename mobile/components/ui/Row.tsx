@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
+import { spaced } from '@/config/paint.config'
 import { SIZES } from '@/config/theme.config'
 
 interface RowProps extends ViewProps {
@@ -14,7 +15,7 @@ interface RowProps extends ViewProps {
 const Row = ({ gap = SIZES.gap, wrap, spread, top, style, ...rest }: RowProps): ReactNode => (
   <View
     {...rest}
-    style={[styles.row, { gap }, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
+    style={[styles.row, spaced(gap), wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
   />
 )
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
+import { spaced } from '@/config/paint.config'
 import { SIZES } from '@/config/theme.config'
 
 interface StackProps extends ViewProps {
@@ -11,7 +12,7 @@ interface StackProps extends ViewProps {
 }
 
 const Stack = ({ gap = SIZES.gap, grow, end, style, ...rest }: StackProps): ReactNode => (
-  <View {...rest} style={[{ gap }, grow && styles.grow, end && styles.end, style]} />
+  <View {...rest} style={[spaced(gap), grow && styles.grow, end && styles.end, style]} />
 )
 
 const styles = StyleSheet.create({ grow: { flex: 1 }, end: { alignItems: 'flex-end' } })

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { inked } from '@/config/paint.config'
 import { type Ink, TYPE } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 
@@ -18,7 +19,7 @@ const Text = ({ kind = 'body', ink = 'text', level, centred, grow, style, ...res
     maxFontSizeMultiplier={2}
     {...(level && { role: 'heading', 'aria-level': level })}
     {...rest}
-    style={[styles[kind], { color: usePalette()[ink] }, centred && styles.centred, grow && styles.grow, style]}
+    style={[styles[kind], inked(usePalette()[ink]), centred && styles.centred, grow && styles.grow, style]}
   />
 )
 
