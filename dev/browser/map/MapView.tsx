@@ -1,7 +1,8 @@
 import { type LeafletMouseEvent, Map } from 'leaflet'
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import type { MapViewProps, Region } from '@/types/map'
 import { Marker } from './Marker'
+import { createPinLayer } from './pinLayer'
 import { createStreetLayer, MAP_COLOURS, MAX_ZOOM, STREET_BOUNDS } from './streetLayer'
 import { readRegion, showRegion } from './viewport'
 import 'leaflet/dist/leaflet.css'
@@ -22,11 +23,15 @@ export const MapView = ({
   const shownFocus = useRef<Region>(null)
   const [map, setMap] = useState<Map>()
   const [inTown, setInTown] = useState(true)
+  const pins = useMemo(() => map && createPinLayer(map), [map])
   const colours = MAP_COLOURS[dark ? 'dark' : 'light']
 
   const fit = useEffectEvent((target: Map) => {
     // A screen that lies under another has no size, so its move waits until it is back.
-    if (target.getContainer().clientHeight > 0) {
+    const inSight = target.getContainer().clientHeight > 0
+    // As on a phone, the screen does not wait for its map's pins.
+    requestAnimationFrame(() => target.getPane('markerPane')?.toggleAttribute('hidden', !inSight))
+    if (inSight) {
       target.invalidateSize()
       if (shownFocus.current !== focus) {
         shownFocus.current = focus
@@ -73,7 +78,7 @@ export const MapView = ({
   return (
     <div className="map" style={{ background: colours.land }}>
       <div ref={canvas} role="group" aria-label={label} />
-      {map && markers.map(({ key, ...marker }) => <Marker key={key} map={map} {...marker} />)}
+      {pins && markers.map(({ key, ...marker }) => <Marker key={key} layer={pins} {...marker} />)}
       <small style={{ bottom: insets.bottom }}>
         {inTown ? '© OpenStreetMap contributors © Mapbox' : 'The preview has streets for Chicago only'}
       </small>
