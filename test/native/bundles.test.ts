@@ -65,6 +65,10 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     )
   })
 
+  test('the release bundle has no CSS parser', () => {
+    expect(release[platform].sources.filter((source) => source.includes('/css-tree/'))).toEqual([])
+  })
+
   test("the release bundle holds the server's address, and no login or development route", () => {
     const logins = Object.values(LOGINS).flatMap((login) => Object.values(login))
     const developmentOnly = ['wallet/payments', 'notifee']
