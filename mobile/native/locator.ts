@@ -15,7 +15,13 @@ export const locator: Locator = {
     }
     return canAskAgain ? 'denied' : 'blocked'
   },
-  current: async () => toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })),
+  current: async (mayAsk) =>
+    toPosition(
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: mayAsk,
+      }),
+    ),
   lastKnown: async () => {
     const fix = await Location.getLastKnownPositionAsync({ maxAge: MAX_AGE })
     return fix && toPosition(fix)

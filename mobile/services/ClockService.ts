@@ -14,7 +14,7 @@ export const serverNow = (): number => toServerTime(Date.now())
 
 /** For a start without a connection. */
 export const restore = async (): Promise<void> => {
-  offset = Number(await AsyncStorage.getItem(KEY))
+  offset = Number(await AsyncStorage.getItem(KEY).catch(() => null))
 }
 
 /** The server read its clock some time between `sentAt` and now, so a slow reply alone moves nothing. */

@@ -12,8 +12,8 @@ const within = <Result>(limit: number, work: Promise<Result>): Promise<Result | 
     void work.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer))
   })
 
-/** Without asking for permission, which on Android would itself send the app to the background and back. */
-export const current = (locator: Locator): Promise<Position | null> => within(FIX_LIMIT_MS, locator.current())
+/** Without any question, which on Android would itself send the app to the background and back. */
+export const current = (locator: Locator): Promise<Position | null> => within(FIX_LIMIT_MS, locator.current(false))
 
 /** Once permission is settled, answers within ten seconds: with a fresh position, the last known one, or the reason. */
 export const locate = async (locator: Locator): Promise<Position | NoPosition> => {
@@ -21,7 +21,8 @@ export const locate = async (locator: Locator): Promise<Position | NoPosition> =
   if (permission !== 'granted') {
     return permission
   }
-  return (await current(locator)) ?? (await within(LAST_KNOWN_LIMIT_MS, locator.lastKnown())) ?? 'unavailable'
+  const fresh = await within(FIX_LIMIT_MS, locator.current(true))
+  return fresh ?? (await within(LAST_KNOWN_LIMIT_MS, locator.lastKnown())) ?? 'unavailable'
 }
 
 const METRES_PER_DEGREE = 111_200

@@ -12,7 +12,7 @@ export interface Preferences {
 }
 
 export const restore = async (): Promise<Preferences> => {
-  const preferences: Preferences = JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}')
+  const preferences: Preferences = JSON.parse((await AsyncStorage.getItem(KEY).catch(() => null)) ?? '{}')
   speak(preferences.language)
   return preferences
 }

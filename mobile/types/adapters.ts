@@ -13,8 +13,8 @@ export interface SecureStore {
 export interface Locator {
   /** Asks if it may. `blocked` means that only the phone's settings can change the answer. */
   requestPermission(): Promise<'granted' | 'denied' | 'blocked'>
-  /** May reject, or never settle. */
-  current(): Promise<Position>
+  /** May reject, or never settle. With `mayAsk`, Android offers to switch its location service on. */
+  current(mayAsk: boolean): Promise<Position>
   lastKnown(): Promise<Position | null>
 }
 

@@ -78,17 +78,18 @@ export const useMapView = (): MapView => {
   )
   useEffect(() => void locate(), [locate])
 
-  // Someone who comes back to the app from elsewhere wants the zones around them.
+  // Someone who comes back to the app from elsewhere, or from allowing location in Settings, wants the zones around them.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', async (state) => {
-      const found = state === 'active' && position && (await PositionService.current(locator))
+      const found = state === 'active' && locating !== true && (await PositionService.current(locator))
       if (found) {
         setPosition(found)
-        return PositionService.isBeyond(PAN_METRES, position, found) && searchAt(found, true)
+        const moved = position ? PositionService.isBeyond(PAN_METRES, position, found) : following.current
+        return moved && searchAt(found, true)
       }
     })
     return () => subscription.remove()
-  }, [locator, position, searchAt])
+  }, [locator, locating, position, searchAt])
 
   const recentre = (): void => {
     following.current = true

@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import PhoneFormData from 'react-native/Libraries/Network/FormData'
 import { locator } from '@/native/locator'
 import { secureStore } from '@/native/secureStore'
 import { toFormPart } from '@/native/toFormPart'
+import * as PositionService from '@/services/PositionService'
 import { device } from '../support/device'
 
 test.each([
@@ -22,6 +24,14 @@ test('the locator gives the current position, and the last known one if there is
   expect(await locator.lastKnown()).toEqual({ lat: -33.86, lng: 151.2 })
 })
 
+test('only a position that the user asked for may bring up a question', async () => {
+  await PositionService.locate(locator)
+  expect(device.fixOptions).toMatchObject({ mayShowUserSettingsDialog: true })
+
+  await PositionService.current(locator)
+  expect(device.fixOptions).toMatchObject({ mayShowUserSettingsDialog: false })
+})
+
 test('the secure store keeps a value in the keychain until it is removed', async () => {
   await secureStore.write('baylet.session', 'secret')
   expect([...device.keychain]).toEqual([['baylet.session', 'secret']])
@@ -29,6 +39,14 @@ test('the secure store keeps a value in the keychain until it is removed', async
 
   await secureStore.remove('baylet.session')
   expect(await secureStore.read('baylet.session')).toBeNull()
+})
+
+test('what an earlier install left in the keychain is deleted, not read', async () => {
+  await secureStore.write('baylet.session', 'secret')
+  await AsyncStorage.clear()
+
+  expect(await secureStore.read('baylet.session')).toBeNull()
+  expect([...device.keychain]).toEqual([])
 })
 
 test("React Native's FormData takes a photo as a JPEG file", async () => {

@@ -11,7 +11,10 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
 
 jest.mock('expo-location/build/ExpoLocation', () => ({
   requestForegroundPermissionsAsync: async () => mockDevice.location,
-  getCurrentPositionAsync: async () => mockDevice.fix,
+  getCurrentPositionAsync: async (options) => {
+    mockDevice.fixOptions = options
+    return mockDevice.fix
+  },
   getLastKnownPositionAsync: async () => mockDevice.lastFix,
 }))
 
