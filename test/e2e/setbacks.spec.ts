@@ -2,11 +2,12 @@ import { loadAddresses } from '@baylet/backend/src/geocoding/loadAddresses'
 import { LOOP } from '../support/world'
 import { deviceOf } from './support/device'
 import { expect, test } from './support/fixtures'
-import { at, button, choose, field, fill, pick, sees, smallTown, tap } from './support/steps'
+import { at, button, choose, comeBack, field, fill, pick, sees, smallTown, tap } from './support/steps'
 
 const addresses = (world) =>
   loadAddresses(world.runtime.settings.DATABASE_URL, [
     { number: '20', street: 'W Lake St', city: 'Chicago', postcode: '60601', ...LOOP },
+    { number: '7', street: 'W Howard St', city: 'Chicago', postcode: '60626', lat: 42.019, lng: -87.67 },
   ])
 
 test('with location denied, the map says so and an address finds the zones', async ({ world, device, page }) => {
@@ -17,6 +18,31 @@ test('with location denied, the map says so and an address finds the zones', asy
   await fill(page, { 'Search an address': 'lake street 20' })
   await tap(page, /^20 W Lake St/)
   await expect(button(page, 'Lake Street Garage, $2, 1 free')).toBeInViewport()
+})
+
+test('location that is allowed in Settings is used on coming back', async ({ world, device, page }) => {
+  await smallTown(world)
+  await device.open({ position: 'denied' })
+  await sees(page, /^Location is off/)
+
+  await page.context().grantPermissions(['geolocation'])
+  await page.context().setGeolocation({ latitude: LOOP.lat, longitude: LOOP.lng })
+  await comeBack(page)
+  await sees(page, '1 zone nearby')
+  await expect(page.getByText(/^Location is off/)).toBeHidden()
+})
+
+test('the Search key waits for the results of all that was typed', async ({ world, device, page }) => {
+  await Promise.all([smallTown(world), addresses(world)])
+  await device.open({ position: 'denied' })
+  const box = field(page, 'Search an address')
+  await box.fill('howard')
+  await expect(button(page, /Howard/)).toBeVisible()
+
+  await box.fill('20 w lake')
+  await box.press('Enter')
+  await expect(box).toHaveValue(/^20 W Lake St/)
+  await sees(page, '1 zone nearby')
 })
 
 test('a position that never arrives gives way to address search', async ({ device, page }) => {

@@ -1,5 +1,5 @@
 import type { Place } from '@baylet/types'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import ToggleChip from '@/components/choice/ToggleChip'
 import SearchBox from '@/components/form/SearchBox'
@@ -36,7 +36,7 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
   const currency = useRead('health', {}).data?.currency
   const [{ text, typing }, setBox] = useState({ text: '', typing: false })
   const [sheet, setSheet] = useState<'when' | 'filters' | null>(null)
-  const { data: places, error } = useAddresses(typing ? text : '', near)
+  const { data: places, error, outdated } = useAddresses(typing ? text : '', near)
   const suggesting = typing && Boolean(places ?? error)
   const filters = filterCount(search)
 
@@ -48,6 +48,19 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
     }
   }
 
+  // The keyboard's Search key takes the first result for all that was typed, which may still be on its way.
+  const submitted = useRef(false)
+  const submit = (): void => {
+    submitted.current = outdated
+    pick(outdated ? undefined : places?.[0])
+  }
+  const resubmit = useEffectEvent(() => submitted.current && submit())
+  useEffect(() => void resubmit(), [outdated])
+  const type = (typed: string): void => {
+    submitted.current = false
+    setBox({ text: typed, typing: true })
+  }
+
   return (
     <Stack gap={8} style={[styles.controls, suggesting && styles.overSheet]}>
       <SearchBox
@@ -55,8 +68,8 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
         value={text}
         maxLength={200}
         style={FLOATING}
-        onChange={(typed) => setBox({ text: typed, typing: true })}
-        onSubmitEditing={() => pick(places?.[0])}
+        onChange={type}
+        onSubmitEditing={submit}
       />
       {suggesting ? (
         <Card flush style={styles.suggestions}>

@@ -16,7 +16,7 @@ const savedPlaces = (text: string): Place[] => {
   return [...new Map(places.map((place) => [place.label, place])).values()].slice(0, LIMIT)
 }
 
-/** Type-ahead. Offline, it looks through the results of earlier searches. */
+/** Type-ahead. `outdated` until the results are those of `text`. Offline, it looks through the results of earlier searches. */
 export const useAddresses = (text: string, near: Position | null): Loadable<Place[]> => {
   const q = useSettled(text.trim())
   const online = useOnline()
@@ -24,8 +24,9 @@ export const useAddresses = (text: string, near: Position | null): Loadable<Plac
   const around = near && { lat: Number(near.lat.toFixed(2)), lng: Number(near.lng.toFixed(2)) }
   const enabled = q.length > 1 && text !== ''
   const places = useList('findAddresses', { query: { q, limit: LIMIT, ...around } }, { enabled, keepPrevious: enabled })
-  if (!enabled) {
-    return { ...places, data: undefined }
+  const typing = q !== text.trim()
+  if (!enabled || !online) {
+    return { ...places, data: enabled ? savedPlaces(q) : undefined, outdated: typing }
   }
-  return online ? places : { ...places, data: savedPlaces(q) }
+  return { ...places, outdated: typing || places.outdated || !(places.data ?? places.error) }
 }
