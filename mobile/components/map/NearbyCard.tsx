@@ -11,16 +11,17 @@ import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { remember } from '@/services/queryClient'
 import type { Navigation } from '@/types/navigation'
+import type { Stay } from '@/types/stay'
 import { vacancyOf } from './vacancy'
 
 interface NearbyCardProps {
   zone: NearbyZone
-  /** What the price is for. */
-  priceNote: string
+  /** What the price and the free spots are for. */
+  stay: Stay | null
   selected: boolean
 }
 
-const NearbyCard = ({ zone, priceNote, selected }: NearbyCardProps): ReactNode => {
+const NearbyCard = ({ zone, stay, selected }: NearbyCardProps): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const open = (): void => {
     remember('readZone', zone, 'findZones')
@@ -41,13 +42,13 @@ const NearbyCard = ({ zone, priceNote, selected }: NearbyCardProps): ReactNode =
           <Stack end gap={0}>
             <Text kind="price">{format.money(zone.lowestPrice, zone.currency)}</Text>
             <Text kind="caption" ink="muted">
-              {priceNote}
+              {stay ? t('map.forStay', { length: format.length(stay.unit, stay.quantity) }) : t('map.perHour')}
             </Text>
           </Stack>
         )}
       </Row>
       <Row spread wrap>
-        <Pill {...vacancyOf(zone)} />
+        <Pill {...vacancyOf(zone, stay !== null)} />
         <Button
           small
           look={selected ? 'main' : 'second'}

@@ -16,7 +16,6 @@ import { usePalette } from '@/context/PaletteContext'
 import type { Nearby } from '@/hooks/map/useNearby'
 import { useBackButton } from '@/hooks/useBackButton'
 import { useOnline } from '@/hooks/useOnline'
-import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import NearbyCard from './NearbyCard'
 
@@ -69,7 +68,6 @@ const NearbySheet = ({
 
   useBackButton(use(FocusContext) && raised, () => sheet.current?.snapToIndex(AT_REST))
 
-  const priceNote = stay ? t('map.forStay', { length: format.length(stay.unit, stay.quantity) }) : t('map.perHour')
   return (
     <BottomSheet
       ref={sheet}
@@ -116,7 +114,7 @@ const NearbySheet = ({
         initialNumToRender={3}
         maxToRenderPerBatch={3}
         windowSize={3}
-        renderItem={({ item }) => <NearbyCard zone={item} priceNote={priceNote} selected={item.id === selectedId} />}
+        renderItem={({ item }) => <NearbyCard zone={item} stay={stay} selected={item.id === selectedId} />}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={selectedId ? null : PassCard}
         ListEmptyComponent={whenEmpty}

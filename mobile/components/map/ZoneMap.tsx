@@ -12,6 +12,7 @@ import { vacancyOf } from './vacancy'
 
 interface ZoneMapProps extends Pick<MapViewProps, 'focus' | 'insets' | 'onRegionChange'> {
   zones: NearbyZone[]
+  forStay: boolean
   /** The degrees across what the map shows now. */
   lngDelta: number
   position: Position | null
@@ -30,7 +31,16 @@ const priceOf = (zones: NearbyZone[]): string | undefined => {
   return prices.length > 0 ? format.moneyBriefly(Math.min(...prices), zones[0].currency) : undefined
 }
 
-const ZoneMap = ({ zones, lngDelta, position, selectedId, onSelect, onFocus, ...map }: ZoneMapProps): ReactNode => {
+const ZoneMap = ({
+  zones,
+  forStay,
+  lngDelta,
+  position,
+  selectedId,
+  onSelect,
+  onFocus,
+  ...map
+}: ZoneMapProps): ReactNode => {
   const { MapView } = useAdapters()
   const tilesAcross = useWindowDimensions().width / TILE
   const zoom = Math.round(Math.log2((360 * tilesAcross) / lngDelta))
@@ -70,7 +80,7 @@ const ZoneMap = ({ zones, lngDelta, position, selectedId, onSelect, onFocus, ...
             }
           }
           const [zone] = members
-          const label = [zone.name, text, vacancyOf(zone).label].filter(Boolean).join(', ')
+          const label = [zone.name, text, vacancyOf(zone, forStay).label].filter(Boolean).join(', ')
           return {
             ...base,
             label,
@@ -80,7 +90,7 @@ const ZoneMap = ({ zones, lngDelta, position, selectedId, onSelect, onFocus, ...
             onPress: () => onSelect(zone.id),
           }
         }),
-    [index, zoom, tilesAcross, onFocus, onSelect],
+    [index, zoom, tilesAcross, forStay, onFocus, onSelect],
   )
 
   const markers = useMemo(

@@ -56,6 +56,7 @@ const MapScreen = (): ReactNode => {
     <Screen place="tab" updatedAt={nearby.updatedAt}>
       <ZoneMap
         zones={nearby.data ?? NO_ZONES}
+        forStay={nearby.stay !== null}
         focus={view.focus}
         lngDelta={view.shown.lngDelta}
         position={position}
