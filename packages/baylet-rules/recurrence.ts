@@ -1,4 +1,4 @@
-import type { Block } from '@baylet/types'
+import type { Block, Booking } from '@baylet/types'
 import { atLocal, localClock, localDate, shiftDate, weekdayOf } from './localTime'
 import { DAY, overlaps, type Range, rangeOf } from './ranges'
 
@@ -44,3 +44,9 @@ export const occurrencesOf = (block: BlockPattern, within: Range): Occurrence[] 
     }))
     .filter((occurrence) => occurrence.start < occurrence.end && overlaps(occurrence, within))
 }
+
+type InSeries = Pick<Booking, 'id' | 'seriesId' | 'startAt'>
+
+/** Whether it is `first`, or a later booking of the same series. */
+export const isInRestOf = (first: InSeries, { id, seriesId, startAt }: InSeries): boolean =>
+  id === first.id || (seriesId !== null && seriesId === first.seriesId && startAt > first.startAt)

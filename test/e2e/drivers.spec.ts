@@ -266,6 +266,7 @@ test('a repeated booking shows clashes and the total, is paid after one confirma
     'confirmed',
     'confirmed',
   ])
+  await expect(button(page, 'Cancel the rest of the series')).toBeHidden()
 })
 
 test('when one payment of a repeated booking fails, the paid dates are kept and the rest released', async ({
@@ -328,4 +329,14 @@ test('coming back to the app somewhere else shows the zones there', async ({ wor
   await page.context().setGeolocation({ latitude: LOOP.lat + 0.07, longitude: LOOP.lng })
   await comeBack(page)
   await expect.poll(() => listedZones(page)).toEqual(['Uptown lot'])
+})
+
+test('a stay from now may end in the minute at which the zone closes', async ({ world, device, page }) => {
+  const { driver, spot, bookings } = await smallTown(world, { openTime: '08:00', closeTime: '20:00' })
+  await world.setClock(Date.parse(at('19:00')) + 5000)
+  await device.open({ path: `/spots/${spot.id}/book?paymentMethod=cash`, user: driver })
+  await sees(page, 'AB123CD', /^Ends: Today, 8:00\sPM/)
+
+  await tap(page, 'Confirm')
+  await expect.poll(bookings).toMatchObject([{ startAt: at('19:00'), endAt: at('20:00') }])
 })

@@ -5,14 +5,12 @@ import Card from '@/components/ui/Card'
 import MenuRow from '@/components/ui/MenuRow'
 import ChangeVehicleSheet from '@/components/vehicle/ChangeVehicleSheet'
 import { useAdapters } from '@/context/AdaptersContext'
-import { useConfirm } from '@/context/ConfirmContext'
 import { receiptHtml } from '@/documents/receipt'
-import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
+import type { KnownBooking } from '@/hooks/booking/useBooking'
 import { useAction } from '@/hooks/useAction'
-import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
-import * as ToastService from '@/services/ToastService'
+import { CancelRestRow, CancelRow } from './CancelRows'
 
 interface DriverMenuProps {
   booking: KnownBooking
@@ -23,26 +21,16 @@ interface DriverMenuProps {
 }
 
 const DriverMenu = ({ booking, now, onTaken, onBookAgain }: DriverMenuProps): ReactNode => {
-  const { id, totalPrice, currency } = booking
+  const { id } = booking
   const { outlets } = useAdapters()
-  const confirm = useConfirm()
   const [changingVehicle, setChangingVehicle] = useState(false)
 
-  const cancel = useBookingAction(() => call('cancel', { id }))
-  const cancelRest = useAction(() => call('cancelRest', { id }), {
-    onDone: ({ items }) => ToastService.show('done', t('cancel.restDone', { count: items.length })),
-  })
   const calendar = useAction(async () =>
     outlets.shareFile('baylet-booking.ics', 'text/calendar', await call('readCalendarFile', { id })),
   )
   const receipt = useAction(() =>
     outlets.sharePdf('baylet-receipt.pdf', receiptHtml(booking, paymentOf(booking).label)),
   )
-
-  const cancellable = driverMayCancel(booking, now)
-  const refund = booking.paymentStatus === 'paid' && totalPrice > 0
-  const ask = (title: string, body: string, onConfirm: () => void): void =>
-    confirm({ title, body, action: t('cancel.yes'), keep: t('cancel.keep'), danger: true, onConfirm })
 
   return (
     <Card flush>
@@ -62,32 +50,8 @@ const DriverMenu = ({ booking, now, onTaken, onBookAgain }: DriverMenuProps): Re
       )}
       <MenuRow icon="receipt-long" label={t('receipt.action')} busy={receipt.busy} onPress={receipt.run} />
       {onBookAgain && <MenuRow needsServer icon="replay" label={t('booking.again')} onPress={onBookAgain} />}
-      {cancellable && (
-        <MenuRow
-          needsServer
-          danger
-          icon="cancel"
-          label={t('cancel.action')}
-          busy={cancel.busy}
-          onPress={() =>
-            ask(
-              t('cancel.title'),
-              t(refund ? 'cancel.refund' : 'cancel.free', { price: format.money(totalPrice, currency) }),
-              cancel.run,
-            )
-          }
-        />
-      )}
-      {booking.seriesId && (
-        <MenuRow
-          needsServer
-          danger
-          icon="event-busy"
-          label={t('cancel.rest')}
-          busy={cancelRest.busy}
-          onPress={() => ask(t('cancel.restTitle'), t('cancel.restBody'), cancelRest.run)}
-        />
-      )}
+      {driverMayCancel(booking, now) && <CancelRow booking={booking} />}
+      {booking.seriesId && <CancelRestRow booking={booking} now={now} />}
       {changingVehicle && <ChangeVehicleSheet booking={booking} onClose={() => setChangingVehicle(false)} />}
     </Card>
   )

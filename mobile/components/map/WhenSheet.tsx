@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import FormSheet from '@/components/overlay/FormSheet'
-import StayFields, { startProblem } from '@/components/reserve/StayFields'
+import StayFields from '@/components/reserve/StayFields'
 import Button from '@/components/ui/Button'
 import { useSearch, withStay } from '@/context/SearchContext'
 import { useNow } from '@/hooks/useNow'
@@ -11,7 +11,7 @@ import type { Stay } from '@/types/stay'
 const WhenSheet = ({ timeZone, onClose }: { timeZone: string; onClose(): void }): ReactNode => {
   const [search, setSearch] = useSearch()
   const [draft, setDraft] = useState(search.stay ?? StayService.NEXT_HOUR)
-  const problem = startProblem(draft, useNow())
+  const problem = StayService.startProblem(draft, useNow())
   const apply = (stay: Stay | null): void => {
     setSearch(withStay(search, stay))
     onClose()

@@ -1,4 +1,4 @@
-import { START_HORIZON, startRefusal } from '@baylet/rules'
+import { START_HORIZON } from '@baylet/rules'
 import { MAX_QUANTITY, UNITS } from '@baylet/types'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
@@ -10,11 +10,6 @@ import { t } from '@/lang/i18n'
 import * as StayService from '@/services/StayService'
 import type { Stay } from '@/types/stay'
 import LengthStepper from './LengthStepper'
-
-export const startProblem = (stay: Stay, now: number): string | undefined => {
-  const refusal = startRefusal(StayService.toRange(stay, now).start, now)
-  return refusal ? t(`stay.${refusal}`) : undefined
-}
 
 const StayFields = ({
   value: stay,
@@ -42,7 +37,7 @@ const StayFields = ({
           timeZone={timeZone}
           earliest={now}
           latest={now + START_HORIZON}
-          error={startProblem(stay, now)}
+          error={StayService.startProblem(stay, now)}
           onChange={(startAt) => change({ startAt })}
         />
       )}

@@ -2,6 +2,7 @@ import type { BookingDetail } from '@baylet/types'
 import { type Action, useAction } from '@/hooks/useAction'
 import { useOnce } from '@/hooks/useOnce'
 import { t } from '@/lang/i18n'
+import { call, refusalOf } from '@/services/apiClient'
 import { remember } from '@/services/queryClient'
 import * as ToastService from '@/services/ToastService'
 
@@ -11,12 +12,21 @@ import * as ToastService from '@/services/ToastService'
  */
 export const useExtend = (id: string, onExtended: (booking: BookingDetail) => void): Action<number> => {
   const once = useOnce()
-  return useAction(async (quantity: number) => {
-    const booking = await once(`${id} ${quantity}`, 'extend', { id, body: { quantity } })
+  const show = (booking: BookingDetail): void => {
     remember('readBooking', booking)
     onExtended(booking)
-    if (booking.walletDue === 0) {
-      ToastService.show('done', t('extend.done'))
-    }
-  })
+  }
+  return useAction((quantity: number) =>
+    once(`${id} ${quantity}`, 'extend', { id, body: { quantity } }).then(
+      (booking) => {
+        show(booking)
+        if (booking.walletDue === 0) {
+          ToastService.show('done', t('extend.done'))
+        }
+      },
+      // An earlier extension still waits for its payment, so that is where this one leads.
+      (error) =>
+        refusalOf(error)?.code === 'extension_pending' ? call('readBooking', { id }).then(show) : Promise.reject(error),
+    ),
+  )
 }

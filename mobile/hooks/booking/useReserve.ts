@@ -7,7 +7,9 @@ import { useAction } from '@/hooks/useAction'
 import { useOnce } from '@/hooks/useOnce'
 import { type Loadable, useRead } from '@/hooks/useRead'
 import { serverNow } from '@/services/ClockService'
+import * as InboxService from '@/services/InboxService'
 import * as PaymentService from '@/services/PaymentService'
+import * as StayService from '@/services/StayService'
 import type { Order } from '@/types/stay'
 
 export type OnPlaced = (result: BookingDetail | PaymentService.SeriesOutcome) => void
@@ -60,9 +62,11 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
       prefer({ paymentMethod })
       if (repeat) {
         const series = await once(wish, 'reserveSeries', { body: { ...body, starts: freeStarts(preview.data) } })
+        InboxService.noteSeries(series.items)
         return PaymentService.payEach(wallet, series.items)
       }
-      return once(wish, 'reserve', { body: { ...body, startAt: startAt ?? toIso(serverNow()) } })
+      const { start } = StayService.toRange(order.stay, serverNow())
+      return once(wish, 'reserve', { body: { ...body, startAt: toIso(start) } })
     },
     { onDone: (result, { onPlaced }) => onPlaced(result) },
   )
