@@ -11,7 +11,9 @@ export interface Search {
   zone: { covered?: true; stepFree?: true }
 }
 
-export const ANYTHING_NOW: Search = { stay: null, spot: {}, zone: {} }
+const ANYTHING_NOW: Search = { stay: null, spot: {}, zone: {} }
+
+export const withoutFilters = ({ stay }: Search): Search => ({ ...ANYTHING_NOW, stay })
 
 export const filterCount = ({ spot, zone }: Search): number =>
   Object.values({ ...spot, ...zone }).filter((value) => value !== undefined).length

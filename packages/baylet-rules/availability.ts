@@ -1,7 +1,7 @@
 import type { Unit } from '@baylet/types'
 import { START_HORIZON } from './limits'
-import { type OpeningHours, openWindows } from './openingHours'
-import { DAY, type Range, subtractRanges } from './ranges'
+import { type OpeningHours, openWindows } from './time/openingHours'
+import { DAY, type Range, subtractRanges } from './time/ranges'
 
 export interface Stretch extends Range {
   state: 'free' | 'taken' | 'closed'

@@ -1,5 +1,5 @@
 import type { Booking, BookingStatus } from '@baylet/types'
-import { MINUTE } from './ranges'
+import { MINUTE } from './time/ranges'
 
 /** How long an unpaid booking or extension keeps its time. */
 export const HOLD_LENGTH = 10 * MINUTE

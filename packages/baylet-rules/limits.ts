@@ -1,6 +1,6 @@
 import type { Unit } from '@baylet/types'
-import { fitsHours, type OpeningHours } from './openingHours'
-import { DAY, MINUTE, type Range } from './ranges'
+import { fitsHours, type OpeningHours } from './time/openingHours'
+import { DAY, MINUTE, type Range } from './time/ranges'
 
 export const START_GRACE = 5 * MINUTE
 export const START_HORIZON = 60 * DAY

@@ -1,4 +1,4 @@
-import type { Booking } from '@baylet/types'
+import type { Booking, Takings } from '@baylet/types'
 import { memoize } from './memoize'
 
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ')
@@ -62,3 +62,6 @@ export const cashDueOf = (
   booking: Pick<Booking, 'paymentMethod' | 'status' | 'totalPrice' | 'cashReceived'>,
 ): number =>
   booking.paymentMethod === 'cash' && booking.status !== 'cancelled' ? booking.totalPrice - booking.cashReceived : 0
+
+/** What a host has really got: neither cash that is due, nor refunds. */
+export const takenOf = ({ wallet, cashReceived }: Takings): number => wallet + cashReceived

@@ -1,5 +1,5 @@
 import type { Spot, Unit } from '@baylet/types'
-import { DAY, HOUR, type Range } from './ranges'
+import { DAY, HOUR, type Range } from './time/ranges'
 
 export type Rates = Pick<Spot, 'pricePerHour' | 'pricePerDay'>
 

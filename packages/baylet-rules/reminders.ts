@@ -1,6 +1,6 @@
 import type { BookingStatus } from '@baylet/types'
 import { CHECK_IN_LEAD, type Moment, type Timed, timeOf } from './lifecycle'
-import { MINUTE } from './ranges'
+import { MINUTE } from './time/ranges'
 
 export type ReminderKind = 'start_reminder' | 'previous_car_present' | 'end_reminder' | 'extension_offer'
 

@@ -1,4 +1,4 @@
-import { decimalsOf } from '@baylet/rules'
+import { takenOf, decimalsOf } from '@baylet/rules'
 import type { Earnings } from '@baylet/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -7,7 +7,6 @@ import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
 import { usePalette } from '@/context/PaletteContext'
 import * as format from '@/lang/format'
-import { takenOf } from './TakingsRows'
 
 const TALLEST = 96
 

@@ -7,8 +7,6 @@ import { t } from '@/lang/i18n'
 
 const PARTS = ['wallet', 'cashReceived', 'cashDue', 'refunded'] as const
 
-export const takenOf = ({ wallet, cashReceived }: Takings): number => wallet + cashReceived
-
 const TakingsRows = ({
   takings,
   currency,

@@ -11,12 +11,13 @@ import FormSheet from '@/components/overlay/FormSheet'
 import Button from '@/components/ui/Button'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
-import { ANYTHING_NOW, useSearch } from '@/context/SearchContext'
+import { useSearch, withoutFilters } from '@/context/SearchContext'
 import { useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { t } from '@/lang/i18n'
 
 const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void }): ReactNode => {
-  const [{ stay, spot, zone }, setSearch] = useSearch()
+  const [search, setSearch] = useSearch()
+  const { stay, spot, zone } = search
   const { control, handleSubmit } = useSchemaForm(
     z.object({
       type: z.enum(SPOT_TYPES).nullable(),
@@ -43,7 +44,7 @@ const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void 
     onClose()
   })
   const clear = (): void => {
-    setSearch({ ...ANYTHING_NOW, stay })
+    setSearch(withoutFilters(search))
     onClose()
   }
 

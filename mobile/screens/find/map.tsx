@@ -14,7 +14,7 @@ import Notice from '@/components/ui/Notice'
 import { FLOATING } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { usePalette } from '@/context/PaletteContext'
-import { ANYTHING_NOW, filterCount, useSearch } from '@/context/SearchContext'
+import { filterCount, useSearch, withoutFilters } from '@/context/SearchContext'
 import { useMapView } from '@/hooks/map/useMapView'
 import { t } from '@/lang/i18n'
 
@@ -38,7 +38,7 @@ const MapScreen = (): ReactNode => {
     transform: [{ translateY: Math.max(CONTROLS_HEIGHT + LOCATE_CLEARANCE, sheetTop.value - LOCATE_CLEARANCE) }],
   }))
 
-  const clear = { label: t('filter.clear'), onPress: (): void => setSearch({ ...ANYTHING_NOW, stay: search.stay }) }
+  const clear = { label: t('filter.clear'), onPress: (): void => setSearch(withoutFilters(search)) }
   const whenEmpty = nearby.data ? (
     <EmptyState
       compact

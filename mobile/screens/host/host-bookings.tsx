@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react'
 import Segments from '@/components/choice/Segments'
-import NeedsZone from '@/components/editor/NeedsZone'
 import HostBookingList from '@/components/hosting/HostBookingList'
 import Timeline from '@/components/hosting/Timeline'
 import Screen from '@/components/layout/Screen'
 import Toolbar from '@/components/layout/Toolbar'
+import NeedsZone from '@/components/ownListings/NeedsZone'
 import { useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
-import ZoneForm from '@/components/editor/ZoneForm'
 import Loaded from '@/components/layout/Loaded'
 import Screen from '@/components/layout/Screen'
+import ZoneForm from '@/components/ownListings/ZoneForm'
 import { useRead } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/types/navigation'

@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Linking } from 'react-native'
 import App from '@/App'
 import { phoneAdapters } from '@/native/adapters'
 import { navigationRef } from '@/navigation/navigationRef'
+import * as CacheService from '@/services/CacheService'
 import { queryClient } from '@/services/queryClient'
 import * as SessionService from '@/services/SessionService'
 import { world } from './backend'
@@ -23,6 +24,7 @@ afterEach(async () => {
   NetInfo.configure({ reachabilityShouldRun: () => false })
   await queryClient.cancelQueries()
   queryClient.clear()
+  CacheService.forgetAll()
   await AsyncStorage.clear()
 
   // A real server answers when it likes, so not every update can be inside act().

@@ -1,5 +1,5 @@
 import { localDate } from './localTime'
-import { memoize } from './memoize'
+import { memoize } from '../memoize'
 import type { Range } from './ranges'
 
 const DATE = { weekday: 'short', day: 'numeric', month: 'short' } as const

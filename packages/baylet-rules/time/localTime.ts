@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz'
-import { memoize } from './memoize'
+import { memoize } from '../memoize'
 import { DAY, MINUTE, type Range, toIso } from './ranges'
 
 const DAYS_REMEMBERED = 1000
