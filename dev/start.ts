@@ -8,6 +8,7 @@ import { SetupError } from '@baylet/backend/src/config/settings.config'
 import { runUntilStopped } from '@baylet/backend/src/server'
 import { expoCommand } from './expoCommand'
 import { startTown } from './town/startTown'
+import { LOGINS } from './town/town'
 
 const SETTINGS_FILE = path.join(__dirname, '.env')
 
@@ -59,7 +60,7 @@ void runUntilStopped(async () => {
 
   const greeting = [
     `\nBaylet is at ${url}\n`,
-    ...Object.values(town.logins).map(
+    ...Object.values(LOGINS).map(
       ({ displayName, email, password }) => `  ${displayName.padEnd(15)}${email.padEnd(20)}${password}`,
     ),
     `\nThe API is at ${town.url}. Ctrl-C stops both.`,

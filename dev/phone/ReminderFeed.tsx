@@ -1,4 +1,4 @@
-import { type ReminderKind, remindersAfter } from '@baylet/rules'
+import { rangeOf, type ReminderKind, remindersAfter } from '@baylet/rules'
 import type { Booking, Language } from '@baylet/types'
 import { useEffect } from 'react'
 import { usePreferences } from '@/context/PreferencesContext'
@@ -22,13 +22,9 @@ const TITLES: Partial<Record<ReminderKind, Record<Language, string>>> = {
 }
 
 const alarmsOf = (booking: Booking): Alarm[] => {
-  const { id, zoneName, spotLabel, startAt, endAt, timeZone } = booking
+  const { id, zoneName, spotLabel, timeZone } = booking
   const serverLead = ClockService.toServerTime(0)
-  const body = [
-    zoneName,
-    spotLabel,
-    format.clockRange({ start: Date.parse(startAt), end: Date.parse(endAt) }, timeZone),
-  ].join(' · ')
+  const body = format.facts(zoneName, spotLabel, format.clockRange(rangeOf(booking), timeZone))
   return remindersAfter(booking, ClockService.serverNow()).flatMap(({ kind, time }) => {
     const title = TITLES[kind]?.[voice.language]
     return title ? { id: `${kind}:${id}`, bookingId: id, time: time - serverLead, title, body } : []

@@ -8,7 +8,6 @@ import { type People, peopleAt, signUpPeople } from './seed/people'
 import { findHouse, housesOn, readStreets } from './seed/streets'
 import { FULL_ZONE, HOSTED_ZONES, OTHER_ZONES } from './seed/zones'
 import { readSign } from './signs'
-import { LOGINS } from './town'
 
 /** An empty schema, made last, marks a database whose town is complete. */
 const MARK = 'sample_town'
@@ -36,11 +35,8 @@ const clearLeftovers = async ({ runtime }: DevBackend, { everyone }: People): Pr
   }
 }
 
-/** Fills a running dev backend with the sample town, as of its clock, unless it has the town already. */
-export const seedTown = async (backend: DevBackend): Promise<typeof LOGINS> => {
-  if (await hasTown(backend)) {
-    return LOGINS
-  }
+/** Fills a running dev backend with the sample town, as of its clock. */
+export const seedTown = async (backend: DevBackend): Promise<void> => {
   const { runtime, outbox } = backend
   const offset = runtime.clock() - Date.now()
   const people = peopleAt(backend.url)
@@ -61,5 +57,4 @@ export const seedTown = async (backend: DevBackend): Promise<typeof LOGINS> => {
   await backend.setClock(Date.now() + offset)
   outbox.length = 0
   await runtime.db.$client.query(`create schema ${MARK}`)
-  return LOGINS
 }

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright'
 import { seedTown } from '@baylet/dev/town/seedTown'
+import { LOGINS } from '@baylet/dev/town/town'
 import { displayShortCode, HOUR } from '@baylet/rules'
 import { expect, test } from './support/fixtures'
 
@@ -18,13 +19,13 @@ test.describe('on a wide window', () => {
 
   test('a newcomer books, pays, checks in and checks out with the panel alone', async ({ world, device, page }) => {
     test.slow()
-    const logins = await seedTown(world)
+    await seedTown(world)
     await device.open({ panel: true, camera: 'denied' })
     const [panel, app] = [panelOf(page), page.frameLocator('iframe[title=Baylet]')]
     const tap = (name) => app.getByRole('button', { name }).last().click()
 
     await panel.getByRole('button', { name: 'Sample driver' }).click()
-    await expect(panel).toContainText(logins.driver.email)
+    await expect(panel).toContainText(LOGINS.driver.email)
     await app
       .getByRole('button', { name: /View spots/ })
       .first()

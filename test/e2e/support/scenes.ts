@@ -1,4 +1,5 @@
 import { seedTown } from '@baylet/dev/town/seedTown'
+import { LOGINS } from '@baylet/dev/town/town'
 import { clientOf } from '../../support/client'
 import { at, choose, fill, MORNING, openTab, tap } from './steps'
 
@@ -7,12 +8,12 @@ export const LONGEST_NAME = 'Grand Riverside Conference Hotel, Underground Garag
 /** The sample town on a Monday morning, with a zone of the longest name, and a booking in each state worth seeing. */
 export const setStage = async (world) => {
   await world.setClock(MORNING)
-  const logins = await seedTown(world)
+  await seedTown(world)
   const signIn = async (login) => {
     const { accessToken } = await world.guest.call('signIn', { body: login })
     return { accessToken, ...clientOf(world.url, accessToken) }
   }
-  const [driver, host] = await Promise.all([signIn(logins.driver), signIn(logins.host)])
+  const [driver, host] = await Promise.all([signIn(LOGINS.driver), signIn(LOGINS.host)])
   const [zone] = (await host.call('listOwnZones')).items.sort((a, b) => b.spotCount - a.spotCount)
   const spots = (await host.call('listZoneSpots', zone)).items
 
