@@ -9,7 +9,7 @@ import { fr } from './fr'
 export type TextKey = KeysOf<typeof en>
 
 const i18n = new I18n({ en, fr, es })
-i18n.interpolate = (_i18n, template, values) => fillTemplate(template, values)
+i18n.interpolate = (_i18n, template) => template
 i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other'])
 
 /** How the app speaks at present. */
@@ -32,12 +32,11 @@ export const speak = (choice?: Language): void => {
   const [known = 'en'] = phone.flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode))
   const language = choice ?? known
   Object.assign(voice, { language, locale: localeFor(language, region), miles: ['US', 'GB'].includes(region) })
-  i18n.locale = language
   loadLocale?.(voice.locale)
 }
 
-const plainText = memoize((locale: Language, key: TextKey): string => i18n.t(key, { locale }))
+const templateOf = memoize((locale: Language, key: TextKey, count: number): string => i18n.t(key, { locale, count }))
 
-/** A `count` picks the singular or the plural. */
-export const t = (key: TextKey, values?: TemplateValues): string =>
-  values ? i18n.t(key, values) : plainText(voice.language, key)
+/** A `count` picks the singular or the plural, which in these languages is the same from 2 on. */
+export const t = (key: TextKey, values: TemplateValues = {}): string =>
+  fillTemplate(templateOf(voice.language, key, Math.min(2, Number(values.count ?? 0))), values)
