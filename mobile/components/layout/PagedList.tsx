@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/ui/Button'
@@ -23,7 +23,7 @@ interface PagedListProps<Item> {
 
 export const Gap = (): ReactNode => <View style={styles.gap} />
 
-/** Draws only the rows near the screen, and asks for the next page before they run out. */
+/** Draws only the rows near the screen, more once it is scrolled, and asks for the next page before they run out. */
 const PagedList = <Item,>({
   source,
   renderItem,
@@ -32,39 +32,45 @@ const PagedList = <Item,>({
   columns = 1,
   tight,
   keyOf,
-}: PagedListProps<Item>): ReactNode => (
-  <FlatList
-    key={columns}
-    tabIndex={0}
-    data={source.data}
-    renderItem={renderItem}
-    keyExtractor={keyOf}
-    numColumns={columns}
-    columnWrapperStyle={columns > 1 ? styles.columns : undefined}
-    initialNumToRender={6}
-    maxToRenderPerBatch={4}
-    windowSize={5}
-    onEndReached={source.loadMore}
-    onEndReachedThreshold={3}
-    keyboardShouldPersistTaps="handled"
-    refreshControl={<PullToRefresh reload={source.reload} />}
-    ItemSeparatorComponent={tight ? undefined : Gap}
-    ListHeaderComponent={header}
-    ListHeaderComponentStyle={styles.header}
-    ListEmptyComponent={source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />}
-    ListFooterComponent={
-      source.hasMore ? (
-        source.error ? (
-          <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
-        ) : (
-          <Spinner />
-        )
-      ) : null
-    }
-    ListFooterComponentStyle={styles.footer}
-    contentContainerStyle={[styles.content, { paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }]}
-  />
-)
+}: PagedListProps<Item>): ReactNode => {
+  const [scrolled, setScrolled] = useState(false)
+  return (
+    <FlatList
+      key={columns}
+      tabIndex={0}
+      data={source.data}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 ? styles.columns : undefined}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={scrolled ? 5 : 2}
+      onScroll={() => setScrolled(true)}
+      onEndReached={source.loadMore}
+      onEndReachedThreshold={3}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh reload={source.reload} />}
+      ItemSeparatorComponent={tight ? undefined : Gap}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={
+        source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />
+      }
+      ListFooterComponent={
+        source.hasMore ? (
+          source.error ? (
+            <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
+          ) : (
+            <Spinner />
+          )
+        ) : null
+      }
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={[styles.content, { paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }]}
+    />
+  )
+}
 
 const styles = StyleSheet.create({
   content: { ...COLUMN, flexGrow: 1 },

@@ -23,6 +23,28 @@ interface OwnSpotRowProps {
   onPress(spot: OwnSpot): void
 }
 
+const Summary = ({ spot }: { spot: OwnSpot }): ReactNode => (
+  <>
+    <SpotPhoto thumbnail spot={spot} />
+    <Stack grow gap={0}>
+      <Row gap={8}>
+        <Text kind="section" numberOfLines={1} style={styles.title}>
+          {spot.label}
+          <Text kind="detail" ink="muted">{`  ${spot.zoneName}`}</Text>
+        </Text>
+        {!spot.active && <Pill tone="expired" label={t('spots.inactive')} />}
+      </Row>
+      <Text kind="detail" ink="muted">
+        {kindOf(spot)}
+      </Text>
+      <Text kind="detail">{format.facts(...ratesOf(spot, spot.currency))}</Text>
+    </Stack>
+  </>
+)
+
+/** Ticking every row draws only their boxes again. */
+const KeptSummary = memo(Summary)
+
 const OwnSpotRow = ({ spot, selected, onPress }: OwnSpotRowProps): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const selecting = selected !== undefined
@@ -34,20 +56,7 @@ const OwnSpotRow = ({ spot, selected, onPress }: OwnSpotRowProps): ReactNode => 
         style={styles.body}
         onPress={() => onPress(spot)}
       >
-        <SpotPhoto thumbnail spot={spot} />
-        <Stack grow gap={0}>
-          <Row gap={8}>
-            <Text kind="section" numberOfLines={1} style={styles.title}>
-              {spot.label}
-              <Text kind="detail" ink="muted">{`  ${spot.zoneName}`}</Text>
-            </Text>
-            {!spot.active && <Pill tone="expired" label={t('spots.inactive')} />}
-          </Row>
-          <Text kind="detail" ink="muted">
-            {kindOf(spot)}
-          </Text>
-          <Text kind="detail">{format.facts(...ratesOf(spot, spot.currency))}</Text>
-        </Stack>
+        <KeptSummary spot={spot} />
         {selecting && (
           <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} ink={selected ? 'accent' : 'muted'} />
         )}

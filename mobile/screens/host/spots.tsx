@@ -16,6 +16,7 @@ import ZoneFilter from '@/components/ownListings/ZoneFilter'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useList, useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { remember } from '@/services/queryClient'
@@ -30,6 +31,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   const [selection, setSelection] = useState<Set<string> | null>(null)
   const [editing, setEditing] = useState(false)
   const selecting = selection !== null
+  const boxed = useAfterFrame(selecting)
   const spots = useList('listOwnSpots', { query: { zoneId, type, limit: MAX_PAGE_SIZE } }, { whole: selecting })
   // A filter may have hidden some of those that were ticked.
   const selected = spots.data?.filter(({ id }) => selection?.has(id)) ?? []
@@ -98,7 +100,11 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
         source={spots}
         empty={{ icon: 'local-parking', ...empty }}
         renderItem={({ item }) => (
-          <OwnSpotRow spot={item} selected={selection?.has(item.id)} onPress={selecting ? toggle : edit} />
+          <OwnSpotRow
+            spot={item}
+            selected={boxed ? Boolean(selection?.has(item.id)) : undefined}
+            onPress={boxed ? toggle : edit}
+          />
         )}
       />
       {selecting && (
