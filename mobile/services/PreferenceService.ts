@@ -7,8 +7,9 @@ const KEY = 'baylet.preferences'
 export interface Preferences {
   /** The phone's by default. */
   language?: Language
-  /** The one used last. */
+  /** Those of the last booking made on this phone. */
   paymentMethod?: PaymentMethod
+  vehicleId?: string
 }
 
 export const restore = async (): Promise<Preferences> => {

@@ -340,3 +340,21 @@ test('a stay from now may end in the minute at which the zone closes', async ({ 
   await tap(page, 'Confirm')
   await expect.poll(bookings).toMatchObject([{ startAt: at('19:00'), endAt: at('20:00') }])
 })
+
+test('the form opens with the vehicle that was booked last, not the one booked furthest ahead', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { driver, spot } = await smallTown(world)
+  await driver.book(spot, at('10:00', 3))
+  await driver.call('addVehicle', { body: { plate: 'SECOND2' } })
+  const form = { path: `/spots/${spot.id}/book?paymentMethod=cash`, user: driver }
+  await device.open(form)
+  await choose(page, 'SECOND2')
+  await tap(page, 'Confirm')
+  await sees(page, 'Confirmed')
+
+  await device.open(form)
+  await expect(page.getByRole('radio', { name: 'SECOND2' })).toBeChecked()
+})

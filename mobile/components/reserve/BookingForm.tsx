@@ -16,10 +16,11 @@ import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
-import VehiclePicker, { usualVehicle } from '@/components/vehicle/VehiclePicker'
+import VehiclePicker from '@/components/vehicle/VehiclePicker'
 import VehicleSheet from '@/components/vehicle/VehicleSheet'
 import { useAdapters } from '@/context/AdaptersContext'
 import { type OnPlaced, useReserve } from '@/hooks/booking/useReserve'
+import { useUsualVehicle } from '@/hooks/booking/useUsualVehicle'
 import { useLeaveGuard } from '@/hooks/form/useLeaveGuard'
 import { useField } from '@/hooks/form/useSchemaForm'
 import { useNow } from '@/hooks/useNow'
@@ -57,7 +58,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   const repeat = useField(control, 'repeat')
   const vehicle = useField(control, 'vehicleId')
   const method = useField(control, 'paymentMethod')
-  const vehicleId = usualVehicle(vehicles.data, vehicle.value)
+  const vehicleId = useUsualVehicle(vehicles.data, vehicle.value)
   const range = StayService.toRange(stay.value, now)
 
   const order = { stay: stay.value, repeat: repeat.value, vehicleId, paymentMethod: method.value }

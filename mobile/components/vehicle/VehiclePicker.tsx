@@ -9,16 +9,6 @@ import type { Loadable } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 
-/** The chosen vehicle while it exists, else the one used last, else the newest. */
-export const usualVehicle = (
-  vehicles: (Vehicle & { lastUsed: boolean })[] | undefined,
-  chosenId: string | null,
-): string | null =>
-  vehicles
-    ? ((vehicles.find(({ id }) => id === chosenId) ?? vehicles.find(({ lastUsed }) => lastUsed) ?? vehicles.at(-1))
-        ?.id ?? null)
-    : chosenId
-
 interface VehiclePickerProps {
   vehicles: Loadable<Vehicle[]>
   value: string | null

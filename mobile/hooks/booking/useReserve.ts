@@ -59,7 +59,7 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
       onPlaced: OnPlaced
     }) => {
       const body = { ...what, vehicleId, paymentMethod, expectedPrice: totalOf(preview.data) }
-      prefer({ paymentMethod })
+      prefer({ paymentMethod, vehicleId })
       if (repeat) {
         const series = await once(wish, 'reserveSeries', { body: { ...body, starts: freeStarts(preview.data) } })
         InboxService.noteSeries(series.items)
