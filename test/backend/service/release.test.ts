@@ -46,6 +46,11 @@ test('the build has no dev code, dev route or wallet', async () => {
   )
 })
 
+test('the compiled server is Latin-1, which V8 holds in half the memory', async () => {
+  const source = await readFile(`${release.cwd}/backend/dist/index.js`, 'utf8')
+  expect(source.match(/.*[\u0100-\uffff].*/g)).toBeNull()
+})
+
 test('a fault in the set-up ends the process with a message and no stack', async () => {
   const line = await openLineTo(database)
   line.cut()

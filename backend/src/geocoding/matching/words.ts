@@ -3,6 +3,7 @@ import { meaningsOf } from './abbreviations'
 
 /** Letters that Unicode does not take apart into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { œ: 'oe', æ: 'ae', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ß: 'ss' }
+const WHOLE_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 const COMPOUND = /^(.{3,})(strasse|gasse|platz|allee|weg|straat)$/
 const ORDINAL = /^(\d+)(?:st|nd|rd|th|er|eme)$/
 const NUMBER_DIGITS = 8
@@ -10,7 +11,7 @@ const NUMBER_DIGITS = 8
 /** Runs of letters and digits, in lower case and without accents. PostgreSQL refuses very long ones. */
 export const wordsOf = (text: string): string[] =>
   searchText(text)
-    .replace(/[œæøłđðþß]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(WHOLE_LETTER, (letter) => PLAIN_LETTERS[letter])
     .match(/[\p{L}\p{N}]{1,100}/gu) ?? []
 
 const partsOf = (word: string): string[] => (COMPOUND.exec(word) ?? ORDINAL.exec(word))?.slice(1) ?? []
