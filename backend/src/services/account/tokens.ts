@@ -11,14 +11,15 @@ export interface Tokens {
 export const createTokens = (secret: string): Tokens => {
   const key = subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify'])
   // A signature stays good for ever, and checking one costs more than the rest of a read.
-  const verified = new LRUCache<string, string>({
-    max: 20_000,
-    fetchMethod: async (token) =>
-      compactVerify(token, await key, { algorithms: ['HS256'] }).then(
-        () => decodeJwt(token).jti,
-        () => undefined,
-      ),
-  })
+  const verified = new LRUCache<string, string>({ max: 20_000 })
+  const check: Tokens['verify'] = async (token) => {
+    const sessionId = await compactVerify(token, await key, { algorithms: ['HS256'] }).then(
+      () => decodeJwt(token).jti,
+      () => undefined,
+    )
+    verified.set(token, sessionId)
+    return sessionId
+  }
   return {
     sign: async (sessionId, expiresAt) =>
       new SignJWT()
@@ -26,6 +27,6 @@ export const createTokens = (secret: string): Tokens => {
         .setJti(sessionId)
         .setExpirationTime(new Date(expiresAt))
         .sign(await key),
-    verify: (token) => verified.fetch(token),
+    verify: async (token) => verified.get(token) ?? check(token),
   }
 }
