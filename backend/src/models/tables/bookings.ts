@@ -8,6 +8,9 @@ import { instant, money } from './columns'
 /** Spelled out, so that the planner can match it to the partial indexes. */
 export const LIVE = sql.raw(`(${LIVE_STATUSES.map((status) => `'${status}'`).join(', ')})`)
 
+/** The bookings that can have a payment. */
+export const WITH_PAYMENTS = sql`(payment_method = 'wallet' or cash_received > 0)`
+
 /** A booking outlives its zone, spot and vehicle: it has its own copy of their facts, and no foreign key to them. */
 export const bookings = pgTable(
   'bookings',
@@ -84,6 +87,8 @@ export const bookings = pgTable(
     index('bookings_with_cash_due')
       .on(table.hostId, table.startAt, table.id, table.zoneId, table.cashDue, table.timeZone, table.zoneName)
       .where(sql`cash_due > 0`),
+    // Keeps together what the earnings export needs of a host's bookings, whose rows lie all over the table.
+    index('bookings_with_payments').on(table.hostId, table.id, table.spotLabel, table.plate).where(WITH_PAYMENTS),
     index('bookings_by_due')
       .on(table.dueAt)
       .where(sql`due_at is not null`),

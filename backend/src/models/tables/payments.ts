@@ -39,6 +39,19 @@ export const payments = pgTable(
       table.status,
       table.zoneName,
     ),
+    // All that the earnings export needs, since a host's payments lie on as many pages of the table.
+    index('payments_to_export').on(
+      table.hostId,
+      table.localDate,
+      table.createdAt,
+      table.amount,
+      table.bookingId,
+      table.zoneId,
+      table.method,
+      table.status,
+      table.currency,
+      table.zoneName,
+    ),
   ],
 )
 
