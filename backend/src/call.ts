@@ -21,7 +21,18 @@ export type Call<Name extends RouteName> = (Routes[Name]['access'] extends 'gues
   body: Body<Name>
 }
 
-/** These routes put their JSON together from pieces. */
-type Answer<Name extends RouteName> = Name extends 'findZones' | 'exportMe' ? string | Buffer : Reply<Name>
+/** The routes that put their replies together from pieces. */
+interface Encoded {
+  /** JSON. */
+  findZones: string
+  /** Gzipped JSON. */
+  exportMe: Buffer
+  /** Gzipped CSV. */
+  exportEarnings: Buffer
+  /** Pieces of base64. */
+  readPhoto: string[]
+}
+
+type Answer<Name extends RouteName> = Name extends keyof Encoded ? Encoded[Name] : Reply<Name>
 
 export type Handler<Name extends RouteName> = (call: Call<Name>) => Promise<Answer<Name>>

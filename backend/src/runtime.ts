@@ -15,6 +15,8 @@ export type Clock = () => number
 export interface Runtime {
   settings: Settings
   db: Database
+  /** One connection that is not pipelined, as COPY needs. */
+  copyDb: Database
   clock: Clock
   logger: Logger
   tokens: Tokens

@@ -60,14 +60,13 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
   const { settings, mailer, wallet, clock = Date.now, jobs = true } = options
   await migrateDatabase(settings.DATABASE_URL)
 
-  const db = openDatabase(settings.DATABASE_URL, {
-    max: settings.DATABASE_POOL_SIZE,
-    statement_timeout: settings.STATEMENT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: 30_000,
-  })
+  const timeouts = { statement_timeout: settings.STATEMENT_TIMEOUT_MS, idle_in_transaction_session_timeout: 30_000 }
+  const db = openDatabase(settings.DATABASE_URL, { max: settings.DATABASE_POOL_SIZE, ...timeouts })
+  const copyDb = openDatabase(settings.DATABASE_URL, { max: 1, pipeline: false, ...timeouts })
   const runtime: Runtime = {
     settings,
     db,
+    copyDb,
     clock,
     mailer,
     logger: createLogger(settings.LOG_LEVEL),
@@ -103,7 +102,7 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
     catchUp: () => catchUp(runtime),
     stop: async () => {
       await Promise.all([drain(server), stopJobs?.()])
-      await db.$client.end()
+      await Promise.all([db.$client.end(), copyDb.$client.end()])
     },
   }
 }

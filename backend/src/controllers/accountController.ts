@@ -1,7 +1,7 @@
-import { Readable } from 'node:stream'
 import type { User as UserReply } from '@baylet/types'
 import type { Handler, SignedIn } from '../call'
 import { networkOf } from '../http/caller'
+import { gzipPieces } from '../http/reply'
 import * as PersonalData from '../models/account/PersonalData'
 import * as User from '../models/account/User'
 import { transaction } from '../models/database'
@@ -43,7 +43,5 @@ export const exportMe: Handler<'exportMe'> = async (call) => {
   await call.limits.spend('exports', call.userId)
   const user = await readMe(call)
   // Gathered before it is sent, so that a slow reader holds no connection.
-  return transaction(call.db, async (tx) =>
-    Buffer.concat(await Readable.from(PersonalData.writeJson(tx, user)).toArray()),
-  )
+  return transaction(call.db, (tx) => gzipPieces(PersonalData.writeJson(tx, user)))
 }

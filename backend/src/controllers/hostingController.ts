@@ -3,8 +3,10 @@ import type { TimelineEntry } from '@baylet/types'
 import type { Handler } from '../call'
 import { earningsCsv } from '../documents/earningsCsv'
 import { voiceOf } from '../http/caller'
+import { gzipPieces } from '../http/reply'
 import * as Block from '../models/booking/Block'
 import * as Timeline from '../models/booking/Timeline'
+import { transaction } from '../models/database'
 import * as Zone from '../models/listing/Zone'
 import * as Earnings from '../models/money/Earnings'
 import { owned } from '../refusal'
@@ -37,7 +39,8 @@ export const readTimeline: Handler<'readTimeline'> = async ({ db, userId, params
 export const exportEarnings: Handler<'exportEarnings'> = async (call) => {
   await call.limits.spend('exports', call.userId)
   const scope = await scopeOf(call)
-  const payments = await Earnings.listPayments(call.db, scope)
+  const { language } = voiceOf(call.request)
+  const csv = await transaction(call.db, (tx) => gzipPieces(earningsCsv(Earnings.readPayments(tx, scope), language)))
   call.response.attachment(`baylet-earnings-${scope.month}.csv`)
-  return earningsCsv(payments, voiceOf(call.request).language)
+  return csv
 }

@@ -1,7 +1,7 @@
 import { qrContent, shortCodeOf } from '@baylet/rules'
 import type { SpotQr } from '@baylet/types'
 import type { Handler } from '../call'
-import { readUpload } from '../http/body'
+import { withUpload } from '../http/body'
 import * as Photo from '../models/listing/Photo'
 import * as Spot from '../models/listing/Spot'
 import * as Zone from '../models/listing/Zone'
@@ -12,7 +12,7 @@ import { randomQrSecret, withOwnSpot } from '../services/listing/spots'
 export const listOwnSpots: Handler<'listOwnSpots'> = ({ db, userId, query }) => Spot.listOwn(db, userId, query)
 
 export const readPhoto: Handler<'readPhoto'> = async ({ db, params, query, response }) => {
-  const jpeg = found(await Photo.read(db, params.id, query.v))
+  const jpeg = found(await Photo.readBase64(db, { spotId: params.id, version: query.v }))
   // Private, so that no shared cache outlives a deletion.
   response.setHeader('cache-control', 'private, max-age=604800, immutable')
   return jpeg
@@ -21,7 +21,7 @@ export const readPhoto: Handler<'readPhoto'> = async ({ db, params, query, respo
 export const putPhoto: Handler<'putPhoto'> = async (call) => {
   owned(await Spot.readTerms(call.db, call.params), call.userId)
   await call.limits.spend('uploads', call.userId)
-  return storePhoto(call, await readUpload(call))
+  return withUpload(call, (file) => storePhoto(call, file))
 }
 
 const toQr = ({ id, label, zoneName, qrSecret }: Spot.SpotSecret): SpotQr => ({

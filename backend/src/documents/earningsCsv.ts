@@ -7,7 +7,7 @@ import type { PaymentLine } from '../models/money/Earnings'
 const COLUMNS = ['date', 'zone', 'spot', 'plate', 'method', 'status', 'amount', 'currency'] as const
 
 /** The byte-order mark tells spreadsheets that it is UTF-8, and a cell that looks like a formula is marked as text. */
-export const earningsCsv = (payments: PaymentLine[], language: Language): string =>
+const linesOf = (payments: PaymentLine[], language: Language, { header = false } = {}): string =>
   stringify(
     payments.map((payment): Record<(typeof COLUMNS)[number], string | null> => ({
       date: payment.localDate,
@@ -20,12 +20,22 @@ export const earningsCsv = (payments: PaymentLine[], language: Language): string
       currency: payment.currency,
     })),
     {
-      header: true,
+      header,
       columns: COLUMNS.map((key) => ({ key, header: translate(language, `csv.${key}`) })),
-      bom: true,
+      bom: header,
       escape_formulas: true,
       // Spreadsheets set to French or Spanish split at semicolons.
       quoted_match: ';',
       record_delimiter: 'windows',
     },
   )
+
+export const earningsCsv = async function* (
+  batches: AsyncIterable<PaymentLine[]>,
+  language: Language,
+): AsyncGenerator<string> {
+  yield linesOf([], language, { header: true })
+  for await (const payments of batches) {
+    yield linesOf(payments, language)
+  }
+}

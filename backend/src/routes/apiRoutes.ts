@@ -1,11 +1,12 @@
-import { fields, problemMessages, type RouteDefinition, type RouteName, routes, successStatus } from '@baylet/types'
+import { fields, problemMessages, type RouteDefinition, type RouteName, routes } from '@baylet/types'
+import { Semaphore } from 'async-mutex'
 import type { IRouter, RequestHandler } from 'express'
 import * as z from 'zod'
 import type { Visit } from '../call'
 import { presentRefusal } from '../controllers/deletionPageController'
 import { readBody } from '../http/body'
 import { identify, voiceOf } from '../http/caller'
-import { sendText } from '../http/reply'
+import { sendReply } from '../http/reply'
 import { answerRefusals } from '../middlewares/refusals'
 import { found, Refusal } from '../refusal'
 import type { Runtime } from '../runtime'
@@ -24,8 +25,22 @@ const parse = (schema: z.ZodType, input: unknown, { request }: Visit): unknown =
   throw new Refusal('invalid_input', { fields: Object.fromEntries(firstPerField) })
 }
 
+type Answer = (call: Visit) => Promise<void>
+
+/** Each of their requests holds a connection and megabytes, and two keep the thread busy. */
+const TWO_AT_A_TIME: RouteName[] = ['addSpots', 'editSpots', 'exportEarnings', 'exportMe', 'readPhoto']
+
+const answerOf = (name: RouteName): Answer => {
+  const answer: Answer = async (call) => sendReply(call, routes[name], await handlers[name](call as never))
+  if (!TWO_AT_A_TIME.includes(name)) {
+    return answer
+  }
+  const turns = new Semaphore(2)
+  return (call) => turns.runExclusive(() => answer(call))
+}
+
 const serve =
-  (runtime: Runtime, route: RouteDefinition, handle: (call: never) => Promise<unknown>): RequestHandler =>
+  (runtime: Runtime, route: RouteDefinition, answer: Answer): RequestHandler =>
   async (request, response) => {
     // On hot paths the spread comes last: Node 20 makes new hidden classes for each key added after a leading one.
     const visit: Visit = { now: runtime.clock(), request, response, ...runtime }
@@ -40,23 +55,13 @@ const serve =
       query: route.query && parse(route.query, request.query, visit),
       body: route.body && parse(route.body, await readBody(visit, route.takes === 'form' ? 'form' : 'json'), visit),
     }
-    const reply = await handle(Object.assign(visit, caller, parsed) as never)
-
-    response.statusCode = successStatus(route)
-    if (route.gives === 'image/jpeg') {
-      response.type(route.gives).end(reply)
-    } else if (route.gives || route.reply) {
-      const written = typeof reply === 'string' || Buffer.isBuffer(reply)
-      await sendText(visit, route.gives ?? 'application/json', written ? reply : JSON.stringify(reply))
-    } else {
-      response.end()
-    }
+    await answer(Object.assign(visit, caller, parsed))
   }
 
 /** Mounts every route of the contract on its handler. */
 export const mountRoutes = (router: IRouter, runtime: Runtime): void => {
   for (const [name, route] of Object.entries<RouteDefinition>(routes)) {
     const asPage = route.gives === 'text/html' ? [answerRefusals(runtime, presentRefusal)] : []
-    router[route.method](route.path, serve(runtime, route, handlers[name as RouteName]), ...asPage)
+    router[route.method](route.path, serve(runtime, route, answerOf(name as RouteName)), ...asPage)
   }
 }

@@ -1,7 +1,21 @@
+import { randomUUID } from 'node:crypto'
+import { mkdir, readdir, rm } from 'node:fs/promises'
+import { request } from 'node:http'
+import os from 'node:os'
+import path from 'node:path'
+import { transaction } from '@baylet/backend/src/models/database'
 import sharp from 'sharp'
+import { eventually } from '../../support/instance'
 import { expectRefusal, setScene } from '../booking/scene'
 
 const scene = setScene()
+
+const uploads = path.join(os.tmpdir(), randomUUID())
+jest.spyOn(os, 'tmpdir').mockReturnValue(uploads)
+
+beforeEach(() => mkdir(uploads, { recursive: true }))
+afterEach(async () => expect(await readdir(uploads)).toEqual([]))
+afterAll(() => rm(uploads, { recursive: true }))
 
 const plain = (width, height, background = 'white') => sharp({ create: { width, height, channels: 3, background } })
 
@@ -53,4 +67,68 @@ test('over 10 MB or not an image is refused with the reason, and the photo stays
     await expectRefusal(upload(bytes), '422 not_an_image', 'photo')
   }
   expect((await download(kept)).status).toBe(200)
+})
+
+const noisy = () =>
+  sharp({ create: { width: 1280, height: 960, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 40 } } })
+    .jpeg()
+    .toBuffer()
+
+test('a photo of many pieces is stored and served whole', async () => {
+  const served = Buffer.from(await (await download(await upload(await noisy()))).arrayBuffer())
+  const [{ jpeg }] = await scene.sql('select jpeg from photos where spot_id = $1', scene.spot.id)
+  expect(served.length).toBeGreaterThan(100_000)
+  expect(served.equals(jpeg)).toBe(true)
+  expect(await sharp(served).raw().toBuffer()).toHaveLength(1280 * 960 * 3)
+})
+
+const waitingFor = (event) =>
+  scene.sql('select pid from pg_stat_activity where datname = current_database() and wait_event = $1', event)
+
+const startUpload = () => {
+  const stalled = request(`${scene.world.url}/spots/${scene.spot.id}/photo`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${scene.host.accessToken}`, 'content-type': 'multipart/form-data; boundary=b' },
+  })
+  stalled.on('error', () => {})
+  stalled.write('--b\r\ncontent-disposition: form-data; name="photo"; filename="photo.jpg"\r\n\r\nthe first bytes')
+  return stalled
+}
+
+test('an upload that stalls holds up no other, and leaves no file once it is cut off', async () => {
+  const stalled = startUpload()
+  await eventually(async () => (await readdir(uploads, { recursive: true })).length === 2)
+
+  expect((await upload(await plain(8, 8).png().toBuffer())).status).toBe(200)
+  stalled.destroy()
+  await eventually(async () => (await readdir(uploads)).length === 0)
+})
+
+test('an upload that is cut off before it is read leaves no file', async () => {
+  const logged = jest.spyOn(scene.world.runtime.logger, 'log')
+  await transaction(scene.world.runtime.db, async (tx) => {
+    await tx.$client.query('lock table rate_limits')
+    const stalled = startUpload()
+    await eventually(async () => (await waitingFor('relation')).length > 0)
+    stalled.destroy()
+    await eventually(() => logged.mock.calls.some(([entry]) => entry.status === 'abandoned'))
+  })
+  expect((await upload(await plain(8, 8).png().toBuffer())).status).toBe(200)
+  await eventually(async () => (await readdir(uploads)).length === 0)
+})
+
+test('losing the database in the middle of a photo gives 503, keeps the old one, and the next goes through', async () => {
+  const jpeg = await noisy()
+  const kept = await upload(jpeg)
+  await scene.sql(`create function stall() returns trigger language plpgsql as 'begin perform pg_sleep(60); end'`)
+  await scene.sql('create trigger stall before insert on photos execute function stall()')
+  const cut = upload(jpeg)
+  const { pid } = await eventually(async () => (await waitingFor('PgSleep'))[0])
+  jest.spyOn(scene.world.runtime.logger, 'error').mockReturnValueOnce()
+  await scene.sql('select pg_terminate_backend($1)', pid)
+  await expectRefusal(cut, '503 busy')
+
+  await scene.sql('drop function stall cascade')
+  expect((await download(kept)).status).toBe(200)
+  expect((await upload(jpeg)).status).toBe(200)
 })

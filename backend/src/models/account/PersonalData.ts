@@ -1,5 +1,6 @@
 import type { User } from '@baylet/types'
 import { type Column, eq, getTableColumns, inArray, type SQL, sql, type Table } from 'drizzle-orm'
+import { readInBatches } from '../batches'
 import * as BookingList from '../booking/BookingList'
 import type { Transaction } from '../database'
 import { spotFields } from '../listing/Spot'
@@ -13,8 +14,6 @@ import { notifications } from '../tables/notifications'
 import { payments } from '../tables/payments'
 
 type Fields = Record<string, Column | SQL>
-
-const BATCH = 250
 
 /** Everything stored about a user, by subject, without secrets or other people's details. */
 const subjectsOf = (userId: string): Record<string, SQL> => {
@@ -41,17 +40,16 @@ const subjectsOf = (userId: string): Record<string, SQL> => {
 }
 
 /** The export's JSON, piece by piece: a big host's rows would take 100 MB as objects. */
-export const writeJson = async function* (tx: Transaction, user: User): AsyncGenerator<Buffer> {
-  yield Buffer.from(`{"user":${JSON.stringify(user)}`)
+export const writeJson = async function* (tx: Transaction, user: User): AsyncGenerator<string> {
+  yield `{"user":${JSON.stringify(user)}`
   for (const [subject, query] of Object.entries(subjectsOf(user.id))) {
-    await tx.execute(sql`declare ${sql.identifier(subject)} cursor for ${query}`)
-    yield Buffer.from(`,"${subject}":[`)
-    for (let more = true, comma = ''; more; comma = ',') {
-      const { rows } = await tx.$client.query(`fetch ${BATCH} from "${subject}"`)
-      yield Buffer.from(rows.length > 0 ? comma + JSON.stringify(rows).slice(1, -1) : '')
-      more = rows.length === BATCH
+    yield `,"${subject}":[`
+    let comma = ''
+    for await (const rows of readInBatches(tx, subject, query)) {
+      yield comma + JSON.stringify(rows).slice(1, -1)
+      comma = ','
     }
-    yield Buffer.from(']')
+    yield ']'
   }
-  yield Buffer.from('}')
+  yield '}'
 }

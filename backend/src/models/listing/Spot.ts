@@ -1,6 +1,6 @@
 import { labelKey, type OpeningHours } from '@baylet/rules'
 import { fields, type OwnSpot, type Page, type PageQuery, type Query, type Spot } from '@baylet/types'
-import { getTableColumns, inArray, type SQL, sql } from 'drizzle-orm'
+import { getTableColumns, type SQL, sql } from 'drizzle-orm'
 import * as z from 'zod'
 import type { Db, Transaction } from '../database'
 import { LOWEST_ID, readCursor, toPage } from '../paging'
@@ -8,28 +8,30 @@ import { columnNames, givenRows, givenValues, lookup, type Placeholders, selectL
 import { spots, zones } from '../tables/listings'
 
 const { labelKey: _key, qrSecret, ...publicColumns } = getTableColumns(spots)
-const { id: _id, ...insertedColumns } = getTableColumns(spots)
+const { id: _id, label: _label, photoUrl: _photo, ...sharedColumns } = publicColumns
 
 export const spotFields = publicColumns
 
-export type NewSpot = Omit<typeof spots.$inferSelect, 'id' | 'labelKey' | 'photoUrl'>
+/** What spots that are added together have in common. */
+type Shared = Pick<Spot, keyof typeof sharedColumns>
 
-const insertGiven = statement<{ json: string }, Spot>(
+const insertGiven = statement<{ json: string; labels: string[]; keys: string[]; secrets: string[] }, Spot>(
   (arg) => sql`
-    insert into spots (${columnNames(insertedColumns)})
-    select ${givenValues(insertedColumns)} from ${givenRows(insertedColumns, arg.json)}
+    insert into spots (label, label_key, qr_secret, ${columnNames(sharedColumns)})
+    select own.*, ${givenValues(sharedColumns)}
+    from ${givenRows(sharedColumns, arg.json)}, unnest(${arg.labels}::text[], ${arg.keys}::text[], ${arg.secrets}::text[]) own
     on conflict do nothing returning ${selectList(spotFields)}`,
 )
 
-/** Leaves out the spots whose label is taken. */
-export const insert = (tx: Transaction, added: NewSpot[]): Promise<Spot[]> =>
-  insertGiven(tx, { json: JSON.stringify(added.map((spot) => ({ labelKey: labelKey(spot.label), ...spot }))) })
+/** A spot for each label, with the secret at the same place. Leaves out those whose label is taken. */
+export const insert = (tx: Transaction, shared: Shared, labels: string[], secrets: string[]): Promise<Spot[]> =>
+  insertGiven(tx, { json: JSON.stringify([shared]), labels, keys: labels.map(labelKey), secrets })
 
 export const update = (tx: Transaction, ids: string[], values: Partial<typeof spots.$inferSelect>): Promise<Spot[]> =>
   tx
     .update(spots)
     .set({ ...values, labelKey: values.label && labelKey(values.label) })
-    .where(inArray(spots.id, ids))
+    .where(sql`${spots.id} = any(${sql.param(ids)})`)
     .returning(spotFields)
 
 export const remove = statement<{ id: string }>((arg) => sql`delete from spots where id = ${arg.id}`)

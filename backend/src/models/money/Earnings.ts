@@ -1,6 +1,9 @@
 import type { Takings } from '@baylet/types'
 import { type SQL, sql } from 'drizzle-orm'
+import { readInBatches } from '../batches'
+import type { Transaction } from '../database'
 import { type Placeholders, selectList, type Statement, statement } from '../statement'
+import { WITH_PAYMENTS } from '../tables/bookings'
 import { payments } from '../tables/payments'
 import type { PaymentRow } from './Payment'
 
@@ -12,11 +15,11 @@ export interface Scope {
   to: string
 }
 
-const inScope = (table: SQL, arg: Placeholders<Scope>): SQL => sql`
+const inScope = (table: SQL, arg: Scope | Placeholders<Scope>): SQL => sql`
   ${table}.host_id = ${arg.hostId} and ${table}.zone_id = coalesce(${arg.zoneId}, ${table}.zone_id)
   and local_date >= ${arg.from} and local_date < ${arg.to}`
 
-const paidIn = (arg: Placeholders<Scope>): SQL => inScope(sql`payments`, arg)
+const paidIn = (arg: Scope | Placeholders<Scope>): SQL => inScope(sql`payments`, arg)
 
 const sumOf = (...statuses: PaymentRow['status'][]): SQL =>
   sql`coalesce(sum(amount) filter (where status in ${statuses}), 0)::bigint`
@@ -71,9 +74,12 @@ const exported = { localDate, zoneName, method, status, amount, currency }
 
 export type PaymentLine = Pick<PaymentRow, keyof typeof exported> & { spotLabel: string | null; plate: string | null }
 
-export const listPayments = statement<Scope, PaymentLine>(
-  (arg) => sql`
-    select ${selectList(exported)}, spot_label as "spotLabel", plate
-    from payments left join bookings on bookings.id = booking_id
-    where ${paidIn(arg)} order by payments.created_at`,
-)
+export const readPayments = (tx: Transaction, scope: Scope): AsyncGenerator<PaymentLine[]> =>
+  readInBatches(
+    tx,
+    'lines',
+    sql`
+      select ${selectList(exported)}, spot_label as "spotLabel", plate
+      from payments left join bookings on bookings.id = booking_id and bookings.host_id = payments.host_id and ${WITH_PAYMENTS}
+      where ${paidIn(scope)} order by payments.created_at`,
+  )

@@ -1,6 +1,5 @@
 import { labelRange, QR_ALPHABET, QR_SECRET_LENGTH, toIso } from '@baylet/rules'
 import { type Body, MAX_SPOTS_AT_ONCE, type Spot as SpotReply } from '@baylet/types'
-import { Semaphore } from 'async-mutex'
 import { customAlphabet } from 'nanoid'
 import type { Handler, SignedIn } from '../../call'
 import * as Block from '../../models/booking/Block'
@@ -14,9 +13,6 @@ import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
 
 export const randomQrSecret = customAlphabet(QR_ALPHABET, QR_SECRET_LENGTH)
-
-/** Each holds a connection and a megabyte of rows, and two keep the thread busy. */
-const bulkWrites = new Semaphore(2)
 
 const labelTaken = (field: string, labels: string[]): Refusal =>
   new Refusal('label_taken', {
@@ -41,7 +37,9 @@ const insertAll = (
     }
     const added = await Spot.insert(
       tx,
-      labels.map((label) => ({ qrSecret: randomQrSecret(), ...alike, label })),
+      alike,
+      labels,
+      labels.map(() => randomQrSecret()),
     )
     if (added.length < labels.length) {
       const free = new Set(added.map((spot) => spot.label))
@@ -62,7 +60,7 @@ export const addSpots: Handler<'addSpots'> = async (call) => {
   if (typeof labels === 'string') {
     throw invalidField('lastLabel', labels, MAX_SPOTS_AT_ONCE)
   }
-  return onlyPage(await bulkWrites.runExclusive(() => insertAll(call, shared, labels, 'firstLabel')))
+  return onlyPage(await insertAll(call, shared, labels, 'firstLabel'))
 }
 
 /** Runs `work` with the caller's spot locked, after the zone that it may move to. */
@@ -103,13 +101,11 @@ export const editSpot: Handler<'editSpot'> = (call) =>
   )
 
 export const editSpots: Handler<'editSpots'> = ({ db, userId, body: { ids, ...values }, now }) =>
-  bulkWrites.runExclusive(() =>
-    transaction(db, async (tx) => {
-      const own = (await Spot.lock(tx, { ids })).filter((spot) => spot.ownerId === userId)
-      found(own.length === new Set(ids).size)
-      return onlyPage(await Spot.update(tx, ids, { ...values, updatedAt: toIso(now) }))
-    }),
-  )
+  transaction(db, async (tx) => {
+    const own = (await Spot.lock(tx, { ids })).filter((spot) => spot.ownerId === userId)
+    found(own.length === new Set(ids).size)
+    return onlyPage(await Spot.update(tx, ids, { ...values, updatedAt: toIso(now) }))
+  })
 
 export const removeSpot: Handler<'removeSpot'> = (call) =>
   withOwnSpot(call, async (tx, spot) => {
