@@ -8,42 +8,19 @@ import '@formatjs/intl-pluralrules/locale-data/es.js'
 import '@formatjs/intl-pluralrules/locale-data/fr.js'
 import '@formatjs/intl-numberformat/polyfill-force.js'
 import '@formatjs/intl-datetimeformat/polyfill-force.js'
+import '@formatjs/intl-datetimeformat/locale-data/en.js'
 import '@formatjs/intl-datetimeformat/add-all-tz.js'
 import type { Locale } from '@baylet/rules'
 
 const LOADERS: Record<Locale, () => void> = {
-  en: () => {
-    require('@formatjs/intl-numberformat/locale-data/en.js')
-    require('@formatjs/intl-datetimeformat/locale-data/en.js')
-  },
-  'en-AU': () => {
-    require('@formatjs/intl-numberformat/locale-data/en-AU.js')
-    require('@formatjs/intl-datetimeformat/locale-data/en-AU.js')
-  },
-  'en-CA': () => {
-    require('@formatjs/intl-numberformat/locale-data/en-CA.js')
-    require('@formatjs/intl-datetimeformat/locale-data/en-CA.js')
-  },
-  'en-GB': () => {
-    require('@formatjs/intl-numberformat/locale-data/en-GB.js')
-    require('@formatjs/intl-datetimeformat/locale-data/en-GB.js')
-  },
-  fr: () => {
-    require('@formatjs/intl-numberformat/locale-data/fr.js')
-    require('@formatjs/intl-datetimeformat/locale-data/fr.js')
-  },
-  'fr-CA': () => {
-    require('@formatjs/intl-numberformat/locale-data/fr-CA.js')
-    require('@formatjs/intl-datetimeformat/locale-data/fr-CA.js')
-  },
-  es: () => {
-    require('@formatjs/intl-numberformat/locale-data/es.js')
-    require('@formatjs/intl-datetimeformat/locale-data/es.js')
-  },
-  'es-419': () => {
-    require('@formatjs/intl-numberformat/locale-data/es-419.js')
-    require('@formatjs/intl-datetimeformat/locale-data/es-419.js')
-  },
+  en: () => require('@formatjs/intl-numberformat/locale-data/en.js'),
+  'en-AU': () => require('@formatjs/intl-numberformat/locale-data/en-AU.js'),
+  'en-CA': () => require('@formatjs/intl-numberformat/locale-data/en-CA.js'),
+  'en-GB': () => require('@formatjs/intl-numberformat/locale-data/en-GB.js'),
+  fr: () => require('@formatjs/intl-numberformat/locale-data/fr.js'),
+  'fr-CA': () => require('@formatjs/intl-numberformat/locale-data/fr-CA.js'),
+  es: () => require('@formatjs/intl-numberformat/locale-data/es.js'),
+  'es-419': () => require('@formatjs/intl-numberformat/locale-data/es-419.js'),
 }
 
 export const loadLocale = (locale: Locale): void => LOADERS[locale]()

@@ -27,7 +27,7 @@ export const Clock = ({ booking }: { booking?: Booking }): ReactElement => {
   const reminder = booking && remindersAfter(booking, now).find(({ kind }) => kind === 'end_reminder')
 
   return (
-    <Section title="Clock" note={`${formatTime(now, 'dateTime', TOWN.timeZone, 'en-US')} in Chicago`} error={error}>
+    <Section title="Clock" note={`${formatTime(now, 'dateTime', TOWN.timeZone, 'en')} in Chicago`} error={error}>
       <div className="row">
         {Object.entries(STEPS).map(([label, step]) => (
           <button key={label} onClick={() => moveTo(serverNow() + step)}>

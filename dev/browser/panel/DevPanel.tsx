@@ -15,7 +15,7 @@ import { SpotSign } from './SpotSign'
 import './panel.css'
 
 const nameOf = ({ spotLabel, zoneName, startAt, timeZone }: Booking): string =>
-  `${spotLabel}, ${zoneName} · ${formatTime(startAt, 'dateTime', timeZone, 'en-US')}`
+  `${spotLabel}, ${zoneName} · ${formatTime(startAt, 'dateTime', timeZone, 'en')}`
 
 export const DevPanel = (): ReactElement => {
   const bookings = useLiveBookings().toSorted((a, b) => b.createdAt.localeCompare(a.createdAt))

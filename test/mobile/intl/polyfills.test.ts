@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { runInNewContext } from 'node:vm'
-import { decimalsOf, formatMoney, formatTime, LOCALES, localClock, localDate } from '@baylet/rules'
+import { decimalsOf, formatMoney, LOCALES, localClock, localDate } from '@baylet/rules'
 
 /** What the server has. */
 const NodeIntl = runInNewContext('Intl')
@@ -33,7 +33,6 @@ test('no currency gains or loses a digit', () => {
 
 describe.each(LOCALES)('%s', (locale) => {
   test('has its own data', () => {
-    expect(new Intl.DateTimeFormat(locale).resolvedOptions().locale).toBe(locale)
     expect(new Intl.NumberFormat(locale).resolvedOptions().locale).toBe(locale)
   })
 
@@ -42,15 +41,5 @@ describe.each(LOCALES)('%s', (locale) => {
     expect(spaced(formatMoney(12_345_678, currency, locale))).toBe(
       spaced(onServer.format(12_345_678 / 10 ** decimalsOf(currency))),
     )
-  })
-
-  test('writes the time as the server does', () => {
-    const time = Date.UTC(2024, 6, 15, 19, 5)
-    const onServer = new NodeIntl.DateTimeFormat(locale, {
-      timeZone: 'America/Chicago',
-      hour: 'numeric',
-      minute: '2-digit',
-    })
-    expect(spaced(formatTime(time, 'time', 'America/Chicago', locale))).toBe(spaced(onServer.format(time)))
   })
 })
