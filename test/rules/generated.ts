@@ -1,3 +1,4 @@
+import { runInNewContext } from 'node:vm'
 import { MINUTE } from '@baylet/rules'
 import fc from 'fast-check'
 
@@ -28,9 +29,9 @@ export const smallRange = fc.tuple(fc.nat(40), fc.nat(12)).map(([start, more]) =
 
 export const countCovering = (ranges, time) => ranges.filter(({ start, end }) => start <= time && time < end).length
 
-/** "2027-03-28 02:00", by the platform's own reckoning. */
-export const wallClock = (time, timeZone) => {
-  const parts = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' }
-  const shown = new Intl.DateTimeFormat('en-GB', { ...parts, timeZone }).format(time)
-  return shown.replace(/(\d+)\/(\d+)\/(\d+),/, '$3-$2-$1')
-}
+/** Node's own, also where a test has put the phone's polyfills in its place. */
+export const NodeIntl = runInNewContext('Intl')
+
+/** "2027-03-28 02:00", as Swedish writes it. */
+export const wallClock = (time, timeZone) =>
+  new NodeIntl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }).format(time)

@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import { runInNewContext } from 'node:vm'
 import { decimalsOf, formatMoney, LOCALES, localClock, localDate } from '@baylet/rules'
+import { NodeIntl, wallClock } from '../../rules/generated'
 
-/** What the server has. */
-const NodeIntl = runInNewContext('Intl')
 const spaced = (text) => text.replace(/\s/g, ' ')
 
 test('the rules run on the polyfills', () => {
@@ -20,9 +18,7 @@ test('phone and server read the same clock in every time zone that a zone can be
 
   expect(timezones.length).toBeGreaterThan(400)
   expect(readings((time, timeZone) => `${localDate(time, timeZone)} ${localClock(time, timeZone)}`)).toEqual(
-    readings((time, timeZone) =>
-      new NodeIntl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }).format(time),
-    ),
+    readings(wallClock),
   )
 })
 
