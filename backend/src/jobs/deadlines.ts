@@ -8,19 +8,18 @@ import type { Runtime } from '../runtime'
 import { settle } from '../services/booking/settle'
 import { checkProvider } from '../services/money/reconcile'
 
-const BATCH = 250
+/** Small, so that a batch is done with before the garbage collector moves its rows to the old heap. */
+const BATCH = 100
 /** Batches that are settled side by side, each on a connection of its own. */
-const LANES = 2
+const LANES = 4
 /** Each of these is a call to the provider. */
 const PROVIDER_BATCH = 25
 
 /** Looks again under the locks, since another instance may have settled them meanwhile. */
 const settleAll = async ({ db }: Runtime, due: Booking.BookingKeys[], now: number): Promise<number> => {
   if (due.length > 0) {
-    await transaction(db, async (tx) => {
-      await Spot.lock(tx, { ids: due.map((booking) => booking.spotId) })
-      await settle(tx, due, now)
-    })
+    const ids = due.map((booking) => booking.spotId)
+    await transaction(db, (tx) => Promise.all([Spot.lock(tx, { ids }), settle(tx, due, now)]))
   }
   return due.length
 }

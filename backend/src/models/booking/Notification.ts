@@ -44,7 +44,7 @@ export const insert = async (
   tx: Transaction,
   news: { booking: BookingRow; notices: Notice[] }[],
   now: string,
-): Promise<void> => {
+): Promise<unknown> => {
   const rows = news
     .flatMap(({ booking, notices }) =>
       notices.map((notice) => ({
@@ -57,7 +57,7 @@ export const insert = async (
     )
     .filter((row) => row.userId)
   if (rows.length > 0) {
-    await insertGiven(tx, { json: JSON.stringify(rows) })
+    return insertGiven(tx, { json: JSON.stringify(rows) })
   }
 }
 

@@ -51,13 +51,14 @@ const endsHoldUnpaid = ({ before, booking }: Change): boolean =>
 const owesRefund = ({ booking }: Change): boolean => booking.status === 'cancelled' && booking.paymentStatus === 'paid'
 
 /** The one way in which a booking changes, so that its claim, its money and its notifications always follow. */
-export const saveChanges = async (tx: Transaction, changes: Change[], now: number): Promise<void> => {
+export const saveChanges = async (tx: Transaction, changes: Change[], now: number): Promise<unknown> => {
   if (changes.length === 0) {
     return
   }
   const unpaid = changes.filter(endsHoldUnpaid).map(({ booking }) => booking.id)
   const refunded = changes.filter(owesRefund).map(({ booking }) => booking.id)
-  await Promise.all([
+  // Returned and not awaited, here and around it, so that a batch's rows can be collected while it is being written.
+  return Promise.all([
     Booking.update(
       tx,
       changes.map(({ booking }) => booking),

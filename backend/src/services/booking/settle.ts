@@ -34,7 +34,7 @@ const advance = (before: Booking.BookingRow, around: Surroundings.Surroundings |
 }
 
 /** Applies the deadlines and writes the reminders of those bookings that are still due. Their spots must be locked. */
-export const settle = async (tx: Transaction, bookings: { id: string }[], now: number): Promise<void> => {
+export const settle = async (tx: Transaction, bookings: { id: string }[], now: number): Promise<unknown> => {
   if (bookings.length > 0) {
     const ids = bookings.map((booking) => booking.id)
     const [due, rows] = await Promise.all([
@@ -42,7 +42,7 @@ export const settle = async (tx: Transaction, bookings: { id: string }[], now: n
       Surroundings.list(tx, { ids }),
     ])
     const around = new Map(rows.map((row) => [row.id, row]))
-    await saveChanges(
+    return saveChanges(
       tx,
       due.map((booking) => advance(booking, around.get(booking.id), now)),
       now,
