@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream'
 import type { Body, Params, Query, Reply, RouteName, Routes } from '@baylet/types'
 import type { Request, Response } from 'express'
 import type { Runtime } from './runtime'
@@ -26,9 +27,9 @@ interface Encoded {
   /** JSON. */
   findZones: string
   /** Gzipped JSON. */
-  exportMe: Buffer
+  exportMe: Readable
   /** Gzipped CSV. */
-  exportEarnings: Buffer
+  exportEarnings: Readable
   /** Pieces of base64. */
   readPhoto: string[]
 }

@@ -1,15 +1,14 @@
 import type { User as UserReply } from '@baylet/types'
 import type { Handler, SignedIn } from '../call'
 import { networkOf } from '../http/caller'
-import { gzipPieces } from '../http/reply'
 import * as PersonalData from '../models/account/PersonalData'
 import * as User from '../models/account/User'
-import { transaction } from '../models/database'
 import { found, Refusal } from '../refusal'
 import { redeemCode, requestCode } from '../services/account/codes'
 import { checkPassword, hashPassword } from '../services/account/passwords'
 import { removeAccount } from '../services/account/removeAccount'
 import { setPassword } from '../services/account/sessions'
+import { exportFile } from '../services/exportFile'
 
 export const readMe = async ({ db, userId }: SignedIn): Promise<UserReply> => found(await User.read(db, { id: userId }))
 
@@ -42,6 +41,5 @@ export const confirmAddress: Handler<'confirmAddress'> = async (call) => {
 export const exportMe: Handler<'exportMe'> = async (call) => {
   await call.limits.spend('exports', call.userId)
   const user = await readMe(call)
-  // Gathered before it is sent, so that a slow reader holds no connection.
-  return transaction(call.db, (tx) => gzipPieces(PersonalData.writeJson(tx, user)))
+  return exportFile(call.db, (tx) => PersonalData.writeJson(tx, user))
 }

@@ -3,13 +3,12 @@ import type { TimelineEntry } from '@baylet/types'
 import type { Handler } from '../call'
 import { earningsCsv } from '../documents/earningsCsv'
 import { voiceOf } from '../http/caller'
-import { gzipPieces } from '../http/reply'
 import * as Block from '../models/booking/Block'
 import * as Timeline from '../models/booking/Timeline'
-import { transaction } from '../models/database'
 import * as Zone from '../models/listing/Zone'
 import * as Earnings from '../models/money/Earnings'
 import { owned } from '../refusal'
+import { exportFile } from '../services/exportFile'
 import { scopeOf } from '../services/money/earnings'
 
 export const listBlocks: Handler<'listBlocks'> = async ({ db, userId, params, query, now }) =>
@@ -40,7 +39,7 @@ export const exportEarnings: Handler<'exportEarnings'> = async (call) => {
   await call.limits.spend('exports', call.userId)
   const scope = await scopeOf(call)
   const { language } = voiceOf(call.request)
-  const csv = await transaction(call.db, (tx) => gzipPieces(earningsCsv(Earnings.readPayments(tx, scope), language)))
+  const csv = await exportFile(call.db, (tx) => earningsCsv(Earnings.readPayments(tx, scope), language))
   call.response.attachment(`baylet-earnings-${scope.month}.csv`)
   return csv
 }

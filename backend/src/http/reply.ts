@@ -1,37 +1,36 @@
-import { buffer } from 'node:stream/consumers'
-import { pipeline } from 'node:stream/promises'
+import { pipeline, Readable } from 'node:stream'
 import { promisify } from 'node:util'
-import { createGzip, gunzip, gzip, gzipSync } from 'node:zlib'
+import { createGunzip, gzip, gzipSync } from 'node:zlib'
 import { type RouteDefinition, successStatus } from '@baylet/types'
+import type { Response } from 'express'
 import type { Visit } from '../call'
 
 /** A shorter reply fits in TCP's first flight, so compressing it would save no round trip. */
 const WORTH_COMPRESSING = 14_000
 /** Up to about a millisecond's work, it costs less to compress in place than to wake a thread for it. */
 const WORTH_A_THREAD = 200_000
-const FASTEST = { level: 1 }
+export const FASTEST = { level: 1 }
 
 const gzipAside = promisify(gzip)
-const gunzipAside = promisify(gunzip)
 
-/** For a text of many megabytes, which is then never in memory as a whole. */
-export const gzipPieces = (pieces: AsyncIterable<string>): Promise<Buffer> =>
-  pipeline(pieces, createGzip(FASTEST), buffer)
+const markGzipped = (response: Response): Response =>
+  response.setHeader('content-encoding', 'gzip').vary('accept-encoding')
 
-const sendGzipped = async ({ request, response }: Visit, packed: Buffer): Promise<void> => {
-  if (request.acceptsEncodings('gzip')) {
-    response.setHeader('content-encoding', 'gzip').vary('accept-encoding').end(packed)
-  } else {
-    response.end(await gunzipAside(packed))
-  }
+/** Does not wait for the reader. A failure closes the connection, which is all that can be done by then. */
+const sendGzipped = ({ request, response }: Visit, packed: Readable): void => {
+  pipeline(
+    request.acceptsEncodings('gzip') ? [packed, markGzipped(response)] : [packed, createGunzip(), response],
+    () => {},
+  )
 }
 
-const sendText = async (visit: Visit, text: string): Promise<void> => {
-  if (text.length < WORTH_COMPRESSING || !visit.request.acceptsEncodings('gzip')) {
-    visit.response.end(text)
-  } else {
-    await sendGzipped(visit, text.length < WORTH_A_THREAD ? gzipSync(text, FASTEST) : await gzipAside(text, FASTEST))
+const sendText = async ({ request, response }: Visit, text: string): Promise<void> => {
+  if (text.length < WORTH_COMPRESSING || !request.acceptsEncodings('gzip')) {
+    response.end(text)
+    return
   }
+  const packed = text.length < WORTH_A_THREAD ? gzipSync(text, FASTEST) : await gzipAside(text, FASTEST)
+  markGzipped(response).end(packed)
 }
 
 /** The socket decodes the pieces, and frees their bytes as soon as they are sent. */
@@ -53,7 +52,7 @@ export const sendReply = async (visit: Visit, route: RouteDefinition, reply: unk
     sendBase64(visit, reply as string[])
   } else if (route.gives || route.reply) {
     response.setHeader('content-type', `${route.gives ?? 'application/json'}; charset=utf-8`)
-    await (Buffer.isBuffer(reply)
+    await (reply instanceof Readable
       ? sendGzipped(visit, reply)
       : sendText(visit, typeof reply === 'string' ? reply : JSON.stringify(reply)))
   } else {

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises'
 import { memoize, toIso } from '@baylet/rules'
 import { fillPath, MAX_PHOTO_SIDE, routes, type Spot as SpotReply } from '@baylet/types'
 import { Mutex } from 'async-mutex'
