@@ -8,6 +8,7 @@ import type { JobName, JobPayloads } from '../models/Job'
 import type { Runtime } from '../runtime'
 import { mailCode } from '../services/account/codes'
 import { copyDriverName } from '../services/account/profile'
+import { copyZonePlace } from '../services/listing/zones'
 import { refund } from '../services/money/refund'
 import { mailNotification } from './mail'
 
@@ -16,6 +17,7 @@ const WORK: { [Name in JobName]: (runtime: Runtime, id: JobPayloads[Name]['id'])
   mail_code: mailCode,
   refund,
   copy_driver_name: copyDriverName,
+  copy_zone_place: copyZonePlace,
 }
 
 const CONCURRENCY = 4

@@ -7,6 +7,7 @@ export interface JobPayloads {
   mail_code: { id: string }
   refund: { id: string }
   copy_driver_name: { id: string }
+  copy_zone_place: { id: string }
 }
 
 export type JobName = keyof JobPayloads

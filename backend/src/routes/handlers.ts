@@ -12,7 +12,7 @@ import * as vehicleController from '../controllers/vehicleController'
 import * as zoneController from '../controllers/zoneController'
 import * as Deployment from '../models/Deployment'
 import { editMe } from '../services/account/profile'
-import { removeVehicle } from '../services/account/removeVehicle'
+import { editVehicle, removeVehicle } from '../services/account/vehicles'
 import { checkIn, checkOut } from '../services/booking/attend'
 import { blockSpot, blockZone, removeBlock, removeBlockDate } from '../services/booking/blocks'
 import { cancel, cancelAsHost, cancelRest } from '../services/booking/cancel'
@@ -56,6 +56,7 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   editMe,
   editSpot,
   editSpots,
+  editVehicle,
   editZone,
   extend,
   markCash,

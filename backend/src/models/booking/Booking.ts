@@ -1,6 +1,6 @@
 import { cashDueOf, deadlineOf, remindersAfter, toIso } from '@baylet/rules'
 import type { Clash } from '@baylet/types'
-import { and, eq, getTableColumns, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import type { Transaction } from '../database'
 import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
 import { bookings, LIVE } from '../tables/bookings'
@@ -29,7 +29,8 @@ const CLAIM_SAVED = sql`
   select id, zone_id, spot_id, greatest(start_at, moved_at), greatest(end_at, extension_end_at), status = 'checked_in'
   from saved where status in ${LIVE}`
 
-const searchNameOf = (userId: SQL | string): SQL => sql`(select search_name from users where users.id = ${userId})`
+export const searchNameOf = (userId: SQL | string): SQL =>
+  sql`(select search_name from users where users.id = ${userId})`
 
 const insertGiven = statement<{ json: string }>(
   (arg) => sql`
@@ -128,14 +129,6 @@ export const listHolding = statement<{ zoneId: string; spotId: string | null; st
       and claims.start_at < ${arg.endAt} and claims.end_at > ${arg.startAt}
     order by claims.start_at`,
 )
-
-export const copyDriverName = async (tx: Transaction, userId: string): Promise<void> => {
-  const driverSearchName = searchNameOf(userId)
-  await tx
-    .update(bookings)
-    .set({ driverSearchName })
-    .where(and(eq(driverId, userId), ne(bookings.driverSearchName, driverSearchName)))
-}
 
 export const removeAllOf = async (tx: Transaction, userId: string): Promise<string[]> =>
   (await tx.delete(bookings).where(eq(driverId, userId)).returning({ id })).map((row) => row.id)

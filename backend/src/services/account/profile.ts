@@ -1,6 +1,6 @@
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
-import * as Booking from '../../models/booking/Booking'
+import * as CopiedFacts from '../../models/booking/CopiedFacts'
 import { transaction } from '../../models/database'
 import * as Job from '../../models/Job'
 import { found } from '../../refusal'
@@ -18,5 +18,5 @@ export const editMe: Handler<'editMe'> = ({ db, userId, body }) =>
 export const copyDriverName = ({ db }: Runtime, userId: string): Promise<void> =>
   transaction(db, async (tx) => {
     await User.lock(tx, { id: userId })
-    await Booking.copyDriverName(tx, userId)
+    await CopiedFacts.followDriverName(tx, userId)
   })

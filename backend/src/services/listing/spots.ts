@@ -3,6 +3,7 @@ import { type Body, MAX_SPOTS_AT_ONCE, type Spot as SpotReply } from '@baylet/ty
 import { customAlphabet } from 'nanoid'
 import type { Handler, SignedIn } from '../../call'
 import * as Block from '../../models/booking/Block'
+import * as CopiedFacts from '../../models/booking/CopiedFacts'
 import { databaseErrorOf, transaction, type Transaction } from '../../models/database'
 import * as Spot from '../../models/listing/Spot'
 import * as Zone from '../../models/listing/Zone'
@@ -95,6 +96,9 @@ export const editSpot: Handler<'editSpot'> = (call) =>
           ? labelTaken('label', [body.label ?? label])
           : error
       })
+      if (spot.label !== label) {
+        await CopiedFacts.followLabel(tx, spot)
+      }
       return spot
     },
     call.body.zoneId,

@@ -2,10 +2,13 @@ import { toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
 import { timeZoneAt } from '../../geocoding/timeZoneAt'
 import type { BookingRow } from '../../models/booking/Booking'
+import * as CopiedFacts from '../../models/booking/CopiedFacts'
 import { transaction, type Transaction } from '../../models/database'
+import * as Job from '../../models/Job'
 import * as Spot from '../../models/listing/Spot'
 import * as Zone from '../../models/listing/Zone'
 import { found, owned, Refusal } from '../../refusal'
+import type { Runtime } from '../../runtime'
 import { keepBlocksLocal } from '../booking/blocks'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
@@ -41,7 +44,17 @@ export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now })
     }
     const timeZone = moved ? timeZoneAt({ lat, lng }) : zone.timeZone
     await keepBlocksLocal(tx, zone.id, timeZone, now)
+    if (body.name || body.address) {
+      await Job.add(tx, 'copy_zone_place', zone)
+    }
     return found(await Zone.update(tx, zone.id, { ...body, timeZone, updatedAt: toIso(now) }))
+  })
+
+/** A job, since a garage has thousands of live bookings. The locks wait for any that are being made. */
+export const copyZonePlace = ({ db }: Runtime, id: string): Promise<void> =>
+  transaction(db, async (tx) => {
+    await Spot.lockInZones(tx, [id])
+    await CopiedFacts.followZone(tx, { id })
   })
 
 export const removeZone: Handler<'removeZone'> = ({ db, userId, params, now }) =>

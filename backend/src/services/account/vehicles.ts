@@ -2,10 +2,21 @@ import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
 import * as Vehicle from '../../models/account/Vehicle'
 import * as Booking from '../../models/booking/Booking'
+import * as CopiedFacts from '../../models/booking/CopiedFacts'
 import { transaction } from '../../models/database'
 import { found } from '../../refusal'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
+
+export const editVehicle: Handler<'editVehicle'> = ({ db, userId, params: { id }, body }) =>
+  transaction(db, async (tx) => {
+    await User.lock(tx, { id: userId })
+    const vehicle = found(await Vehicle.updateOwn(tx, id, userId, body))
+    if (body.plate) {
+      await CopiedFacts.followPlate(tx, vehicle)
+    }
+    return vehicle
+  })
 
 export const removeVehicle: Handler<'removeVehicle'> = ({ db, userId, params: { id }, now }) =>
   transaction(db, async (tx) => {
