@@ -43,6 +43,7 @@ test('a hidden zone cannot be found or booked, and its bookings stand', async ()
     404, 404,
   ])
   expect((await driver.tryToBook(spot, Date.now() + 2 * DAY)).body.code).toBe('spot_inactive')
+  expect((await driver.send('extend', { id: booking.id, body: { quantity: 1 } })).body.code).toBe('spot_unavailable')
   expect((await driver.call('readBooking', booking)).status).toBe('confirmed')
   expect((await host.call('readZone', zone)).hidden).toBe(true)
 
