@@ -7,7 +7,7 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'))
 const COMPILED_IN = /^(@baylet\/.+|drizzle-orm|i18n-js|ical-generator|jose|nanoid|uuid|zod)$/
 
 await build({
-  entryPoints: ['src/index.ts', 'src/server.ts', 'src/setup/operator.ts', 'src/setup/importAddresses.ts'],
+  entryPoints: ['src/index.ts', 'src/server.ts', 'src/commands/operator.ts', 'src/commands/importAddresses.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -5,6 +5,7 @@ import express from 'express'
 import helmet from 'helmet'
 import { answerRefusals } from './middlewares/refusals'
 import { REQUEST_ID_HEADER, requestLog } from './middlewares/requestLog'
+import { serverTime } from './middlewares/serverTime'
 import { Refusal } from './refusal'
 import { mountRoutes } from './routes/apiRoutes'
 import type { Runtime } from './runtime'
@@ -15,7 +16,7 @@ export const createApp = (runtime: Runtime, extraRoutes?: express.RequestHandler
   app.set('trust proxy', PROXY_HOPS)
   app.disable('x-powered-by')
 
-  app.use(requestLog(runtime))
+  app.use(requestLog(runtime), serverTime(runtime))
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
   if (CORS_ORIGINS.length > 0) {
     app.use(

@@ -2,8 +2,8 @@ import path from 'node:path'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { Logger, runMigrations } from 'graphile-worker'
-import { SetupError } from './config/settings.config'
 import { openPool } from './models/database'
+import { SetupError } from './setupError'
 
 // One level below the workspace, both here and in the compiled files.
 const migrationsFolder = path.join(__dirname, '..', 'migrations')

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net'
 import type { RequestHandler } from 'express'
 import { createApp, serverOf } from './app'
 import { createLogger } from './config/logger.config'
-import { reportFailure, type Settings, SetupError } from './config/settings.config'
+import type { Settings } from './config/settings.config'
 import { createAddressTable } from './geocoding/addressTable'
 import type { Geocoder } from './geocoding/Geocoder'
 import { catchUp, startJobs } from './jobs/schedule'
@@ -12,15 +12,17 @@ import type { Mailer } from './mail/Mailer'
 import { migrateDatabase } from './migrate'
 import { createLimits } from './models/account/RateLimit'
 import { createSessionReader } from './models/account/Session'
-import { isPassingTrouble, openDatabase } from './models/database'
+import { openDatabase } from './models/database'
 import * as Deployment from './models/Deployment'
 import type { PaymentProvider } from './payment/PaymentProvider'
 import { withTimeouts } from './payment/withTimeouts'
 import type { Clock, Runtime } from './runtime'
 import { createTokens } from './services/account/tokens'
+import { SetupError } from './setupError'
 
 export { readSettings } from './config/settings.config'
 export { createSmtpMailer } from './mail/smtpMailer'
+export { runUntilStopped } from './runUntilStopped'
 
 export interface ServerOptions {
   settings: Settings
@@ -30,9 +32,9 @@ export interface ServerOptions {
   /** The address table by default. */
   geocoder?: Geocoder
   clock?: Clock
-  /** Set to false for an instance that only answers requests. */
+  /** With false, sweeps and jobs run only on `catchUp`. */
   jobs?: boolean
-  /** Gets the requests that no route of the contract takes, such as a wallet's webhook. */
+  /** Gets the requests that no route of the contract takes. */
   extraRoutes?: RequestHandler
 }
 
@@ -104,22 +106,5 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
       await Promise.all([drain(server), stopJobs?.()])
       await Promise.all([db.$client.end(), copyDb.$client.end()])
     },
-  }
-}
-
-/** Runs what `start` gives until SIGTERM or Ctrl-C. */
-export const runUntilStopped = async (start: () => Promise<Pick<RunningServer, 'stop'>>): Promise<void> => {
-  // The queue does not await the statement that ends a job. If that is cut off, the job is released and run again.
-  process.on('unhandledRejection', (error) => {
-    if (!isPassingTrouble(error)) {
-      throw error
-    }
-  })
-  try {
-    const running = await start()
-    await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
-    await running.stop()
-  } catch (error) {
-    reportFailure(error)
   }
 }

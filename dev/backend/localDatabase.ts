@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
-import { SetupError } from '@baylet/backend/src/config/settings.config'
+import { SetupError } from '@baylet/backend/src/setupError'
 import pg from 'pg'
 
 const NO_SUCH_DATABASE = '3D000'

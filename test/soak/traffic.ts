@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
+import { clientOf } from '@baylet/dev/backend/client'
 import { allows, HOLD_LENGTH, MINUTE } from '@baylet/rules'
-import { clientOf } from '../support/client'
 import { eventually } from '../support/instance'
 import { codeIn } from '../support/smtp'
 import { peopleOf } from '../support/world'

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { clientOf } from '@baylet/dev/backend/client'
 import { startDevBackend } from '@baylet/dev/backend/devBackend'
 import { databaseUrlFor, dropDatabase } from '@baylet/dev/backend/localDatabase'
-import { clientOf } from './client'
 
 export const LOOP = { lat: 41.8855, lng: -87.6285 }
 

@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { SetupError } from '../setupError'
 
 const whole = (min: number, max: number, fallback: number): z.ZodDefault<z.ZodCoercedNumber> =>
   z.coerce.number().int().min(min).max(max).default(fallback)
@@ -38,14 +39,6 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>
 export type Environment = Record<string, string | undefined>
-
-/** A fault that the operator can mend. Its message is all that they need to see. */
-export class SetupError extends Error {}
-
-export const reportFailure = (error: unknown): void => {
-  console.error(error instanceof SetupError ? error.message : error)
-  process.exitCode = 1
-}
 
 const parse = <Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> => {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])

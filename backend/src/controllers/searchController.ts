@@ -1,17 +1,14 @@
-import { DAY, END_HORIZON, isClosedFor, isOpenAt, mergeRanges, nextFreeStart, spanOf } from '@baylet/rules'
+import { isClosedFor, isOpenAt } from '@baylet/rules'
 import { fields, type ListedSpot, type NearbyZone, type Zone as ZoneReply } from '@baylet/types'
 import * as z from 'zod'
-import type { Handler, Visit } from '../call'
-import { identify } from '../http/caller'
-import * as Claim from '../models/booking/Claim'
+import type { Handler } from '../call'
 import * as Search from '../models/listing/Search'
-import * as Spot from '../models/listing/Spot'
 import * as Zone from '../models/listing/Zone'
 import * as ZoneCard from '../models/listing/ZoneCard'
 import { LOWEST_ID, onlyPage, readCursor, toPage } from '../models/paging'
 import { chordOf, metresOf } from '../models/sphere'
-import { found, invalidField } from '../refusal'
-import { emptyOnArrival, likeSpot, searchedStay, wishOf } from '../services/listing/wanted'
+import { found } from '../refusal'
+import { emptyOnArrival, wishOf } from '../services/listing/wanted'
 
 const nearbyCursor = z.tuple([z.number(), fields.id])
 
@@ -88,44 +85,4 @@ export const findAddresses: Handler<'findAddresses'> = async ({ geocoder, query:
   }
   const place = position && (await geocoder.reverse(position))
   return onlyPage(place ? [place] : [])
-}
-
-export const readSpot: Handler<'readSpot'> = async (call) => {
-  const [viewer, row] = await Promise.all([
-    identify(call),
-    Search.spotWithState(call.db, { id: call.params.id, ...wishOf({ unit: 'hour' }, call.now) }),
-  ])
-  const { free, ...spot } = found(row)
-  const zone = found(
-    (spot.active || spot.ownerId === viewer?.userId) && (await Zone.readFor(call.db, spot.zoneId, viewer?.userId)),
-  )
-  return { ...spot, status: free ? 'free' : 'booked', zone }
-}
-
-const visibleSpot = async (visit: Visit, id: string): Promise<Spot.SpotTerms> => {
-  const spot = found(await Spot.readTerms(visit.db, { id }))
-  return found((spot.listed || spot.ownerId === (await identify(visit))?.userId) && spot)
-}
-
-export const readAvailability: Handler<'readAvailability'> = async (call) => {
-  const within = { start: Date.parse(call.query.from), end: Date.parse(call.query.to) }
-  if (within.end - within.start > END_HORIZON) {
-    throw invalidField('to', 'tooManyDays', END_HORIZON / DAY)
-  }
-  // Merged, so that nobody can tell one booking from the next, or a booking from a block.
-  return {
-    taken: mergeRanges(await Claim.takenRanges(call.db, await visibleSpot(call, call.params.id), within)).map(spanOf),
-  }
-}
-
-export const findAlternatives: Handler<'findAlternatives'> = async (call) => {
-  const { db, now, query } = call
-  const stay = searchedStay(query.from, query.to, query.unit, now)
-  const spot = await visibleSpot(call, call.params.id)
-  const [like, taken] = await Promise.all([
-    isClosedFor(spot, query.unit, stay) ? null : Search.cheapestFree(db, likeSpot(spot, query.unit, stay, now)),
-    Claim.takenRanges(db, spot, { start: stay.start, end: now + END_HORIZON }),
-  ])
-  const next = nextFreeStart(spot, query.unit, stay, taken, now)
-  return { likeSpot: like ?? null, nextStartAt: next === null ? null : new Date(next).toISOString() }
 }

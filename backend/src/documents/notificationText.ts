@@ -1,4 +1,5 @@
 import {
+  addedStay,
   cityOf,
   extensionRefusal,
   formatMoney,
@@ -8,7 +9,6 @@ import {
   MINUTE,
   offsetAt,
   rangeOf,
-  stayOf,
 } from '@baylet/rules'
 import type { Booking, Language, Notification } from '@baylet/types'
 import { type TextKey, translate, type Voice } from '../lang/i18n'
@@ -76,7 +76,7 @@ export const wordNotification = (
   if (!room) {
     return { body, offer: null }
   }
-  const refusal = extensionRefusal(room, unit, stayOf(Date.parse(facts.endAt), unit, 1), now)
+  const refusal = extensionRefusal(room, unit, addedStay(facts, 1), now)
   return {
     body: `${body} ${translate(language, `extension.${refusal ?? unit}`, values)}`,
     offer: refusal ? null : { unit, price: rate, currency },

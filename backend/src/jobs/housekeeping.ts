@@ -3,7 +3,7 @@ import * as RateLimit from '../models/account/RateLimit'
 import * as Session from '../models/account/Session'
 import * as Block from '../models/booking/Block'
 import * as Claim from '../models/booking/Claim'
-import * as RequestKey from '../models/booking/RequestKey'
+import * as RequestKey from '../models/RequestKey'
 import type { Runtime } from '../runtime'
 
 export const removeStaleRows = async ({ db, clock }: Runtime): Promise<void> => {

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto'
-import { toIso } from '@baylet/rules'
-import { SERVER_TIME_HEADER } from '@baylet/types'
 import type { RequestHandler } from 'express'
 import type { Runtime } from '../runtime'
 
@@ -8,12 +6,11 @@ export const REQUEST_ID_HEADER = 'x-request-id'
 
 /** Logs the route's pattern and never its address, whose query may hold a position or a plate. */
 export const requestLog =
-  ({ logger, clock }: Runtime): RequestHandler =>
+  ({ logger }: Runtime): RequestHandler =>
   (request, response, next) => {
     const requestId = randomUUID()
     const started = performance.now()
     response.setHeader(REQUEST_ID_HEADER, requestId)
-    response.setHeader(SERVER_TIME_HEADER, toIso(clock()))
     response.on('close', () =>
       logger.log({
         level: 'info',

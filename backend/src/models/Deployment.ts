@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import type { Db } from './database'
-import { deployment } from './tables/payments'
+import { deployment } from './tables/deployment'
 
 export const ping = async (db: Db): Promise<void> => {
   await db.$client.query('select 1')

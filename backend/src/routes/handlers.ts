@@ -2,6 +2,7 @@ import type { RouteName } from '@baylet/types'
 import type { Handler } from '../call'
 import * as accountController from '../controllers/accountController'
 import * as authController from '../controllers/authController'
+import * as availabilityController from '../controllers/availabilityController'
 import * as bookingController from '../controllers/bookingController'
 import * as deletionPageController from '../controllers/deletionPageController'
 import * as hostingController from '../controllers/hostingController'
@@ -32,6 +33,7 @@ import { reportPayment } from '../services/money/reconcile'
 export const handlers: { [Name in RouteName]: Handler<Name> } = {
   ...accountController,
   ...authController,
+  ...availabilityController,
   ...bookingController,
   ...deletionPageController,
   ...hostingController,

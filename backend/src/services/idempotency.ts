@@ -2,8 +2,8 @@ import { hash } from 'node:crypto'
 import { toIso } from '@baylet/rules'
 import type { SignedIn } from '../call'
 import * as User from '../models/account/User'
-import * as RequestKey from '../models/booking/RequestKey'
 import { type Db, isPassingTrouble, transaction, type Transaction } from '../models/database'
+import * as RequestKey from '../models/RequestKey'
 import { Refusal } from '../refusal'
 
 const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url')

@@ -1,16 +1,9 @@
-import { type BodyInput, fillPath, type Reply, type RouteName, routes } from '@baylet/types'
+import { type Client, clientOf } from '../../backend/client'
 import { type Login, LOGINS } from '../town'
-
-interface Request<Name extends RouteName> {
-  id?: string
-  query?: Record<string, string>
-  body?: BodyInput<Name> | FormData
-}
 
 export interface Person {
   login: Login
-  /** Rejects on a refusal, with the status as the error's cause. */
-  call<Name extends RouteName>(name: Name, request?: Request<Name>): Promise<Reply<Name>>
+  call: Client['call']
   /** False if there is no such account. */
   signIn(): Promise<boolean>
 }
@@ -34,33 +27,16 @@ const VEHICLES = [
 ]
 
 const personOf = (url: string, login: Login): Person => {
-  let accessToken: string | undefined
-
-  const call: Person['call'] = async (name, { id = '', query, body } = {}) => {
-    const { method, path } = routes[name]
-    const response = await fetch(`${url}${fillPath(path, { id })}?${new URLSearchParams(query)}`, {
-      method: method.toUpperCase(),
-      headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
-      body:
-        body instanceof FormData ? body : body ? new Blob([JSON.stringify(body)], { type: 'application/json' }) : null,
-    })
-    const text = await response.text()
-    if (!response.ok) {
-      throw new Error(`${name} as ${login.email} was refused: ${text}`, { cause: response.status })
-    }
-    return text && JSON.parse(text)
+  let client = clientOf(url)
+  return {
+    login,
+    call: (name, request) => client.call(name, request),
+    signIn: async () => {
+      const { status, body } = await client.send('signIn', { body: login })
+      client = clientOf(url, body.accessToken)
+      return status !== 401
+    },
   }
-
-  const signIn = async (): Promise<boolean> => {
-    accessToken = undefined
-    const session = await call('signIn', { body: login }).catch((error) =>
-      error.cause === 401 ? null : Promise.reject(error),
-    )
-    accessToken = session?.accessToken
-    return session !== null
-  }
-
-  return { login, call, signIn }
 }
 
 export const peopleAt = (url: string): People => {

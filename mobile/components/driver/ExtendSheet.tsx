@@ -1,4 +1,4 @@
-import { stayOf } from '@baylet/rules'
+import { addedStay } from '@baylet/rules'
 import type { Booking, BookingDetail } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import FormSheet from '@/components/overlay/FormSheet'
@@ -16,7 +16,7 @@ interface ExtendSheetProps {
 }
 
 const ExtendSheet = ({ booking, now, onExtended, onClose }: ExtendSheetProps): ReactNode => {
-  const { unit, rate, currency, endAt, timeZone, paymentMethod } = booking
+  const { unit, rate, currency, timeZone, paymentMethod } = booking
   const [quantity, setQuantity] = useState(1)
   const extend = useExtend(booking.id, onExtended)
   const submit = {
@@ -29,7 +29,7 @@ const ExtendSheet = ({ booking, now, onExtended, onClose }: ExtendSheetProps): R
       <LengthStepper unit={unit} value={quantity} onChange={setQuantity} />
       <AmountRow
         label={t('extend.newEnd')}
-        amount={format.labelledMoment(stayOf(Date.parse(endAt), unit, quantity).end, timeZone, now)}
+        amount={format.labelledMoment(addedStay(booking, quantity).end, timeZone, now)}
       />
       <AmountRow total label={t(`pay.${paymentMethod}`)} amount={format.money(rate * quantity, currency)} />
     </FormSheet>

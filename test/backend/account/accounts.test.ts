@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { createTokens } from '@baylet/backend/src/services/account/tokens'
+import { clientOf } from '@baylet/dev/backend/client'
 import { DAY } from '@baylet/rules'
-import { clientOf } from '../../support/client'
 import { runJobs } from '../../support/codes'
 import { startWorld } from '../../support/world'
 

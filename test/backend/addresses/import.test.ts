@@ -141,7 +141,7 @@ describe('the command', () => {
   const run = (...words) =>
     promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', require.resolve('@baylet/backend/src/setup/importAddresses'), ...words],
+      ['--import', 'tsx', require.resolve('@baylet/backend/src/commands/importAddresses'), ...words],
       { env: { ...process.env, DATABASE_URL, INIT_CWD: folder } },
     )
 

@@ -1,5 +1,5 @@
 import { startServer } from '@baylet/backend/src/server'
-import { clientOf } from '../../support/client'
+import { clientOf } from '@baylet/dev/backend/client'
 import { at, expectRefusal, outcomeOf, setScene, WALLET } from '../booking/scene'
 
 const scene = setScene()

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { startServer } from '@baylet/backend/src/server'
-import { clientOf } from '../../support/client'
+import { clientOf } from '@baylet/dev/backend/client'
 import { runJobs } from '../../support/codes'
 import { startWorld } from '../../support/world'
 import { photoForm, smallJpeg } from './scene'

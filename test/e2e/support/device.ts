@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
+import { clientOf } from '@baylet/dev/backend/client'
 import { expect } from '@playwright/test'
-import { clientOf } from '../../support/client'
 import { LOOP } from '../../support/world'
 
 /** One phone: a page in a browser context of its own, pointed at the backend at `apiUrl`. */

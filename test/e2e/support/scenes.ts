@@ -1,6 +1,6 @@
+import { clientOf } from '@baylet/dev/backend/client'
 import { seedTown } from '@baylet/dev/town/seedTown'
 import { LOGINS } from '@baylet/dev/town/town'
-import { clientOf } from '../../support/client'
 import { at, choose, fill, MORNING, openTab, tap } from './steps'
 
 export const LONGEST_NAME = 'Grand Riverside Conference Hotel, Underground Garage Level 2'

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs'
-import { SetupError } from '../../config/settings.config'
+import { SetupError } from '../../setupError'
 import type { AddressRow } from '../addressRow'
 import type { ColumnNames } from './columns'
 import { csvRows } from './csv'

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream'
 import { CsvError, type Options, parse } from 'csv-parse'
 import { parse as parseAll } from 'csv-parse/sync'
-import { SetupError } from '../../config/settings.config'
+import { SetupError } from '../../setupError'
 import { ADDRESS_FIELDS, type AddressField, type AddressRow } from '../addressRow'
 import { type ColumnNames, type Layout, layoutOf, listFields, rowOf } from './columns'
 

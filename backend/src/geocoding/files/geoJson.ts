@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline'
 import { Readable } from 'node:stream'
 import { LRUCache } from 'lru-cache'
 import * as z from 'zod'
-import { SetupError } from '../../config/settings.config'
+import { SetupError } from '../../setupError'
 import { ADDRESS_FIELDS, type AddressRow } from '../addressRow'
 import { type ColumnNames, type Layout, layoutOf, listFields, rowOf } from './columns'
 

@@ -1,4 +1,4 @@
-import { allows, opensAt, quantityOf, rangeOf, toIso } from '@baylet/rules'
+import { allows, opensAt, toIso, walletDueOf } from '@baylet/rules'
 import type { BookingDetail } from '@baylet/types'
 import { getTableColumns, type SQL, sql } from 'drizzle-orm'
 import { found } from '../../refusal'
@@ -8,7 +8,6 @@ import { lookup, selectList } from '../statement'
 import { vehicles } from '../tables/accounts'
 import { bookings, extensions } from '../tables/bookings'
 import { zones } from '../tables/listings'
-import type { BookingRow } from './Booking'
 import { bookingFields } from './BookingList'
 import { otherCarUntil } from './Surroundings'
 
@@ -53,16 +52,6 @@ const readStored = lookup<{ id: string; userId: string }, Stored>(
     left join vehicles on vehicles.id = vehicle_id
     where bookings.id = ${arg.id} and ${arg.userId}::uuid in (driver_id, host_id)`,
 )
-
-/** What the wallet is to pay now: for the booking, or for its pending extension. */
-export const walletDueOf = (
-  booking: Pick<BookingRow, 'status' | 'totalPrice' | 'rate' | 'unit' | 'endAt' | 'extensionEndAt'>,
-): number => {
-  if (booking.extensionEndAt) {
-    return booking.rate * quantityOf(rangeOf({ startAt: booking.endAt, endAt: booking.extensionEndAt }), booking.unit)
-  }
-  return booking.status === 'pending_payment' ? booking.totalPrice : 0
-}
 
 /** The booking as its driver or its host may see it. */
 export const readFor = async (db: Db, id: string, userId: string, now: number): Promise<BookingDetail> => {

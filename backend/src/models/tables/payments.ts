@@ -1,12 +1,6 @@
 import type { PaymentMethod } from '@baylet/types'
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { instant, money } from './columns'
-
-/** One row: the currency that the stored prices are in. */
-export const deployment = pgTable('deployment', {
-  only: boolean().primaryKey().default(true),
-  currency: text().notNull(),
-})
 
 /** Payments outlive bookings, zones and people, so they have no foreign keys. */
 export const payments = pgTable(

@@ -1,4 +1,4 @@
-import { allows, driverMayCancel } from '@baylet/rules'
+import { allows, driverMayCancel, isInRestOf } from '@baylet/rules'
 import type { RefusalCode } from '@baylet/types'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
@@ -39,8 +39,7 @@ export const cancelRest: Handler<'cancelRest'> = (call) =>
     const { now, userId } = call
     await User.lock(tx, { id: userId })
     const first = await findOwnBooking(tx, call, 'driver')
-    const inRest = ({ id, seriesId, startAt }: Booking.BookingKeys): boolean =>
-      id === first.id || (seriesId !== null && seriesId === first.seriesId && startAt > first.startAt)
+    const inRest = (booking: Booking.BookingKeys): boolean => isInRestOf(first, booking)
 
     const spotIds = (await Booking.listLiveOf(tx, { driverId: userId })).filter(inRest).map((booking) => booking.spotId)
     const rest = (await liveOnSpots(tx, spotIds, now)).filter(

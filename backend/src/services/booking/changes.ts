@@ -50,7 +50,7 @@ const endsHoldUnpaid = ({ before, booking }: Change): boolean =>
 
 const owesRefund = ({ booking }: Change): boolean => booking.status === 'cancelled' && booking.paymentStatus === 'paid'
 
-/** The one way in which a booking changes, so that its claim, its money and its notifications always follow. */
+/** Every event of the lifecycle is saved here, so that the claim, the money and the notifications always follow. */
 export const saveChanges = async (tx: Transaction, changes: Change[], now: number): Promise<unknown> => {
   if (changes.length === 0) {
     return

@@ -1,4 +1,4 @@
-import { extensionRefusal, HOLD_LENGTH, quantityOf, rangeOf, spanOf, stayOf, toIso } from '@baylet/rules'
+import { addedStay, extensionRefusal, HOLD_LENGTH, quantityOf, rangeOf, spanOf, toIso } from '@baylet/rules'
 import { MAX_QUANTITY } from '@baylet/types'
 import type { Call, Handler } from '../../call'
 import * as Booking from '../../models/booking/Booking'
@@ -34,7 +34,7 @@ const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<Work> => 
 
   const [around] = await Surroundings.list(tx, { ids: [booking.id] })
   const room = found(around.room)
-  const added = stayOf(Date.parse(booking.endAt), booking.unit, body.quantity)
+  const added = addedStay(booking, body.quantity)
   const refusal = extensionRefusal(room, booking.unit, added, now)
   if (refusal) {
     throw new Refusal(refusal, { field: 'quantity', values: { openTime: room.openTime, closeTime: room.closeTime } })

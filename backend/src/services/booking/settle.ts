@@ -1,4 +1,4 @@
-import { deadlineOf, extensionRefusal, type ReminderKind, remindersAfter, stayOf, toIso } from '@baylet/rules'
+import { addedStay, deadlineOf, extensionRefusal, type ReminderKind, remindersAfter, toIso } from '@baylet/rules'
 import * as Booking from '../../models/booking/Booking'
 import type { Notice } from '../../models/booking/Notification'
 import * as Surroundings from '../../models/booking/Surroundings'
@@ -10,7 +10,7 @@ const advance = (before: Booking.BookingRow, around: Surroundings.Surroundings |
   const deadline = deadlineOf(before)
   const event = deadline && deadline.time <= now ? deadline.event : null
 
-  const oneMore = stayOf(Date.parse(before.endAt), before.unit, 1)
+  const oneMore = addedStay(before, 1)
   const applies: Record<ReminderKind, () => unknown> = {
     start_reminder: () => true,
     end_reminder: () => true,

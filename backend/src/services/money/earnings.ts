@@ -1,4 +1,4 @@
-import { localDate, shiftMonth } from '@baylet/rules'
+import { localDate, shiftMonth, takenOf } from '@baylet/rules'
 import type { Takings } from '@baylet/types'
 import type { Call, Handler } from '../../call'
 import * as Zone from '../../models/listing/Zone'
@@ -58,7 +58,7 @@ export const readEarnings: Handler<'readEarnings'> = async (call) => {
         ...takingsOf(current.filter((row) => row.zoneId === zoneId)),
         occupancy: occupancyOf(use.filter((row) => row.zoneId === zoneId)),
       }))
-      .sort((a, b) => b.wallet + b.cashReceived - a.wallet - a.cashReceived || a.zoneName.localeCompare(b.zoneName)),
+      .sort((a, b) => takenOf(b) - takenOf(a) || a.zoneName.localeCompare(b.zoneName)),
     months: months.map((month) => ({ month, ...takingsOf(ofMonth(month)) })),
   }
 }

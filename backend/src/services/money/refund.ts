@@ -1,12 +1,10 @@
-import { allows, toIso } from '@baylet/rules'
+import { toIso } from '@baylet/rules'
 import * as Booking from '../../models/booking/Booking'
 import * as Extension from '../../models/booking/Extension'
 import * as Notification from '../../models/booking/Notification'
-import { type Database, transaction } from '../../models/database'
+import { transaction } from '../../models/database'
 import * as Payment from '../../models/money/Payment'
 import type { Runtime } from '../../runtime'
-import { lockBooking } from '../booking/access'
-import { saveChanges, toBoth, transition } from '../booking/changes'
 
 /** A payment shows as refunded only once the provider has accepted. Throws, to be tried again, until it has. */
 export const refund = async ({ db, wallet, clock }: Runtime, paymentId: string): Promise<void> => {
@@ -40,23 +38,3 @@ export const refund = async ({ db, wallet, clock }: Runtime, paymentId: string):
     )
   })
 }
-
-/** The operator's refund. It also cancels a booking that has not been checked in. Undefined if there is no such booking. */
-export const refundBooking = (
-  db: Database,
-  id: string,
-  now: number,
-): Promise<{ booking: Booking.BookingRow; amount: number } | undefined> =>
-  transaction(db, async (tx) => {
-    const keys = await Booking.readKeys(tx, { id })
-    const before = keys && (await lockBooking(tx, keys, now))
-    if (!before) {
-      return undefined
-    }
-    const queued = await Payment.queueRefunds(tx, { ids: [], bookingIds: [id] })
-    const changes = allows(before, 'host_cancel', now)
-      ? [transition(before, 'host_cancel', now, { cancelCause: 'operator' }, toBoth('booking_cancelled'))]
-      : []
-    await saveChanges(tx, changes, now)
-    return { booking: changes[0]?.booking ?? before, amount: queued.reduce((sum, { amount }) => sum + amount, 0) }
-  })

@@ -1,7 +1,8 @@
 import type { Command } from 'commander'
-import { readDatabaseUrl, reportFailure } from '../config/settings.config'
+import { readDatabaseUrl } from '../config/settings.config'
 import { migrateDatabase } from '../migrate'
 import { type Database, openDatabase } from '../models/database'
+import { reportFailure } from '../setupError'
 
 /** Brings the database at DATABASE_URL up to date, runs `work` on it, and prints what that gives. */
 export const onDatabase = async (work: (db: Database) => Promise<string>): Promise<void> => {

@@ -1,13 +1,13 @@
 import { formatMoney } from '@baylet/rules'
 import { fields } from '@baylet/types'
 import { Command, InvalidArgumentError } from 'commander'
-import { SetupError } from '../config/settings.config'
 import * as Session from '../models/account/Session'
 import * as User from '../models/account/User'
 import { type Database, transaction } from '../models/database'
 import * as Report from '../models/listing/Report'
 import * as Zone from '../models/listing/Zone'
-import { refundBooking } from '../services/money/refund'
+import { refundBooking } from '../services/money/refundBooking'
+import { SetupError } from '../setupError'
 import { onDatabase, runCommand } from './command'
 
 const MAX_REPORTS = 500

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
-import { lookup, statement } from '../statement'
-import type { requestKeys } from '../tables/bookings'
+import { lookup, statement } from './statement'
+import type { requestKeys } from './tables/bookings'
 
 type RequestKey = typeof requestKeys.$inferSelect
 

@@ -2,10 +2,11 @@ import { stat } from 'node:fs/promises'
 import path from 'node:path'
 import { Presets, SingleBar } from 'cli-progress'
 import { Command } from 'commander'
-import { readDatabaseUrl, SetupError } from '../config/settings.config'
+import { readDatabaseUrl } from '../config/settings.config'
 import { type FileOptions, readAddressFile } from '../geocoding/files/addressFile'
 import { loadAddresses } from '../geocoding/loadAddresses'
 import { describeImport } from '../geocoding/report'
+import { SetupError } from '../setupError'
 import { onDatabase, runCommand } from './command'
 
 const importFile = async (
