@@ -1,4 +1,4 @@
-import { type Column, Placeholder, type SQL, sql } from 'drizzle-orm'
+import { Column, Placeholder, type SQL, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import { PgDialect } from 'drizzle-orm/pg-core'
 import type { QueryConfig } from 'pg'
@@ -44,6 +44,23 @@ const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value
 /** A select list whose rows have the keys of `fields`. */
 export const selectList = (fields: Record<string, Column | SQL>): SQL =>
   listOf(fields, (key, field) => sql`${field} as ${sql.identifier(key)}`)
+
+const ISO_8601 = sql.raw(`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`)
+
+/** A `lookup` of a wide row, which comes as one JSON value: the driver takes longer to set up a column than to read it. */
+export const wideLookup = <Args extends object, Row>(
+  fields: Record<string, Column | SQL>,
+  from: (arg: Placeholders<Args>) => SQL,
+): ((db: Db, args: Args) => Promise<Row | undefined>) => {
+  const list = listOf(fields, (key, field) => {
+    const isInstant = field instanceof Column && field.getSQLType().startsWith('timestamp')
+    return sql`${isInstant ? sql`to_char(${field} at time zone 'UTC', ${ISO_8601})` : field} as ${sql.identifier(key)}`
+  })
+  const run = lookup<Args, { whole: Row }>(
+    (arg) => sql`select to_json(found) as whole from (select ${list} from ${from(arg)}) found`,
+  )
+  return async (db, args) => (await run(db, args))?.whole
+}
 
 export const columnNames = (columns: Record<string, Column>): SQL =>
   listOf(columns, (key) => sql`${sql.identifier(toSnakeCase(key))}`)

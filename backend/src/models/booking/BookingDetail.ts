@@ -4,7 +4,7 @@ import { getTableColumns, type SQL, sql } from 'drizzle-orm'
 import { found } from '../../refusal'
 import type { Db } from '../database'
 import { listed } from '../listing/Spot'
-import { lookup, selectList } from '../statement'
+import { selectList, wideLookup } from '../statement'
 import { vehicles } from '../tables/accounts'
 import { bookings, extensions } from '../tables/bookings'
 import { zones } from '../tables/listings'
@@ -43,9 +43,10 @@ const storedFields = {
   otherCarUntil,
 }
 
-const readStored = lookup<{ id: string; userId: string }, Stored>(
+const readStored = wideLookup<{ id: string; userId: string }, Stored>(
+  storedFields,
   (arg) => sql`
-    select ${selectList(storedFields)} from bookings
+    bookings
     join users on users.id = driver_id
     left join zones on zones.id = bookings.zone_id
     left join spots on spots.id = spot_id

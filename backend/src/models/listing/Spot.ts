@@ -4,7 +4,16 @@ import { getTableColumns, type SQL, sql } from 'drizzle-orm'
 import * as z from 'zod'
 import type { Db, Transaction } from '../database'
 import { LOWEST_ID, readCursor, toPage } from '../paging'
-import { columnNames, givenRows, givenValues, lookup, type Placeholders, selectList, statement } from '../statement'
+import {
+  columnNames,
+  givenRows,
+  givenValues,
+  lookup,
+  type Placeholders,
+  selectList,
+  statement,
+  wideLookup,
+} from '../statement'
 import { spots, zones } from '../tables/listings'
 
 const { labelKey: _key, qrSecret, ...publicColumns } = getTableColumns(spots)
@@ -69,11 +78,11 @@ export const listed = sql`(spots.active and zones.hidden_by is null)`
 
 const WITH_ZONE = sql`spots join zones on zones.id = spots.zone_id`
 
-export const readTerms = lookup<{ id: string | null }, SpotTerms>(
-  (arg) => sql`
-    select ${selectList({ id, zoneId, ownerId, label, type, size, pricePerHour, pricePerDay })},
-      ${selectList({ zoneName, address, openTime, closeTime, timeZone, currency, listed })}
-    from ${WITH_ZONE} where spots.id = ${arg.id}`,
+const ofZone = { zoneName, address, openTime, closeTime, timeZone, currency, listed }
+
+export const readTerms = wideLookup<{ id: string | null }, SpotTerms>(
+  { id, zoneId, ownerId, label, type, size, pricePerHour, pricePerDay, ...ofZone },
+  (arg) => sql`${WITH_ZONE} where spots.id = ${arg.id}`,
 )
 
 const labelCursor = z.tuple([fields.storable])
