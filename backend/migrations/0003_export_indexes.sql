@@ -1,2 +1,3 @@
+DROP INDEX "payments_by_host";--> statement-breakpoint
 CREATE INDEX "bookings_with_payments" ON "bookings" USING btree ("host_id","id","spot_label","plate") WHERE (payment_method = 'wallet' or cash_received > 0);--> statement-breakpoint
-CREATE INDEX "payments_to_export" ON "payments" USING btree ("host_id","local_date","created_at","amount","booking_id","zone_id","method","status","currency","zone_name");
+CREATE INDEX "payments_by_host" ON "payments" USING btree ("host_id","local_date","created_at","amount","booking_id","zone_id","method","status","currency","zone_name");

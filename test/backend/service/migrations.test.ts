@@ -55,7 +55,7 @@ test('bookings and payments from before the export had its indexes are unchanged
 
   await migrateDatabase(url)
   expect(
-    await query("select from pg_indexes where indexname in ('bookings_with_payments', 'payments_to_export')"),
+    await query("select from pg_indexes where indexname in ('bookings_with_payments', 'payments_by_host')"),
   ).toHaveLength(2)
   expect(await stored()).toEqual(before)
   const scope = { hostId, zoneId: null, from: '2027-03-01', to: '2027-04-01' }

@@ -1,6 +1,6 @@
 import { cashDueOf, deadlineOf, remindersAfter, toIso } from '@baylet/rules'
 import type { Clash } from '@baylet/types'
-import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm'
 import type { Transaction } from '../database'
 import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
 import { bookings, LIVE } from '../tables/bookings'
@@ -67,15 +67,15 @@ export const lockLiveOnSpots = statement<{ spotIds: (string | null)[] }, Booking
   locking(sql`spot_id = any(${arg.spotIds}) and status in ${LIVE}`),
 )
 
-const dueOn = (spotIds: SQLWrapper, now: SQLWrapper): SQL =>
-  sql`select id from bookings where spot_id = any(${spotIds}) and status in ${LIVE} and due_at <= ${now}`
-
-export const listDueOnSpots = statement<{ spotIds: (string | null)[]; now: string }, { id: string }>((arg) =>
-  dueOn(arg.spotIds, arg.now),
+export const listDueOnSpots = statement<{ spotIds: (string | null)[]; now: string }, { id: string }>(
+  (arg) =>
+    sql`select id from bookings where spot_id = any(${arg.spotIds}) and status in ${LIVE} and due_at <= ${arg.now}`,
 )
 
-export const listDueInZone = statement<{ zoneId: string | null; now: string }, { id: string }>((arg) =>
-  dueOn(sql`array(select id from spots where zone_id = ${arg.zoneId})`, arg.now),
+/** The range and `is true` lead the planner to the few bookings that are due, and not through the zone's. */
+export const listDueInZone = statement<{ zoneId: string | null; now: string }, { id: string }>(
+  (arg) =>
+    sql`select id from bookings where due_at between '-infinity' and ${arg.now} and (zone_id = ${arg.zoneId}) is true`,
 )
 
 export const lockDue = statement<{ ids: string[]; now: string }, BookingRow>((arg) =>

@@ -25,16 +25,8 @@ export const payments = pgTable(
   (table) => [
     uniqueIndex('one_payment_per_reference').on(table.providerRef),
     index('payments_by_booking').on(table.bookingId),
+    // All that earnings and their export need, since a host's payments lie on as many pages of the table.
     index('payments_by_host').on(
-      table.hostId,
-      table.localDate,
-      table.zoneId,
-      table.amount,
-      table.status,
-      table.zoneName,
-    ),
-    // All that the earnings export needs, since a host's payments lie on as many pages of the table.
-    index('payments_to_export').on(
       table.hostId,
       table.localDate,
       table.createdAt,

@@ -39,11 +39,12 @@ export const readEarnings: Handler<'readEarnings'> = async (call) => {
     shiftMonth(scope.month, index + 1 - CHART_MONTHS),
   )
   const [days, current, use] = await Promise.all([
-    Earnings.listByDay(call.db, { ...scope, from: `${months[0]}-01` }),
+    Earnings.listByDay(call.db, { ...scope, from: `${months[0]}-01`, to: scope.from }),
     Earnings.listByZone(call.db, scope),
     Earnings.listUse(call.db, scope),
   ])
-  const ofMonth = (month: string): Takings[] => days.filter(({ date }) => date.startsWith(month))
+  const ofMonth = (month: string): Takings[] =>
+    month === scope.month ? current : days.filter(({ date }) => date.startsWith(month))
   // A deleted zone keeps the name on its payments.
   const names = new Map([...current, ...use].map((row) => [row.zoneId, row.zoneName]))
 
