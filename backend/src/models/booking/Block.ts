@@ -2,18 +2,26 @@ import { type Block, type Page, type PageQuery } from '@baylet/types'
 import { and, eq, getTableColumns, isNull, lte, sql } from 'drizzle-orm'
 import type { Db, Transaction } from '../database'
 import { LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
-import { lookup, selectList, statement } from '../statement'
+import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
 import { blocks, claims } from '../tables/claims'
 import { spots } from '../tables/listings'
 
 export type BlockRow = typeof blocks.$inferSelect
 
-const { claimedUntil, ...shown } = getTableColumns(blocks)
+const columns = getTableColumns(blocks)
+const { claimedUntil, ...shown } = columns
 const SELECT = sql`select ${selectList({ ...shown, spotLabel: spots.label })} from blocks left join spots on spots.id = spot_id`
 
-export const save = async (tx: Transaction, block: BlockRow): Promise<void> => {
-  await tx.insert(blocks).values(block).onConflictDoUpdate({ target: blocks.id, set: block })
-}
+const saveGiven = statement<{ json: string }>((arg) => {
+  const [names, values] = [
+    columnNames(columns),
+    sql`select ${givenValues(columns)} from ${givenRows(columns, arg.json)}`,
+  ]
+  return sql`insert into blocks (${names}) ${values} on conflict (id) do update set (${names}) = (${values})`
+})
+
+export const save = (tx: Transaction, block: BlockRow): Promise<unknown> =>
+  saveGiven(tx, { json: JSON.stringify([block]) })
 
 export const read = lookup<{ id: string }, Block>((arg) => sql`${SELECT} where blocks.id = ${arg.id}`)
 

@@ -39,10 +39,11 @@ type Place = Pick<Draft, 'zoneId' | 'spotId' | 'timeZone'>
 const toClaim = (block: Draft, now: number): Occurrence[] =>
   occurrencesOf(block, { start: now, end: block.weekdays.length > 0 ? now + CLAIM_AHEAD : Infinity })
 
-const write = async (tx: Transaction, block: Draft, now: number): Promise<void> => {
-  await Block.save(tx, { ...block, claimedUntil: block.weekdays.length > 0 ? toIso(now + CLAIM_AHEAD) : null })
-  await Claim.replaceForBlock(tx, block, toClaim(block, now))
-}
+const write = (tx: Transaction, block: Draft, now: number): Promise<unknown> =>
+  Promise.all([
+    Block.save(tx, { ...block, claimedUntil: block.weekdays.length > 0 ? toIso(now + CLAIM_AHEAD) : null }),
+    Claim.replaceForBlock(tx, block, toClaim(block, now)),
+  ])
 
 const draftOf = (place: Place, range: Range, weekdays: number[], now: number): Draft => ({
   id: randomUUID(),
@@ -61,7 +62,7 @@ const lockPlace = async (tx: Transaction, { zoneId, spotId }: Place, now: number
 }
 
 /** For a spot that is locked, and free for that time. */
-export const blockOnce = (tx: Transaction, spot: Spot.SpotTerms, range: Range, now: number): Promise<void> =>
+export const blockOnce = (tx: Transaction, spot: Spot.SpotTerms, range: Range, now: number): Promise<unknown> =>
   write(tx, draftOf(placeOf(spot), range, [], now), now)
 
 /** After a zone has moved, or taken a spot in, its weekly blocks keep their local times. Their spots must be locked. */
