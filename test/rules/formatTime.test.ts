@@ -1,4 +1,5 @@
-import { formatTime } from '@baylet/rules'
+import { formatTime, LOCALES } from '@baylet/rules'
+import { NodeIntl } from './generated'
 
 const STYLES = ['dateTime', 'full', 'hour', 'month', 'weekday']
 
@@ -24,4 +25,14 @@ test.each([
   ['2024-01-01T09:59Z', 'Pacific/Honolulu', 'Sun, Dec 31, 11:59 PM'],
 ])('%s is written by the clock of %s', (time, timeZone, written) => {
   expect(formatTime(time, 'dateTime', timeZone, 'en')).toBe(written)
+})
+
+test.each(LOCALES)('%s writes the time as Intl does', (locale) => {
+  const time = Date.UTC(2024, 6, 15, 19, 5)
+  const byIntl = new NodeIntl.DateTimeFormat(locale, {
+    timeZone: 'America/Chicago',
+    hour: 'numeric',
+    minute: '2-digit',
+  })
+  expect(formatTime(time, 'time', 'America/Chicago', locale)).toBe(byIntl.format(time).replace(/\s/g, ' '))
 })

@@ -33,6 +33,9 @@ const personOf = (url: string, login: Login): Person => {
     call: (name, request) => client.call(name, request),
     signIn: async () => {
       const { status, body } = await client.send('signIn', { body: login })
+      if (status >= 400 && status !== 401) {
+        throw new Error(`signIn as ${login.email} was refused: ${JSON.stringify(body)}`)
+      }
       client = clientOf(url, body.accessToken)
       return status !== 401
     },

@@ -57,6 +57,9 @@ test('bookings and payments from before the export had its indexes are unchanged
   expect(
     await query("select from pg_indexes where indexname in ('bookings_with_payments', 'payments_by_host')"),
   ).toHaveLength(2)
+  expect(await query("select indexdef from pg_indexes where indexname = 'payments_by_host'")).toEqual([
+    { indexdef: expect.stringContaining('booking_id') },
+  ])
   expect(await stored()).toEqual(before)
   const scope = { hostId, zoneId: null, from: '2027-03-01', to: '2027-04-01' }
   const { value: lines } = await transaction(db, (tx) => Earnings.readPayments(tx, scope).next())
