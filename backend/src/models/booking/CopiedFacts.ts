@@ -25,6 +25,7 @@ export const followZone = statement<{ id: string }>(
       and (zone_name, bookings.address) <> (name, zones.address)`,
 )
 
+/** `LIVE` adds nothing to the lifecycle's statuses, but lets the planner use the index of live bookings. */
 export const followPlate = statement<{ id: string; userId: string; plate: string }>(
   (arg) => sql`
     update bookings set plate = ${arg.plate}

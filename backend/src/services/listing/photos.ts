@@ -44,6 +44,7 @@ export const storePhoto = async (call: Call<'putPhoto'>, upload: string): Promis
   // A buffer of sharp's would swell the memory of one of its threads, which the allocator does not give back.
   const output = `${upload}.jpg`
   await encoder.runExclusive(() => reencode(upload, output))
+  // Not `withOwnSpot`, which sends its statements together: this connection is not pipelined.
   return transaction(call.copyDb, async (tx) => {
     await Spot.lock(tx, { ids: [call.params.id] })
     const { id } = owned(await Spot.readTerms(tx, call.params), call.userId)
