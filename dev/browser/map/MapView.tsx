@@ -27,11 +27,8 @@ export const MapView = ({
   const colours = MAP_COLOURS[dark ? 'dark' : 'light']
 
   const fit = useEffectEvent((target: Map) => {
-    // A screen that lies under another has no size, so its move waits until it is back.
-    const inSight = target.getContainer().clientHeight > 0
-    // As on a phone, the screen does not wait for its map's pins.
-    requestAnimationFrame(() => target.getPane('markerPane')?.toggleAttribute('hidden', !inSight))
-    if (inSight) {
+    // A move waits until the map has a size.
+    if (target.getContainer().clientHeight > 0) {
       target.invalidateSize()
       if (shownFocus.current !== focus) {
         shownFocus.current = focus

@@ -20,6 +20,13 @@
   font: 10px/14px var(--regular);
   pointer-events: none;
 }
+/* Spares a drag the search for the pin under the mouse. */
+.leaflet-dragging .leaflet-container::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1000;
+}
 
 .map-marker > div {
   position: absolute;
