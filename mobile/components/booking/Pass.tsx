@@ -30,7 +30,7 @@ const Pass = ({ booking, now, forHost, children }: PassProps): ReactNode => {
   const person = forHost ? booking.driverName : booking.hostName
   const note = format.timeZoneNote(timeZone, Date.parse(booking.startAt))
   return (
-    <Card flush>
+    <Card flush style={styles.pass}>
       <Stack style={[styles.part, { backgroundColor: tint }]}>
         <Row spread wrap gap={4}>
           <Pill {...statusOf(booking, now)} />
@@ -74,6 +74,10 @@ const Pass = ({ booking, now, forHost, children }: PassProps): ReactNode => {
   )
 }
 
-const styles = StyleSheet.create({ part: { padding: SIZES.inset }, last: { paddingTop: 0 } })
+const styles = StyleSheet.create({
+  pass: { overflow: 'hidden' },
+  part: { padding: SIZES.inset },
+  last: { paddingTop: 0 },
+})
 
 export default Pass

@@ -44,7 +44,8 @@ const PagedList = <Item,>({
       numColumns={columns}
       columnWrapperStyle={columns > 1 ? styles.columns : undefined}
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={30}
       windowSize={scrolled ? 5 : 2}
       onScroll={() => setScrolled(true)}
       onEndReached={source.loadMore}

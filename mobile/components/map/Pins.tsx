@@ -30,7 +30,7 @@ export const Pin = ({ text, count, full, selected }: PinProps): ReactNode => {
           </View>
         )}
         {text ? (
-          <Text kind={selected ? 'section' : 'label'} ink={ink} allowFontScaling={false} numberOfLines={1}>
+          <Text kind={selected ? 'section' : 'label'} ink={ink} allowFontScaling={false}>
             {text}
           </Text>
         ) : (

@@ -45,7 +45,7 @@ const Card = ({ title, flush, selected, style, children, onPress }: CardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderRadius: RADII.card, overflow: 'hidden' },
+  card: { borderWidth: 1, borderRadius: RADII.card },
   padded: { padding: SIZES.inset, gap: SIZES.gap },
   flushTitle: { padding: SIZES.inset, paddingBottom: 4 },
 })

@@ -1,9 +1,12 @@
+import { memoize } from '@baylet/rules'
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
-import type { ComponentProps, ReactNode } from 'react'
+import type { ReactNode } from 'react'
+import { StyleSheet, Text } from 'react-native'
+import { inked } from '@/config/paint.config'
 import type { Ink } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name']
+export type IconName = keyof typeof MaterialIcons.glyphMap
 
 interface IconProps {
   name: IconName
@@ -13,10 +16,22 @@ interface IconProps {
   color?: string
 }
 
-/** Decoration: what it means is said by the text or label beside it. */
+const sized = memoize(
+  (fontSize: number) =>
+    StyleSheet.create({ style: { fontSize, fontFamily: MaterialIcons.getFontFamily(), userSelect: 'none' } }).style,
+)
+
+/**
+ * Decoration: what it means is said by the text or label beside it. It is plain text in the font that `App` has loaded,
+ * since the set's own component looks for that font again for every icon.
+ */
 const Icon = ({ name, size = 24, ink = 'muted', color }: IconProps): ReactNode => {
   const palette = usePalette()
-  return <MaterialIcons aria-hidden name={name} size={size} color={color ?? palette[ink]} />
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[sized(size), inked(color ?? palette[ink])]}>
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  )
 }
 
 export default Icon
