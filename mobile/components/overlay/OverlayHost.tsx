@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message'
 import { SIZES } from '@/config/theme.config'
 import { ConfirmContext, type Question } from '@/context/ConfirmContext'
 import { SheetContext } from '@/context/SheetContext'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
 import * as ToastService from '@/services/ToastService'
 import ConfirmSheet from './ConfirmSheet'
 import Layer from './Layer'
@@ -16,6 +17,7 @@ const TOASTS = { done: card, failed: card, news: card }
 /** Draws sheets, questions and toasts over the screens. */
 const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => {
   const sheets = useState<string[]>([])
+  const covered = useAfterFrame(sheets[0].length > 0)
   const [question, setQuestion] = useState<Question | null>(null)
   const { top } = useSafeAreaInsets()
   // A toast that went with an earlier host, as after a crash, never reported that it hid.
@@ -24,7 +26,7 @@ const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => {
     <SheetContext value={sheets}>
       <ConfirmContext value={setQuestion}>
         <PortalProvider>
-          <Layer covered={sheets[0].length > 0}>{children}</Layer>
+          <Layer covered={covered}>{children}</Layer>
           {question && <ConfirmSheet question={question} onClose={() => setQuestion(null)} />}
         </PortalProvider>
         <Toast type="done" config={TOASTS} topOffset={top + SIZES.header + 8} />

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactNode, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
-import MenuSheet from '@/components/overlay/MenuSheet'
+import MenuButton from '@/components/overlay/MenuButton'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Chip from '@/components/ui/Chip'
-import IconButton from '@/components/ui/IconButton'
+import type { MenuRowProps } from '@/components/ui/MenuRow'
 import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
@@ -26,7 +26,6 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const confirm = useConfirm()
   const swipeable = useRef<SwipeableMethods>(null)
-  const [menu, setMenu] = useState(false)
   const [swiped, setSwiped] = useState(false)
   const remove = useAction(() => call('removeZone', { id }), { toast: t('zones.deleted') })
   const signs = useSigns(() => readAll('listZoneQrs', { id, query: { limit: MAX_PAGE_SIZE } }))
@@ -40,6 +39,29 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
     swipeable.current?.close()
     confirm(deletion(name, t('zones.deleteBody'), remove.run))
   }
+
+  const options: MenuRowProps[] = [
+    { icon: 'edit', label: t('common.edit'), onPress: () => open('ZoneForm') },
+    {
+      icon: 'local-parking',
+      label: t('zones.manageSpots'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Spots', params: { zoneId: id } }),
+    },
+    {
+      icon: 'event-busy',
+      label: t('blocks.keep'),
+      onPress: () => navigation.navigate('Blocks', { zoneId: id }),
+    },
+    {
+      icon: 'picture-as-pdf',
+      label: t('signs.shareAll'),
+      needsServer: true,
+      disabled: spotCount === 0,
+      onPress: () => signs.run('share'),
+    },
+    { icon: 'visibility', label: t('zones.preview'), onPress: () => open('Zone') },
+    { icon: 'delete', label: t('common.delete'), danger: true, needsServer: true, onPress: askRemove },
+  ]
 
   // The buttons exist only once the swipe has begun, so that nobody tabs onto one that is hidden.
   const behind = (): ReactNode => (
@@ -71,13 +93,7 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
               {zone.address}
             </Text>
           </Stack>
-          <IconButton
-            icon="more-vert"
-            label={t('common.optionsFor', { name })}
-            busy={remove.busy}
-            style={styles.more}
-            onPress={() => setMenu(true)}
-          />
+          <MenuButton name={name} items={options} busy={remove.busy} />
         </Row>
         <Row wrap gap={6}>
           {zone.hidden && <Pill tone="cancelled" label={t('zones.hidden')} />}
@@ -107,38 +123,10 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
           )}
         </Row>
       </Card>
-      {menu && (
-        <MenuSheet
-          title={name}
-          onClose={() => setMenu(false)}
-          items={[
-            { icon: 'edit', label: t('common.edit'), onPress: () => open('ZoneForm') },
-            {
-              icon: 'local-parking',
-              label: t('zones.manageSpots'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Spots', params: { zoneId: id } }),
-            },
-            {
-              icon: 'event-busy',
-              label: t('blocks.keep'),
-              onPress: () => navigation.navigate('Blocks', { zoneId: id }),
-            },
-            {
-              icon: 'picture-as-pdf',
-              label: t('signs.shareAll'),
-              needsServer: true,
-              disabled: spotCount === 0,
-              onPress: () => signs.run('share'),
-            },
-            { icon: 'visibility', label: t('zones.preview'), onPress: () => open('Zone') },
-            { icon: 'delete', label: t('common.delete'), danger: true, needsServer: true, onPress: askRemove },
-          ]}
-        />
-      )}
     </Swipeable>
   )
 }
 
-const styles = StyleSheet.create({ behind: { width: 136, paddingLeft: 8 }, more: { margin: -9 } })
+const styles = StyleSheet.create({ behind: { width: 136, paddingLeft: 8 } })
 
 export default memo(OwnZoneCard)
