@@ -1,22 +1,17 @@
-import { HOST_FILTERS, type HostFilter } from '@baylet/types'
-import { type ReactNode, useState } from 'react'
+import { HOST_FILTERS } from '@baylet/types'
+import type { ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import BookingCard from '@/components/booking/BookingCard'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SearchBox from '@/components/form/SearchBox'
 import PagedList from '@/components/layout/PagedList'
 import Toolbar from '@/components/layout/Toolbar'
+import type { HostBookings } from '@/hooks/booking/useHostBookings'
 import { useNow } from '@/hooks/useNow'
-import { useList } from '@/hooks/useRead'
-import { useSettled } from '@/hooks/useSettled'
 import { t } from '@/lang/i18n'
 
-const HostBookingList = ({ pollMs }: { pollMs: number }): ReactNode => {
+const HostBookingList = ({ bookings, text, filter, setText, setFilter }: HostBookings): ReactNode => {
   const now = useNow()
-  const [text, setText] = useState('')
-  const [filter, setFilter] = useState<HostFilter>()
-  const q = useSettled(text.trim())
-  const bookings = useList('listHostBookings', { query: { q, filter } }, { pollMs, keepPrevious: true })
   const filters = [undefined, ...HOST_FILTERS].map((value) => ({ value, label: t(`hostFilter.${value ?? 'all'}`) }))
 
   const showAll = (): void => {
@@ -36,7 +31,7 @@ const HostBookingList = ({ pollMs }: { pollMs: number }): ReactNode => {
         source={bookings}
         renderItem={({ item }) => <BookingCard forHost booking={item} now={now} />}
         empty={
-          q || filter
+          text.trim() || filter
             ? {
                 icon: 'search-off',
                 title: t('hosting.noMatch'),

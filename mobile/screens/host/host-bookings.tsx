@@ -5,6 +5,8 @@ import Timeline from '@/components/hosting/Timeline'
 import Screen from '@/components/layout/Screen'
 import Toolbar from '@/components/layout/Toolbar'
 import NeedsZone from '@/components/ownListings/NeedsZone'
+import { useHostBookings } from '@/hooks/booking/useHostBookings'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 
@@ -13,6 +15,8 @@ const POLL_MS = 10_000
 
 const HostBookingsScreen = (): ReactNode => {
   const [view, setView] = useState<(typeof VIEWS)[number]>('list')
+  const shown = useAfterFrame(view) === view && view
+  const list = useHostBookings(view === 'list', POLL_MS)
   const zones = useOwn('listOwnZones')
   return (
     <Screen title={t('hosting.title')}>
@@ -25,9 +29,8 @@ const HostBookingsScreen = (): ReactNode => {
           onChange={setView}
         />
       </Toolbar>
-      {view === 'list' ? (
-        <HostBookingList pollMs={POLL_MS} />
-      ) : (
+      {shown === 'list' && <HostBookingList {...list} />}
+      {shown === 'timeline' && (
         <NeedsZone zones={zones}>{(all) => <Timeline zones={all} pollMs={POLL_MS} />}</NeedsZone>
       )}
     </Screen>
