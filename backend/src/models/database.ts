@@ -80,30 +80,35 @@ const createSession = (client: pg.PoolClient): Session => {
   return session
 }
 
-const runOpen = async <Result>(session: Session, work: (tx: Transaction) => Promise<Result>): Promise<Result> => {
-  session.open = true
-  try {
-    return await work(session.tx)
-  } finally {
-    session.open = false
-  }
-}
-
-/** `work` runs again after a deadlock, so it must touch nothing but the database. */
+/**
+ * `work` runs again after a deadlock, so it must touch nothing but the database. Once it has sent its last statements
+ * it may `commit` at once, in their round trip. It must still await them: if one fails, that commit stores nothing.
+ */
 export const transaction = async <Result>(
   db: Database,
-  work: (tx: Transaction) => Promise<Result>,
+  work: (tx: Transaction, commit: () => Promise<unknown>) => Promise<Result>,
 ): Promise<Result> => {
   for (let attempt = 1; ; attempt++) {
     const client = await db.$client.connect()
     const session = sessions.get(client) ?? createSession(client)
+    let ending: Promise<unknown> | undefined
+    const end = (how: 'commit' | 'rollback'): Promise<unknown> => {
+      if (!ending) {
+        session.open = false
+        ending = client.query(how)
+      }
+      return ending
+    }
+    const run = async (): Promise<Result> => work(session.tx, () => end('commit'))
+
+    session.open = true
     try {
-      const [, result] = await Promise.all([client.query('begin'), runOpen(session, work)])
-      await client.query('commit')
+      const [, result] = await Promise.all([client.query('begin'), run()])
+      await end('commit')
       client.release()
       return result
     } catch (error) {
-      await client.query('rollback').then(() => client.release(), client.release)
+      await end('rollback').then(() => client.release(), client.release)
       if (databaseErrorOf(error)?.code !== DEADLOCK || attempt === DEADLOCK_TRIES) {
         throw error
       }

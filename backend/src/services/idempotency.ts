@@ -11,7 +11,7 @@ const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(va
 export interface Work {
   /** What was made or changed. */
   resultIds: string[]
-  /** The last statements, sent and not awaited, so that the reply is read in the same round trip. */
+  /** The last statements, sent and not awaited, so that the reply and the commit share their round trip. */
   writing?: Promise<unknown>
 }
 
@@ -27,11 +27,11 @@ export const atMostOnce = <Reply>(
   const given = request.headers['idempotency-key']
   const keyed = given && { userId, key: fingerprint([request.route.path, params, given]), bodyHash: fingerprint(body) }
 
-  const attempt = async (tx: Transaction): Promise<Reply> => {
+  const attempt = async (tx: Transaction, commit: () => Promise<unknown>): Promise<Reply> => {
     const [, { resultIds, writing }] = await Promise.all([User.lock(tx, { id: userId }), work(tx)])
     const storing = keyed && RequestKey.insert(tx, { resultIds, createdAt: toIso(now), ...keyed })
     // A write that fails takes the statements behind it along, and its error is the one to tell.
-    const [answer] = await Promise.all([reply(tx, resultIds), storing, writing]).finally(() => writing)
+    const [answer] = await Promise.all([reply(tx, resultIds), storing, writing, commit()]).finally(() => writing)
     return answer
   }
 

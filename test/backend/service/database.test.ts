@@ -48,3 +48,16 @@ test('the loser of a deadlock runs again', async () => {
   await Promise.all([users, users.toReversed()].map(renameBoth))
   expect(runs).toBeGreaterThan(2)
 })
+
+test('a commit that is sent with the last statements stores all of them or none', async () => {
+  const user = await world.signUp()
+  const renameAnd = (statement) =>
+    transaction(world.runtime.db, (tx, commit) =>
+      Promise.all([rename(tx, user), tx.$client.query(statement), commit()]),
+    )
+
+  await expect(renameAnd('select 1 / 0')).rejects.toThrow('division by zero')
+  expect((await user.call('readMe')).displayName).toBe('Test user')
+  await renameAnd('select 1')
+  expect((await user.call('readMe')).displayName).toBe('Test renamed')
+})
