@@ -7,9 +7,6 @@ export type Database = NodePgDatabase & { $client: pg.Pool }
 export type Transaction = NodePgDatabase & { $client: pg.PoolClient }
 export type Db = Database | Transaction
 
-const DEADLOCK = '40P01'
-const DEADLOCK_TRIES = 3
-
 const types = new pg.TypeOverrides()
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseInstant)
 types.setTypeParser(pg.types.builtins.INT8, Number)
@@ -62,56 +59,3 @@ export const isPassingTrouble = (error: unknown): boolean =>
       ? severity === 'FATAL' || PASSING_STATES.test(code)
       : syscall === 'connect' || SOCKET_FAULTS.test(code) || DRIVER_FAULTS.test(message)
   })
-
-interface Session {
-  tx: Transaction
-  open: boolean
-}
-
-const sessions = new WeakMap<pg.PoolClient, Session>()
-
-/** When one of several parallel steps fails, the others run on. What they send after the rollback must not be stored. */
-const createSession = (client: pg.PoolClient): Session => {
-  const query = (...args: Parameters<pg.PoolClient['query']>): unknown =>
-    session.open ? client.query(...args) : Promise.reject(new Error('The transaction has ended'))
-  const guarded: pg.PoolClient = Object.create(client, { query: { value: query } })
-  const session = { tx: drizzle({ client: guarded, casing: 'snake_case' }), open: false }
-  sessions.set(client, session)
-  return session
-}
-
-/**
- * `work` runs again after a deadlock, so it must touch nothing but the database. Once it has sent its last statements
- * it may `commit` at once, in their round trip. It must still await them: if one fails, that commit stores nothing.
- */
-export const transaction = async <Result>(
-  db: Database,
-  work: (tx: Transaction, commit: () => Promise<unknown>) => Promise<Result>,
-): Promise<Result> => {
-  for (let attempt = 1; ; attempt++) {
-    const client = await db.$client.connect()
-    const session = sessions.get(client) ?? createSession(client)
-    let ending: Promise<unknown> | undefined
-    const end = (how: 'commit' | 'rollback'): Promise<unknown> => {
-      if (!ending) {
-        session.open = false
-        ending = client.query(how)
-      }
-      return ending
-    }
-    const run = async (): Promise<Result> => work(session.tx, () => end('commit'))
-
-    session.open = true
-    try {
-      const [, result] = await Promise.all([client.query('begin'), run()])
-      await end('commit')
-      client.release()
-      return result
-    } catch (error) {
-      await end('rollback').then(() => client.release(), client.release)
-      if (databaseErrorOf(error)?.code !== DEADLOCK || attempt === DEADLOCK_TRIES) {
-        throw error
-      }
-    }
-  }
-}

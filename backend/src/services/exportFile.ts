@@ -6,7 +6,8 @@ import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
 import { FASTEST } from '../http/reply'
-import { type Database, transaction, type Transaction } from '../models/database'
+import type { Database, Transaction } from '../models/database'
+import { transaction } from '../models/transaction'
 
 /** Gzips a text into a file without a name, so that a slow reader holds neither memory nor a connection. */
 export const exportFile = async (

@@ -2,8 +2,9 @@ import { hash } from 'node:crypto'
 import { toIso } from '@baylet/rules'
 import type { SignedIn } from '../call'
 import * as User from '../models/account/User'
-import { type Db, isPassingTrouble, transaction, type Transaction } from '../models/database'
+import { type Db, isPassingTrouble, type Transaction } from '../models/database'
 import * as RequestKey from '../models/RequestKey'
+import { transaction } from '../models/transaction'
 import { Refusal } from '../refusal'
 
 const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url')

@@ -1,4 +1,4 @@
-import { transaction } from '@baylet/backend/src/models/database'
+import { transaction } from '@baylet/backend/src/models/transaction'
 import { startWorld } from '../../support/world'
 
 let world

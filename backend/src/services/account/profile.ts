@@ -1,8 +1,8 @@
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
 import * as CopiedFacts from '../../models/booking/CopiedFacts'
-import { transaction } from '../../models/database'
 import * as Job from '../../models/Job'
+import { transaction } from '../../models/transaction'
 import { found } from '../../refusal'
 import type { Runtime } from '../../runtime'
 

@@ -3,7 +3,7 @@ import type { Session as SessionReply, User as UserReply } from '@baylet/types'
 import type { Visit } from '../../call'
 import * as Session from '../../models/account/Session'
 import * as User from '../../models/account/User'
-import { transaction } from '../../models/database'
+import { transaction } from '../../models/transaction'
 import { found, Refusal } from '../../refusal'
 
 /** Only if the password that was checked is still the account's: a change meanwhile must sign this device out too. */

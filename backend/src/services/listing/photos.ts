@@ -3,9 +3,9 @@ import { fillPath, MAX_PHOTO_SIDE, routes, type Spot as SpotReply } from '@bayle
 import { Mutex } from 'async-mutex'
 import { nanoid } from 'nanoid'
 import type { Call, Handler } from '../../call'
-import { transaction } from '../../models/database'
 import * as Photo from '../../models/listing/Photo'
 import * as Spot from '../../models/listing/Spot'
+import { transaction } from '../../models/transaction'
 import { owned, Refusal } from '../../refusal'
 import { withOwnSpot } from './spots'
 

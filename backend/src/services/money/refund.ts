@@ -2,8 +2,8 @@ import { toIso } from '@baylet/rules'
 import * as Booking from '../../models/booking/Booking'
 import * as Extension from '../../models/booking/Extension'
 import * as Notification from '../../models/booking/Notification'
-import { transaction } from '../../models/database'
 import * as Payment from '../../models/money/Payment'
+import { transaction } from '../../models/transaction'
 import type { Runtime } from '../../runtime'
 
 /** A payment shows as refunded only once the provider has accepted. Throws, to be tried again, until it has. */

@@ -1,7 +1,8 @@
 import { allows } from '@baylet/rules'
 import * as Booking from '../../models/booking/Booking'
-import { type Database, transaction } from '../../models/database'
+import type { Database } from '../../models/database'
 import * as Payment from '../../models/money/Payment'
+import { transaction } from '../../models/transaction'
 import { lockBooking } from '../booking/access'
 import { saveChanges, toBoth, transition } from '../booking/changes'
 
