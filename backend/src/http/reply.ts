@@ -1,14 +1,12 @@
 import { pipeline, Readable } from 'node:stream'
 import { promisify } from 'node:util'
-import { createGunzip, gzip, gzipSync } from 'node:zlib'
+import { createGunzip, gzip } from 'node:zlib'
 import { type RouteDefinition, successStatus } from '@baylet/types'
 import type { Response } from 'express'
 import type { Visit } from '../call'
 
 /** A shorter reply fits in TCP's first flight, so compressing it would save no round trip. */
 const WORTH_COMPRESSING = 14_000
-/** Up to about a millisecond's work, it costs less to compress in place than to wake a thread for it. */
-const WORTH_A_THREAD = 200_000
 export const FASTEST = { level: 1 }
 
 const gzipAside = promisify(gzip)
@@ -29,7 +27,7 @@ const sendText = async ({ request, response }: Visit, text: string): Promise<voi
     response.end(text)
     return
   }
-  const packed = text.length < WORTH_A_THREAD ? gzipSync(text, FASTEST) : await gzipAside(text, FASTEST)
+  const packed = await gzipAside(text, FASTEST)
   markGzipped(response).end(packed)
 }
 

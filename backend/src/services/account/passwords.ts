@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto'
+import { Semaphore } from 'async-mutex'
 import bcrypt from 'bcrypt'
 import type { Visit } from '../../call'
 
@@ -6,8 +7,11 @@ import type { Visit } from '../../call'
 const digest = (password: string): string =>
   createHmac('sha256', 'baylet password').update(password.normalize('NFC')).digest('base64')
 
+/** Node has four threads for such work. A rush of sign-ins must leave one for gzip and files. */
+const hashers = new Semaphore(3)
+
 export const hashPassword = ({ settings }: Pick<Visit, 'settings'>, password: string): Promise<string> =>
-  bcrypt.hash(digest(password), settings.PASSWORD_COST)
+  hashers.runExclusive(() => bcrypt.hash(digest(password), settings.PASSWORD_COST))
 
 /**
  * Failures count against their source (a network, or a signed-in device) and against the account from that source,
@@ -27,7 +31,7 @@ export const checkPassword = async (
   await count('check')
   // An unknown address takes as long as a known one.
   const right = hash
-    ? await bcrypt.compare(digest(attempt.password), hash)
+    ? await hashers.runExclusive(() => bcrypt.compare(digest(attempt.password), hash))
     : !(await hashPassword(visit, attempt.password))
   // Checked again, or of many guesses sent at once the right one would still get through.
   await count(right ? 'check' : 'spend')
