@@ -1,5 +1,5 @@
 import { isClosedFor, isOpenAt } from '@baylet/rules'
-import { fields, type ListedSpot, type NearbyZone, type Zone as ZoneReply } from '@baylet/types'
+import { fields, type ListedSpot } from '@baylet/types'
 import * as z from 'zod'
 import type { Handler } from '../call'
 import * as Search from '../models/listing/Search'
@@ -30,22 +30,18 @@ export const findZones: Handler<'findZones'> = async ({ db, query, now }) => {
     ...wish,
   })
 
-  const page = toPage(rows, limit, (row) => [row.chord, row.id])
+  const page = toPage(rows, limit, ([id, _version, chord]) => [chord, id])
   const cards = await ZoneCard.readAll(db, page.items)
-  const items = page.items.map(({ chord, totalSpots, freeSpots, lowestRate }, at) => {
+  const items = page.items.map(([_id, _version, chord, totalSpots, freeSpots, lowestRate], at) => {
     const card = cards[at]
     if (!card) {
       return null
     }
     const closed = wish.stay ? isClosedFor(card, unit, wish.stay) : !isOpenAt(card, now)
-    const state: Omit<NearbyZone, keyof ZoneReply> = {
-      distance: Math.round(metresOf(chord)),
-      closed,
-      totalSpots,
-      freeSpots: closed && wish.stay ? 0 : freeSpots,
-      lowestPrice: lowestRate === null ? null : lowestRate * wish.quantity,
-    }
-    return `{${card.members},${JSON.stringify(state).slice(1)}`
+    const distance = Math.round(metresOf(chord))
+    const free = closed && wish.stay ? 0 : freeSpots
+    const price = lowestRate === null ? null : lowestRate * wish.quantity
+    return `{${card.members},"distance":${distance},"closed":${closed},"totalSpots":${totalSpots},"freeSpots":${free},"lowestPrice":${price}}`
   })
   return `{"items":[${items.filter(Boolean).join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`
 }

@@ -50,19 +50,21 @@ interface Around extends Wanted {
   limit: number
 }
 
-interface ZoneAround extends ZoneCard.Versioned {
-  chord: number
-  totalSpots: number
-  freeSpots: number
-  lowestRate: number | null
-}
+type ZoneAround = [
+  id: string,
+  version: number,
+  chord: number,
+  totalSpots: number,
+  freeSpots: number,
+  lowestRate: number | null,
+]
 
-/** As one JSON value, which is read in half the time of as many rows. */
+/** As one JSON value without keys, which is read in a fraction of the time of as many rows. */
 export const zonesAround = statement<Around, { rows: ZoneAround[] }>((arg) => {
   const centre = sql`(select ${spherePoint(arg.lat, arg.lng)})`
   const chord = sql`(point <-> ${centre})`
   const nearest = sql`
-    select zones.*, tally.* from (
+    select json_build_array(id, version, chord, total, free, lowest) from (
       select id, ${ZoneCard.VERSION}, ${chord} as chord from zones
       where point <@ cube_enlarge(${centre}, ${arg.maxChord}, 3) and ${chord} <= ${arg.maxChord}
         and (${chord}, id) > (${arg.afterChord}, ${arg.afterId})
@@ -70,15 +72,15 @@ export const zonesAround = statement<Around, { rows: ZoneAround[] }>((arg) => {
         and (not ${arg.filtered} or (select true from spots where zone_id = zones.id and ${matches(arg)} limit 1))
       order by chord fetch first (${arg.limit} + 1) rows with ties
     ) zones, lateral (
-      select count(*) as "totalSpots", count(*) filter (where free) as "freeSpots",
-        coalesce(min(rate) filter (where free), min(rate)) as "lowestRate"
+      select count(*) as total, count(*) filter (where free) as free,
+        coalesce(min(rate) filter (where free), min(rate)) as lowest
       from (
         select ${rate(arg)} as rate, ${isFree(sql`zones.id`, arg)} as free
         from spots where zone_id = zones.id and ${matches(arg)} offset 0
       ) matching
     ) tally
     order by chord, id limit ${arg.limit} + 1`
-  return sql`select array_to_json(array(select nearest from (${nearest}) nearest)) as rows`
+  return sql`select array_to_json(array(${nearest})) as rows`
 })
 
 export type SpotInZone = Spot & OpeningHours & { free: boolean }
