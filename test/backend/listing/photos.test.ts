@@ -4,6 +4,7 @@ import { request } from 'node:http'
 import os from 'node:os'
 import path from 'node:path'
 import { transaction } from '@baylet/backend/src/models/transaction'
+import { storePhoto } from '@baylet/backend/src/services/listing/photos'
 import sharp from 'sharp'
 import { eventually } from '../../support/instance'
 import { expectRefusal, setScene } from '../booking/scene'
@@ -67,6 +68,14 @@ test('over 10 MB or not an image is refused with the reason, and the photo stays
     await expectRefusal(upload(bytes), '422 not_an_image', 'photo')
   }
   expect((await download(kept)).status).toBe(200)
+})
+
+test('a photo that the server cannot write is not blamed on its sender', async () => {
+  const file = path.join(uploads, 'photo')
+  await plain(8, 8).jpeg().toFile(file)
+  await mkdir(`${file}.jpg`)
+  await expect(storePhoto({}, file)).rejects.toMatchObject({ message: expect.stringMatching(/unable to .*write/) })
+  await Promise.all([rm(file), rm(`${file}.jpg`, { recursive: true })])
 })
 
 const noisy = () =>

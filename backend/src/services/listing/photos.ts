@@ -31,8 +31,9 @@ const reencode = async (upload: string, output: string): Promise<void> => {
       // Optimal coding saves 3% of the bytes, and holds the whole image in memory for it.
       .jpeg({ quality: 80, optimiseCoding: false })
       .toFile(output)
-  } catch {
-    throw new Refusal('not_an_image', { field: 'photo' })
+  } catch (error) {
+    // A full disk is not the sender's fault. Only the message tells, since sharp's errors have no code.
+    throw /unable to (open for )?write/.test(String(error)) ? error : new Refusal('not_an_image', { field: 'photo' })
   }
 }
 
