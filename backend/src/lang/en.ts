@@ -121,7 +121,6 @@ export const en = {
     wallet: 'Wallet',
     cash: 'Cash',
     paid: 'Paid',
-    failed: 'Failed',
     refund_due: 'Refund under way',
     refunded: 'Refunded',
     cash_received: 'Received',

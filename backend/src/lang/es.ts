@@ -123,7 +123,6 @@ export const es: typeof en = {
     wallet: 'Monedero',
     cash: 'Efectivo',
     paid: 'Pagado',
-    failed: 'Fallido',
     refund_due: 'Reembolso en curso',
     refunded: 'Reembolsado',
     cash_received: 'Recibido',

@@ -124,7 +124,6 @@ export const fr: typeof en = {
     wallet: 'Portefeuille',
     cash: 'Espèces',
     paid: 'Payé',
-    failed: 'Échoué',
     refund_due: 'Remboursement en cours',
     refunded: 'Remboursé',
     cash_received: 'Reçu',

@@ -72,7 +72,12 @@ export const listUse = statement<Scope, UseRow>(
 const { localDate, zoneName, method, status, amount, currency } = payments
 const exported = { localDate, zoneName, method, status, amount, currency }
 
-export type PaymentLine = Pick<PaymentRow, keyof typeof exported> & { spotLabel: string | null; plate: string | null }
+export type PaymentLine = Pick<PaymentRow, keyof typeof exported> & {
+  /** A failed payment has no host. */
+  status: Exclude<PaymentRow['status'], 'failed'>
+  spotLabel: string | null
+  plate: string | null
+}
 
 export const readPayments = (tx: Transaction, scope: Scope): AsyncGenerator<PaymentLine[]> =>
   readInBatches(
