@@ -2,13 +2,14 @@ import { localeFor } from '@baylet/rules'
 import { wordNotification } from '../documents/notificationText'
 import { type TextKey, translate } from '../lang/i18n'
 import * as Notification from '../models/booking/Notification'
+import * as Outbox from '../models/booking/Outbox'
 import type { Runtime } from '../runtime'
 
 const BATCH = 1000
 
 /** True if there may be more. */
 export const queueMail = async ({ db }: Runtime): Promise<boolean> =>
-  (await Notification.queueMail(db, { limit: BATCH })).length === BATCH
+  (await Outbox.queueMail(db, { limit: BATCH }))[0].taken === BATCH
 
 /** Null for a reminder that has gone stale while the mail waited. */
 const subjectOf = (facts: Notification.NotificationFacts, now: number): TextKey | null => {
@@ -24,17 +25,21 @@ const subjectOf = (facts: Notification.NotificationFacts, now: number): TextKey 
   }
 }
 
-export const mailNotification = async ({ db, mailer, clock }: Runtime, serial: number): Promise<void> => {
-  const facts = await Notification.readForMail(db, { serial })
-  const subject = facts && subjectOf(facts, clock())
+/** Several notifications are of one kind and for one reader, and make a line each. */
+export const mailNotification = async ({ db, mailer, clock }: Runtime, serials: number | number[]): Promise<void> => {
+  const now = clock()
+  const news = (await Notification.listForMail(db, { serials: [serials].flat() })).filter((each) =>
+    subjectOf(each, now),
+  )
+  const subject = news[0] && subjectOf(news[0], now)
   if (subject) {
-    const { language, email, address, bookingId } = facts
-    const { body } = wordNotification(facts, { language, locale: localeFor(language) }, clock())
+    const { language, email, address, bookingId } = news[0]
+    const lines = news.map((facts) => wordNotification(facts, { language, locale: localeFor(language) }, now).body)
     const footer = translate(language, 'mail.footer', { link: `baylet://bookings/${bookingId}` })
     await mailer.send({
       to: email,
       subject: translate(language, subject),
-      text: [body, address, footer].filter(Boolean).join('\n\n'),
+      text: [lines.join('\n'), address, footer].filter(Boolean).join('\n\n'),
     })
   }
 }

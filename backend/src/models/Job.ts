@@ -3,7 +3,7 @@ import type { Db } from './database'
 
 /** Jobs carry ids, never personal data. A job whose row has gone does nothing. */
 export interface JobPayloads {
-  mail_notification: { id: number }
+  mail_notification: { id: number | number[] }
   mail_code: { id: string }
   refund: { id: string }
   copy_driver_name: { id: string }

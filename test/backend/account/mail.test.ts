@@ -1,4 +1,4 @@
-import { HOUR } from '@baylet/rules'
+import { DAY, HOUR, toIso } from '@baylet/rules'
 import { mailedCode, runJobs } from '../../support/codes'
 import { codeIn, startSmtp } from '../../support/smtp'
 import { startWorld } from '../../support/world'
@@ -54,6 +54,53 @@ test('a cancellation is mailed to both sides', async () => {
     [BOOKED, CANCELLED],
     [NEW, CANCELLED],
   ])
+})
+
+describe('a series', () => {
+  const bookSeries = async (values?) => {
+    const starts = [1, 2, 3].map((days) => toIso(world.runtime.clock() + days * DAY))
+    return (await driver.call('reserveSeries', driver.order(spot, starts[0], { starts, ...values }))).items
+  }
+  const datesPerMail = (user) =>
+    smtp.mailTo(user).map(({ subject, text }) => [subject, text.match(/Lake Street Garage/g).length])
+
+  test('is confirmed in one mail to each side, and its rest is cancelled in one', async () => {
+    const bookings = await bookSeries()
+    await book()
+    await runJobs(world)
+    await driver.call('cancelRest', bookings[1])
+    await runJobs(world)
+    expect(datesPerMail(driver).sort()).toEqual([
+      [CANCELLED, 2],
+      [BOOKED, 1],
+      [BOOKED, 3],
+    ])
+    expect(datesPerMail(host).sort()).toEqual([
+      [CANCELLED, 2],
+      [NEW, 1],
+      [NEW, 3],
+    ])
+  })
+
+  test('that a wallet pays for is confirmed once no date awaits payment', async () => {
+    const bookings = await bookSeries({ paymentMethod: 'wallet' })
+    for (const { id, totalPrice } of bookings.slice(0, 2)) {
+      const { providerRef } = await world.wallet.pay(id, totalPrice, 'paid')
+      await driver.call('reportPayment', { id, body: { providerRef } })
+      await runJobs(world)
+    }
+    expect(datesPerMail(driver)).toEqual([])
+    await runJobs(world, 11)
+    expect([datesPerMail(driver), datesPerMail(host)]).toEqual([[[BOOKED, 2]], [[NEW, 2]]])
+  })
+})
+
+test('mail for an account that is deleted first leaves the outbox unsent', async () => {
+  await driver.call('cancel', await book())
+  await driver.call('removeMe')
+  await runJobs(world)
+  expect(subjectsOf(driver)).toEqual([])
+  expect((await world.runtime.db.$client.query('select * from outbox')).rows).toEqual([])
 })
 
 test("what a host types stays plain text, in a mail in the reader's language", async () => {

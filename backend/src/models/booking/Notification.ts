@@ -3,9 +3,8 @@ import type { Language, NotificationKind, Page, PageQuery } from '@baylet/types'
 import { sql } from 'drizzle-orm'
 import * as z from 'zod'
 import type { Db, Transaction } from '../database'
-import * as Job from '../Job'
 import { readCursor, toPage } from '../paging'
-import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
+import { columnNames, givenRows, givenValues, selectList, statement } from '../statement'
 import { bookings } from '../tables/bookings'
 import { notifications } from '../tables/notifications'
 import type { BookingRow } from './Booking'
@@ -61,16 +60,6 @@ export const insert = async (
   }
 }
 
-/** Gives a row for each mail that it has moved from the outbox to the queue. */
-export const queueMail = statement<{ limit: number }>(
-  (arg) => sql`
-    with taken as (
-      delete from outbox where serial = any(array(select serial from outbox order by serial limit ${arg.limit} for update))
-      returning serial as id
-    )
-    select from ${Job.queued('mail_notification', sql`taken`)}`,
-)
-
 const { driverId, status, unit, rate, currency, startAt, plate, cancelCause, cancelReason } = bookings
 const { timeZone, zoneName, spotLabel, movedFrom } = bookings
 const place = { timeZone, zoneName, spotLabel, movedFrom }
@@ -124,12 +113,12 @@ export const markRead = statement<{ userId: string; ids: string[] | null }>(
     where user_id = ${arg.userId} and not read and (${arg.ids}::uuid[] is null or id = any(${arg.ids}))`,
 )
 
-/** Undefined if the notification has gone, or its reader no longer wants mail. */
-export const readForMail = lookup<
-  { serial: number },
+/** Leaves out those that have gone, or whose reader no longer wants mail. */
+export const listForMail = statement<
+  { serials: number[] },
   NotificationFacts & { email: string; language: Language; address: string | null }
 >(
   (arg) => sql`
     select ${FACTS}, email, language, address from ${WITH_BOOKING} join users on users.id = user_id
-    where serial = ${arg.serial} and email_confirmed and mail_enabled`,
+    where serial = any(${arg.serials}) and email_confirmed and mail_enabled order by start_at`,
 )
