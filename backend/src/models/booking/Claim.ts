@@ -32,20 +32,25 @@ interface BlockKeys {
 
 const span = { startAt: claims.startAt, endAt: claims.endAt }
 
-const insertForBlock = statement<BlockKeys & { json: string }>(
-  (arg) => sql`
-    insert into claims (block_id, zone_id, spot_id, ${columnNames(span)})
-    select ${arg.id}, ${arg.zoneId}, ${arg.spotId}, ${givenValues(span)} from ${givenRows(span, arg.json)}
-    on conflict do nothing`,
-)
+type BlockWriter = (tx: Transaction, block: BlockKeys, ranges: Range[]) => Promise<unknown>
+
+const inserting = (onConflict: SQL): BlockWriter => {
+  const insert = statement<BlockKeys & { json: string }>(
+    (arg) => sql`
+      insert into claims (block_id, zone_id, spot_id, ${columnNames(span)})
+      select ${arg.id}, ${arg.zoneId}, ${arg.spotId}, ${givenValues(span)} from ${givenRows(span, arg.json)} ${onConflict}`,
+  )
+  return (tx, block, ranges) => insert(tx, { json: JSON.stringify(ranges.map(spanOf)), ...block })
+}
+
+/** For times that are known to be free: `on conflict` searches the constraint's index once more for each row. */
+export const addForBlock = inserting(sql``)
+
+const addWhereFree = inserting(sql`on conflict do nothing`)
 
 /** An occurrence that would cover a booking is left out. */
-export const replaceForBlock = async (tx: Transaction, block: BlockKeys, ranges: Range[]): Promise<void> => {
-  await Promise.all([
-    removeOfBlock(tx, block),
-    insertForBlock(tx, { json: JSON.stringify(ranges.map(spanOf)), ...block }),
-  ])
-}
+export const replaceForBlock: BlockWriter = (tx, block, ranges) =>
+  Promise.all([removeOfBlock(tx, block), addWhereFree(tx, block, ranges)])
 
 /** A booking's claim goes when the booking ends; a block's is left to this. */
 export const removePast = async (db: Db, now: string): Promise<void> => {

@@ -53,6 +53,10 @@ type Locked = Pick<Spot, 'id' | 'ownerId'>
 
 export const lock = statement<{ ids: (string | null)[] }, Locked>((arg) => locking(sql`id = any(${arg.ids})`))
 
+export const lockInZone = statement<{ zoneId: string | null }>(
+  (arg) => sql`select count(*) from (${locking(sql`zone_id = ${arg.zoneId}`)}) locked`,
+)
+
 const lockAllIn = statement<{ zoneIds: (string | null)[] }, { ids: string[] }>(
   (arg) =>
     sql`select array_to_json(array(select id from (${locking(sql`zone_id = any(${arg.zoneIds})`)}) locked)) as ids`,

@@ -40,10 +40,10 @@ type Place = Pick<Draft, 'zoneId' | 'spotId' | 'timeZone'>
 const toClaim = (block: Draft, now: number): Occurrence[] =>
   occurrencesOf(block, { start: now, end: block.weekdays.length > 0 ? now + CLAIM_AHEAD : Infinity })
 
-const write = (tx: Transaction, block: Draft, now: number): Promise<unknown> =>
+const write = (tx: Transaction, block: Draft, now: number, claim = Claim.replaceForBlock): Promise<unknown> =>
   Promise.all([
     Block.save(tx, { ...block, claimedUntil: block.weekdays.length > 0 ? toIso(now + CLAIM_AHEAD) : null }),
-    Claim.replaceForBlock(tx, block, toClaim(block, now)),
+    claim(tx, block, toClaim(block, now)),
   ])
 
 const draftOf = (place: Place, range: Range, weekdays: number[], now: number): Draft => ({
@@ -114,7 +114,7 @@ const add = async (tx: Transaction, { body, now }: Call<'blockSpot'>, place: Pla
     })
   }
 
-  await write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, now)
+  await write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, now, Claim.addForBlock)
   return found(await Block.read(tx, block))
 }
 

@@ -61,7 +61,7 @@ export const settleSpots = async (tx: Transaction, spotIds: (string | null)[], n
 
 export const settleZone = async (tx: Transaction, zoneId: string | null, now: number): Promise<void> => {
   const [, due] = await Promise.all([
-    Spot.lockInZones(tx, [zoneId]),
+    Spot.lockInZone(tx, { zoneId }),
     Booking.listDueInZone(tx, { zoneId, now: toIso(now) }),
   ])
   await settle(tx, due, now)
