@@ -12,13 +12,16 @@ const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(va
 export interface Work {
   /** What was made or changed. */
   resultIds: string[]
-  /** The last statements, sent and not awaited, so that the reply and the commit share their round trip. */
+  /**
+   * The last statements, sent and not awaited, so that the reply and the commit share their round trip. Only PostgreSQL
+   * may fail it, since nothing else would stop that commit.
+   */
   writing?: Promise<unknown>
 }
 
 /**
  * Commits `work` unless a request with the same Idempotency-Key has succeeded. Either way the answer is `reply` of
- * its results as they are now.
+ * its results as they are now, which is one statement.
  */
 export const atMostOnce = <Reply>(
   { db, request, userId, now, params, body }: SignedIn & { params: object; body: object },

@@ -39,7 +39,7 @@ const insertGiven = statement<{ json: string }>(
 )
 
 /** Writes the notifications and, in the same statement, which of them are to be mailed. */
-export const insert = async (
+export const insert = (
   tx: Transaction,
   news: { booking: BookingRow; notices: Notice[] }[],
   now: string,
@@ -55,9 +55,7 @@ export const insert = async (
       })),
     )
     .filter((row) => row.userId)
-  if (rows.length > 0) {
-    return insertGiven(tx, { json: JSON.stringify(rows) })
-  }
+  return rows.length > 0 ? insertGiven(tx, { json: JSON.stringify(rows) }) : Promise.resolve()
 }
 
 const { driverId, status, unit, rate, currency, startAt, plate, cancelCause, cancelReason } = bookings

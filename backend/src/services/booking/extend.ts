@@ -57,7 +57,8 @@ const addTime = async (tx: Transaction, call: Call<'extend'>): Promise<Work> => 
     paymentStatus,
     createdAt: toIso(now),
   })
-  return { resultIds: [booking.id], writing: saveChanges(tx, [transition(booking, 'extend', now, values)], now) }
+  await saveChanges(tx, [transition(booking, 'extend', now, values)], now)
+  return { resultIds: [booking.id] }
 }
 
 export const extend: Handler<'extend'> = (call) =>
