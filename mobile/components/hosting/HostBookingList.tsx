@@ -10,7 +10,7 @@ import type { HostBookings } from '@/hooks/booking/useHostBookings'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 
-const HostBookingList = ({ bookings, text, filter, setText, setFilter }: HostBookings): ReactNode => {
+const HostBookingList = ({ bookings, narrowed, text, filter, setText, setFilter }: HostBookings): ReactNode => {
   const now = useNow()
   const filters = [undefined, ...HOST_FILTERS].map((value) => ({ value, label: t(`hostFilter.${value ?? 'all'}`) }))
 
@@ -31,7 +31,7 @@ const HostBookingList = ({ bookings, text, filter, setText, setFilter }: HostBoo
         source={bookings}
         renderItem={({ item }) => <BookingCard forHost booking={item} now={now} />}
         empty={
-          text.trim() || filter
+          narrowed
             ? {
                 icon: 'search-off',
                 title: t('hosting.noMatch'),

@@ -6,7 +6,9 @@ import { inked } from '@/config/paint.config'
 import type { Ink } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 
-export type IconName = keyof typeof MaterialIcons.glyphMap
+const { glyphMap } = MaterialIcons
+
+export type IconName = keyof typeof glyphMap
 
 interface IconProps {
   name: IconName
@@ -29,7 +31,7 @@ const Icon = ({ name, size = 24, ink = 'muted', color }: IconProps): ReactNode =
   const palette = usePalette()
   return (
     <Text aria-hidden allowFontScaling={false} style={[sized(size), inked(color ?? palette[ink])]}>
-      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+      {String.fromCodePoint(Number(glyphMap[name] ?? glyphMap['help-outline']))}
     </Text>
   )
 }

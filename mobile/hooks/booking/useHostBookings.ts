@@ -6,6 +6,8 @@ import type { ItemOf } from '@/services/queryClient'
 
 export interface HostBookings {
   bookings: Listing<ItemOf<'listHostBookings'>>
+  /** What is shown may be less than all. */
+  narrowed: boolean
   text: string
   filter: HostFilter | undefined
   setText(text: string): void
@@ -18,5 +20,5 @@ export const useHostBookings = (enabled: boolean, pollMs: number): HostBookings 
   const [filter, setFilter] = useState<HostFilter>()
   const q = useSettled(text.trim())
   const bookings = useList('listHostBookings', { query: { q, filter } }, { enabled, pollMs, keepPrevious: true })
-  return { bookings, text, filter, setText, setFilter }
+  return { bookings, narrowed: Boolean(q || filter || bookings.outdated), text, filter, setText, setFilter }
 }
