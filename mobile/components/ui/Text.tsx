@@ -23,6 +23,6 @@ const Text = ({ kind = 'body', ink = 'text', level, centred, grow, style, ...res
   />
 )
 
-const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' }, grow: { flex: 1 } })
+const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' }, grow: { flex: 1, minWidth: 0 } })
 
 export default Text
