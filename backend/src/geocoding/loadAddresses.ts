@@ -8,7 +8,7 @@ import { type AddressRow, type CleanRow, cleanRow } from './addressRow'
 import { labelStyleOf, readable } from './labels'
 import { formsOf, numberKeyOf, wordsOf } from './matching/words'
 import { describeSkipped, type ImportReport, type Tally } from './report'
-import { timeZoneAt } from './timeZoneAt'
+import { loadTimeZones, type TimeZones } from './timeZones'
 
 type Rows = Iterable<AddressRow> | AsyncIterable<AddressRow>
 
@@ -22,7 +22,7 @@ const searchWords = (text: string): string => formsOf(text).flat().join(' ')
 const areaOf = ({ postcode, lat, lng }: CleanRow): string =>
   postcode || `${Math.floor((lat + 90) * PATCHES_PER_DEGREE)}x${Math.floor((lng + 180) * PATCHES_PER_DEGREE)}`
 
-const streetOf = (row: CleanRow): Import.Street => {
+const streetOf = (row: CleanRow, timeZones: TimeZones): Import.Street => {
   const [name, city] = [readable(row.street.normalize()), readable(row.city.normalize())]
   return {
     // The same in every import, which is how a rerun finds what is already there.
@@ -34,7 +34,7 @@ const streetOf = (row: CleanRow): Import.Street => {
     nameKey: keyOf(name),
     city,
     postcode: row.postcode.toUpperCase(),
-    style: labelStyleOf(timeZoneAt(row)),
+    style: labelStyleOf(timeZones.at(row)),
     nameWords: searchWords(name),
     cityWords: searchWords(city),
     postcodeWords: searchWords(row.postcode),
@@ -42,6 +42,7 @@ const streetOf = (row: CleanRow): Import.Street => {
 }
 
 const housesOf = async function* (rows: Rows, tally: Tally): AsyncGenerator<Import.StagedHouse> {
+  const timeZones = await loadTimeZones()
   const streetIds = new LRUCache<string, string>({ max: 100_000 })
   for await (const given of rows) {
     tally.read++
@@ -57,7 +58,7 @@ const housesOf = async function* (rows: Rows, tally: Tally): AsyncGenerator<Impo
     let streetId = streetIds.get(spelling)
     let street: Import.Street | undefined
     if (!streetId) {
-      street = streetOf(row)
+      street = streetOf(row, timeZones)
       streetId = street.id
       streetIds.set(spelling, streetId)
     }

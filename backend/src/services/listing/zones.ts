@@ -1,6 +1,6 @@
 import { toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
-import type { Position } from '../../geocoding/Geocoder'
+import { loadTimeZones } from '../../geocoding/timeZones'
 import type { BookingRow } from '../../models/booking/Booking'
 import * as CopiedFacts from '../../models/booking/CopiedFacts'
 import type { Transaction } from '../../models/database'
@@ -15,10 +15,6 @@ import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
 import { atMostOnce } from '../idempotency'
 
-/** The borders' index is loaded on first use: V8 lets garbage pile up to four times what the server holds at its start. */
-const timeZoneAt = async (position: Position): Promise<string> =>
-  (await import('../../geocoding/timeZoneAt')).timeZoneAt(position)
-
 const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise<BookingRow[]> =>
   liveOnSpots(tx, await Spot.lockInZones(tx, [zoneId]), now)
 
@@ -27,7 +23,7 @@ export const addZone: Handler<'addZone'> = async (call) => {
   const values = {
     ...body,
     ownerId: userId,
-    timeZone: await timeZoneAt(body),
+    timeZone: (await loadTimeZones()).at(body),
     currency: settings.CURRENCY,
     createdAt: toIso(now),
     updatedAt: toIso(now),
@@ -47,7 +43,7 @@ export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now })
     if (moved && (await liveInZone(tx, zone.id, now)).length > 0) {
       throw new Refusal('cannot_move_booked')
     }
-    const timeZone = moved ? await timeZoneAt({ lat, lng }) : zone.timeZone
+    const timeZone = moved ? (await loadTimeZones()).at({ lat, lng }) : zone.timeZone
     await keepBlocksLocal(tx, zone.id, timeZone, now)
     if (body.name || body.address) {
       await Job.add(tx, 'copy_zone_place', zone)
