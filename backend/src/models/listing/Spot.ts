@@ -53,6 +53,7 @@ type Locked = Pick<Spot, 'id' | 'ownerId'>
 
 export const lock = statement<{ ids: (string | null)[] }, Locked>((arg) => locking(sql`id = any(${arg.ids})`))
 
+/** Gives no ids, of which a garage has thousands. */
 export const lockInZone = statement<{ zoneId: string | null }>(
   (arg) => sql`select count(*) from (${locking(sql`zone_id = ${arg.zoneId}`)}) locked`,
 )
