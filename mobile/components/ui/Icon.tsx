@@ -1,8 +1,7 @@
-import { memoize } from '@baylet/rules'
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import type { ReactNode } from 'react'
-import { StyleSheet, Text } from 'react-native'
-import { inked } from '@/config/paint.config'
+import { Text } from 'react-native'
+import { inked, registered } from '@/config/paint.config'
 import type { Ink } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 
@@ -18,10 +17,11 @@ interface IconProps {
   color?: string
 }
 
-const sized = memoize(
-  (fontSize: number) =>
-    StyleSheet.create({ style: { fontSize, fontFamily: MaterialIcons.getFontFamily(), userSelect: 'none' } }).style,
-)
+const sized = registered((fontSize: number) => ({
+  fontSize,
+  fontFamily: MaterialIcons.getFontFamily(),
+  userSelect: 'none',
+}))
 
 /**
  * Decoration: what it means is said by the text or label beside it. It is plain text in the font that `App` has loaded,
