@@ -28,12 +28,12 @@ const subjectOf = (facts: Notification.NotificationFacts, now: number): TextKey 
 /** Several notifications are of one kind and for one reader, and make a line each. */
 export const mailNotification = async ({ db, mailer, clock }: Runtime, serials: number | number[]): Promise<void> => {
   const now = clock()
-  const news = (await Notification.listForMail(db, { serials: [serials].flat() })).filter((each) =>
-    subjectOf(each, now),
-  )
-  const subject = news[0] && subjectOf(news[0], now)
-  if (subject) {
-    const { language, email, address, bookingId } = news[0]
+  const news = (await Notification.listForMail(db, { serials: [serials].flat() })).flatMap((facts) => {
+    const subject = subjectOf(facts, now)
+    return subject ? [{ subject, ...facts }] : []
+  })
+  if (news.length > 0) {
+    const { subject, language, email, address, bookingId } = news[0]
     const lines = news.map((facts) => wordNotification(facts, { language, locale: localeFor(language) }, now).body)
     const footer = translate(language, 'mail.footer', { link: `baylet://bookings/${bookingId}` })
     await mailer.send({

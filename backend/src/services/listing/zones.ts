@@ -54,7 +54,7 @@ export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now })
 /** A job, since a garage has thousands of live bookings. The locks wait for any that are being made. */
 export const copyZonePlace = ({ db }: Runtime, id: string): Promise<void> =>
   transaction(db, async (tx) => {
-    await Spot.lockInZones(tx, [id])
+    await Spot.lockInZone(tx, { zoneId: id })
     await CopiedFacts.followZone(tx, { id })
   })
 
