@@ -44,6 +44,8 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
       </Toolbar>
       <PagedList
         tight
+        recycled
+        rowHeight={44}
         source={rows}
         keyOf={(row) => row.spotId}
         renderItem={({ item }) => (

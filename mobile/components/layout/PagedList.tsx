@@ -1,84 +1,87 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
-import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native'
+import { LegendList } from '@legendapp/list/react-native'
+import type { ReactElement, ReactNode } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/ui/Button'
 import Spinner from '@/components/ui/Spinner'
 import { COLUMN, SIZES } from '@/config/theme.config'
+import { usePalette } from '@/context/PaletteContext'
 import type { Listing } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import EmptyState, { type EmptyStateProps } from './EmptyState'
 import NotLoaded from './NotLoaded'
 import PullToRefresh from './PullToRefresh'
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   source: Listing<Item>
-  renderItem: ListRenderItem<Item>
   empty: EmptyStateProps
   header?: ReactElement
-  columns?: number
+  /** About how tall a row is, which says how many to draw at first. */
+  rowHeight?: number
   /** Rows touch each other. */
   tight?: boolean
+  /** A row that scrolls away is drawn again as another. Only for rows that hold no state, which would go with them. */
+  recycled?: boolean
+  renderItem(row: { item: Item }): ReactElement
   keyOf?(item: Item): string
 }
 
-export const Gap = (): ReactNode => <View style={styles.gap} />
+const NO_ROWS: never[] = []
 
-/** Draws only the rows near the screen, more once it is scrolled, and asks for the next page before they run out. */
+const idOf = (item: unknown): string => (item as { id: string }).id
+
+/** Draws only the rows near the screen, and asks for the next page before they run out. */
 const PagedList = <Item,>({
   source,
-  renderItem,
   empty,
   header,
-  columns = 1,
+  rowHeight = 100,
   tight,
-  keyOf,
-}: PagedListProps<Item>): ReactNode => {
-  const [scrolled, setScrolled] = useState(false)
-  return (
-    <FlatList
-      key={columns}
-      tabIndex={0}
-      data={source.data}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      numColumns={columns}
-      columnWrapperStyle={columns > 1 ? styles.columns : undefined}
-      initialNumToRender={6}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={30}
-      windowSize={scrolled ? 5 : 2}
-      onScroll={() => setScrolled(true)}
-      onEndReached={source.loadMore}
-      onEndReachedThreshold={3}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={<PullToRefresh reload={source.reload} />}
-      ItemSeparatorComponent={tight ? undefined : Gap}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={
-        source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />
-      }
-      ListFooterComponent={
-        source.hasMore ? (
-          source.error ? (
-            <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
-          ) : (
-            <Spinner />
-          )
-        ) : null
-      }
-      ListFooterComponentStyle={styles.footer}
-      contentContainerStyle={[styles.content, { paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }]}
-    />
-  )
-}
+  recycled = false,
+  renderItem,
+  keyOf = idOf,
+}: PagedListProps<Item>): ReactNode => (
+  <LegendList
+    showImmediately
+    tabIndex={0}
+    data={source.data ?? NO_ROWS}
+    renderItem={renderItem}
+    // Without it, a row is drawn again only when its item changes.
+    extraData={renderItem}
+    keyExtractor={keyOf}
+    recycleItems={recycled}
+    estimatedItemSize={rowHeight}
+    onEndReached={source.loadMore}
+    onEndReachedThreshold={3}
+    drawDistance={500}
+    keyboardShouldPersistTaps="handled"
+    refreshControl={<PullToRefresh reload={source.reload} />}
+    ListHeaderComponent={header}
+    ListHeaderComponentStyle={styles.header}
+    ListEmptyComponent={source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />}
+    ListFooterComponent={
+      source.hasMore ? (
+        source.error ? (
+          <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
+        ) : (
+          <Spinner />
+        )
+      ) : null
+    }
+    ListFooterComponentStyle={styles.footer}
+    // A browser scrolls only an opaque list without waiting for the app's thread.
+    style={{ flex: 1, backgroundColor: usePalette().page }}
+    contentContainerStyle={[
+      styles.content,
+      { gap: tight ? 0 : SIZES.gap, paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom },
+    ]}
+  />
+)
 
-const styles = StyleSheet.create({
-  content: { ...COLUMN, flexGrow: 1 },
-  gap: { height: SIZES.gap },
-  columns: { justifyContent: 'space-between' },
-  header: { marginBottom: SIZES.gap },
+// In a browser the list takes these as CSS, so they spell out what a phone has by default.
+const styles = {
+  content: { ...COLUMN, display: 'flex', flexDirection: 'column', flexGrow: 1, marginInline: 'auto' },
+  header: { paddingBottom: SIZES.gap },
   footer: { paddingTop: SIZES.gutter },
-})
+} as const
 
 export default PagedList

@@ -2,6 +2,7 @@ import type { Spot } from '@baylet/types'
 import type { ReactNode } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import Icon from '@/components/ui/Icon'
+import { filled } from '@/config/paint.config'
 import { RADII } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import { t } from '@/lang/i18n'
@@ -20,10 +21,12 @@ const SpotPhoto = ({ spot, localUri, thumbnail }: SpotPhotoProps): ReactNode => 
   const uri = localUri ?? (spot.photoUrl && urlOf(spot.photoUrl))
   const shape = thumbnail ? styles.thumbnail : { aspectRatio: uri ? 16 / 9 : 3 }
   return (
-    <View aria-hidden={thumbnail} style={[styles.frame, shape, { backgroundColor: usePalette().tint }]}>
+    <View aria-hidden={thumbnail} style={[styles.frame, shape, filled(usePalette().tint)]}>
       <Icon name={TYPE_ICONS[spot.type]} size={thumbnail ? 26 : 56} ink="accent" />
       {uri && (
         <Image
+          // A recycled row would show the last spot's photo until this one has loaded.
+          key={uri}
           accessible
           aria-label={t('spot.photo')}
           source={{ uri }}

@@ -5,12 +5,11 @@ import Card from '@/components/ui/Card'
 import Icon from '@/components/ui/Icon'
 import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
-import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { t } from '@/lang/i18n'
 import { kindOf, ratesOf, TYPE_ICONS } from './spotKinds'
 
-interface SpotTileProps {
+export interface SpotTileProps {
   spot: ListedSpot
   currency: string
   /** What to call a spot that is not free. */
@@ -24,23 +23,19 @@ const SpotTile = ({ spot, currency, takenLabel, half, onOpen }: SpotTileProps): 
   const free = spot.status === 'free'
   return (
     <Card style={[styles.tile, half && styles.half]} onPress={() => onOpen(spot)}>
-      <Stack gap={0}>
-        <Row top>
-          <Text kind="name" grow>
-            {spot.label}
-          </Text>
-          <Icon name={TYPE_ICONS[spot.type]} ink={free ? 'accent' : 'muted'} />
-        </Row>
-        <Text kind="detail" ink="muted">
-          {kindOf(spot)}
+      <Row top>
+        <Text kind="name" grow>
+          {spot.label}
         </Text>
-      </Stack>
-      <Stack gap={0}>
-        <Text kind="section">{hourly}</Text>
-        <Text kind="detail" ink="muted">
-          {daily}
-        </Text>
-      </Stack>
+        <Icon name={TYPE_ICONS[spot.type]} ink={free ? 'accent' : 'muted'} />
+      </Row>
+      <Text kind="detail" ink="muted" style={styles.detail}>
+        {kindOf(spot)}
+      </Text>
+      <Text kind="section">{hourly}</Text>
+      <Text kind="detail" ink="muted" style={styles.detail}>
+        {daily}
+      </Text>
       <Row style={styles.status}>
         <Pill tone={free ? 'free' : 'expired'} label={free ? t('spot.free') : takenLabel} />
       </Row>
@@ -49,8 +44,9 @@ const SpotTile = ({ spot, currency, takenLabel, half, onOpen }: SpotTileProps): 
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6, padding: 12 },
+  tile: { width: '100%', gap: 0, padding: 12 },
   half: { width: '48.6%' },
+  detail: { marginBottom: 6 },
   status: { marginTop: 'auto' },
 })
 

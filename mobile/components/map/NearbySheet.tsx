@@ -4,13 +4,12 @@ import { type ReactElement, type ReactNode, use, useEffect, useMemo, useRef, use
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 import PassCard from '@/components/booking/PassCard'
-import { Gap } from '@/components/layout/PagedList'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Spinner from '@/components/ui/Spinner'
 import Text from '@/components/ui/Text'
-import { COLUMN, FLOATING, RADII } from '@/config/theme.config'
+import { COLUMN, FLOATING, RADII, SIZES } from '@/config/theme.config'
 import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
 import type { Nearby } from '@/hooks/map/useNearby'
@@ -32,6 +31,8 @@ interface NearbySheetProps {
 const LOWERED_HEIGHT = 58
 const AT_REST = 1
 const RAISED = 2
+
+const Gap = (): ReactNode => <View style={styles.gap} />
 
 const priceRank = (zone: NearbyZone): number => (zone.freeSpots > 0 ? Number(zone.lowestPrice) : Number.MAX_VALUE)
 
@@ -129,6 +130,7 @@ const styles = StyleSheet.create({
   grip: { alignSelf: 'center', width: 36, height: 4, marginTop: 8, borderRadius: 2 },
   bar: { ...COLUMN, paddingVertical: 0, paddingRight: 6 },
   content: { ...COLUMN, paddingTop: 4 },
+  gap: { height: SIZES.gap },
 })
 
 export default NearbySheet

@@ -1,13 +1,11 @@
 import { isClosedFor, priceOf } from '@baylet/rules'
 import type { ListedSpot, Spot, Zone } from '@baylet/types'
 import { type ReactNode, useCallback } from 'react'
-import { useWindowDimensions } from 'react-native'
 import Footer from '@/components/layout/Footer'
 import Loaded from '@/components/layout/Loaded'
-import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
+import SpotGrid from '@/components/listing/SpotGrid'
 import { kindOf } from '@/components/listing/spotKinds'
-import SpotTile from '@/components/listing/SpotTile'
 import ZoneActions from '@/components/listing/ZoneActions'
 import ZoneFacts from '@/components/listing/ZoneFacts'
 import Button from '@/components/ui/Button'
@@ -25,16 +23,12 @@ import { remember } from '@/services/queryClient'
 import * as StayService from '@/services/StayService'
 import type { ScreenProps } from '@/types/navigation'
 
-/** Above this text size, two tiles no longer fit side by side. */
-const LARGE_TEXT = 1.3
-
 const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const { id } = route.params
   const { user, requireUser } = useAuth()
   const [search, setSearch] = useSearch()
   const { stay } = search
   const now = useNow()
-  const columns = useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 2
 
   const source = useRead('readZone', { id })
   const spots = useList('listZoneSpots', { id, query: { ...search.spot, limit: 100 }, stay })
@@ -65,18 +59,11 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
       <Loaded source={source}>
         {(zone) => (
           <>
-            <PagedList
+            <SpotGrid
               source={spots}
-              columns={columns}
-              renderItem={({ item }) => (
-                <SpotTile
-                  spot={item}
-                  currency={zone.currency}
-                  takenLabel={takenLabel}
-                  half={columns > 1}
-                  onOpen={open}
-                />
-              )}
+              currency={zone.currency}
+              takenLabel={takenLabel}
+              onOpen={open}
               empty={{ compact: true, icon: 'local-parking', title: t(filtered ? 'spots.noMatch' : 'map.noSpots') }}
               header={
                 <Stack gap={14}>

@@ -97,6 +97,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
         </Row>
       </Toolbar>
       <PagedList
+        recycled
         source={spots}
         empty={{ icon: 'local-parking', ...empty }}
         renderItem={({ item }) => (

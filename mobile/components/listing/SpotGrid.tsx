@@ -1,0 +1,43 @@
+import type { ListedSpot } from '@baylet/types'
+import { type ReactNode, useMemo } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import PagedList, { type PagedListProps } from '@/components/layout/PagedList'
+import SpotTile, { type SpotTileProps } from './SpotTile'
+
+type SpotGridProps = Pick<PagedListProps<ListedSpot>, 'source' | 'empty' | 'header'> &
+  Omit<SpotTileProps, 'spot' | 'half'>
+
+/** Above this text size, two tiles no longer fit side by side. */
+const LARGE_TEXT = 1.3
+
+const rowsOf = (spots: ListedSpot[], columns: number): ListedSpot[][] =>
+  Array.from({ length: Math.ceil(spots.length / columns) }, (_, row) => spots.slice(row * columns, (row + 1) * columns))
+
+const keyOf = ([first]: ListedSpot[]): string => first.id
+
+/** It makes its own rows, since the list's columns would leave neighbours of unequal height. */
+const SpotGrid = ({ source, empty, header, ...tile }: SpotGridProps): ReactNode => {
+  const columns = useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 2
+  const rows = useMemo(() => source.data && rowsOf(source.data, columns), [source.data, columns])
+  return (
+    <PagedList
+      recycled
+      rowHeight={154}
+      source={{ ...source, data: rows }}
+      empty={empty}
+      header={header}
+      keyOf={keyOf}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          {item.map((spot, column) => (
+            <SpotTile key={column} {...tile} spot={spot} half={columns > 1} />
+          ))}
+        </View>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', justifyContent: 'space-between' } })
+
+export default SpotGrid

@@ -1,0 +1,94 @@
+import { expect, test } from './support/fixtures'
+import { button, select, smallTown, tap } from './support/steps'
+
+const A_SPOT = /^[AB]\d+ /
+
+/** The spots A1 to A450, and B1 for a truck. */
+const garage = async (world) => {
+  const { host, zone } = await smallTown(world)
+  const rates = { type: 'car', size: 'medium', pricePerHour: 200, pricePerDay: 1500 }
+  await host.call('addSpots', { body: { zoneId: zone.id, firstLabel: 'A2', lastLabel: 'A450', ...rates } })
+  await host.addSpot(zone, { label: 'B1', type: 'truck' })
+  return { host, zone }
+}
+
+const scrollTo = (page, target, step = 400) =>
+  expect(async () => {
+    await page.locator('main div[tabindex="0"]:has(button, [role=checkbox]):visible').evaluate((list, points) => {
+      list.scrollBy(0, points)
+      return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
+    }, step)
+    await expect(target).toBeInViewport({ timeout: 200 })
+  }).toPass({ intervals: [0] })
+
+const labelsOf = async (rows) => (await rows.allInnerTexts()).map((row) => row.match(/[AB]\d+/)[0])
+
+test("a zone's grid reaches its last spot in reading order, and opens the spot that is tapped", async ({
+  world,
+  device,
+  page,
+}) => {
+  const { zone } = await garage(world)
+  await device.open({ path: `/zones/${zone.id}` })
+  await scrollTo(page, button(page, /^B1 /), 5000)
+
+  const drawn = await labelsOf(button(page, A_SPOT))
+  expect(drawn.length).toBeLessThan(50)
+  expect(drawn.slice(-7)).toEqual(['A445', 'A446', 'A447', 'A448', 'A449', 'A450', 'B1'])
+
+  await tap(page, /^A448 /)
+  await expect(page.getByRole('heading', { name: 'Spot A448' })).toBeVisible()
+  await tap(page, 'Back')
+  await expect(button(page, /^A448 /)).toBeInViewport()
+})
+
+test('a tick stays with its spot while the rows are reused, and a filter shows its spots from any depth', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { host } = await garage(world)
+  const box = (label) => page.getByRole('checkbox', { name: new RegExp(`^${label} `) })
+  const ticked = page.getByRole('checkbox', { checked: true })
+  await device.open({ path: '/my-spots', user: host })
+  await tap(page, 'Select several')
+  await box('A2').click()
+
+  await scrollTo(page, box('A60'))
+  await expect(ticked.filter({ hasNotText: /A2\s/ })).toHaveCount(0)
+  await box('A60').check()
+  await scrollTo(page, box('A1'), -5000)
+  await expect.poll(() => labelsOf(ticked.filter({ hasNotText: 'A60' }))).toEqual(['A2'])
+  await expect(button(page, 'Change 2 spots')).toBeVisible()
+
+  await tap(page, 'Stop selecting')
+  // The second time, the truck's spot comes from the cache, so the list is never empty in between.
+  for (let round = 0; round < 2; round++) {
+    await scrollTo(page, button(page, /^A40 /))
+    await select(page, 'Type', 'Truck')
+    await expect(button(page, /^B1 /)).toBeInViewport()
+    await expect(button(page, A_SPOT)).toHaveCount(1)
+    await select(page, 'Type', 'All types')
+    await expect(button(page, /^A1 /)).toBeInViewport()
+  }
+})
+
+test('a page that fails is asked for again by a tap, and not over and over', async ({ world, device, page }) => {
+  const { zone } = await garage(world)
+  const nextPage = ({ searchParams }) => searchParams.has('cursor')
+  let asked = 0
+  await page.route(nextPage, (route) => {
+    asked += 1
+    return route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } })
+  })
+  await device.open({ path: `/zones/${zone.id}` })
+  await scrollTo(page, button(page, 'Try again'), 5000)
+  await page.waitForTimeout(1000)
+  const before = asked
+  await page.waitForTimeout(1000)
+  expect(asked).toBe(before)
+
+  await page.unroute(nextPage)
+  await tap(page, 'Try again')
+  await expect(button(page, /^A101 /)).toBeVisible()
+})
