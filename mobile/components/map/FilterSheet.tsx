@@ -1,6 +1,6 @@
 import { plainMoney } from '@baylet/rules'
 import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
-import type { ReactNode } from 'react'
+import { type ReactNode, startTransition } from 'react'
 import * as z from 'zod'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SwitchRow from '@/components/choice/SwitchRow'
@@ -11,7 +11,7 @@ import FormSheet from '@/components/overlay/FormSheet'
 import Button from '@/components/ui/Button'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
-import { useSearch, withoutFilters } from '@/context/SearchContext'
+import { type Search, useSearch, withoutFilters } from '@/context/SearchContext'
 import { useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { t } from '@/lang/i18n'
 
@@ -35,18 +35,18 @@ const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void 
     },
   )
 
-  const apply = handleSubmit(({ type, size, maxPrice, covered, stepFree }) => {
-    setSearch({
+  const show = (wanted: Search): void => {
+    onClose()
+    // The sheet goes without waiting for the map to be drawn again.
+    startTransition(() => setSearch(wanted))
+  }
+  const apply = handleSubmit(({ type, size, maxPrice, covered, stepFree }) =>
+    show({
       stay,
       spot: { type: type ?? undefined, size: size ?? undefined, maxPrice },
       zone: { covered: covered || undefined, stepFree: stepFree || undefined },
-    })
-    onClose()
-  })
-  const clear = (): void => {
-    setSearch(withoutFilters(search))
-    onClose()
-  }
+    }),
+  )
 
   const any = { value: null, label: t('filter.any') }
   return (
@@ -68,7 +68,7 @@ const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void 
       <Stack gap={0}>
         <SwitchRow icon="roofing" label={t('zone.covered')} {...useField(control, 'covered')} />
         <SwitchRow icon="accessible-forward" label={t('zone.stepFree')} {...useField(control, 'stepFree')} />
-        <Button small look="link" label={t('filter.clear')} onPress={clear} />
+        <Button small look="link" label={t('filter.clear')} onPress={() => show(withoutFilters(search))} />
       </Stack>
     </FormSheet>
   )
