@@ -83,6 +83,31 @@ test('crowded pins cluster and open up, and a pan offers to search there', async
   await expect.poll(() => listedZones(page)).toContain('Far west')
 })
 
+test('a pin follows a drag and a zoom, and only a tap on it brings its zone to the top', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { host } = await smallTown(world)
+  await host.addSpot(await host.addZone({ name: 'East lot', lng: LOOP.lng + 0.012 }))
+  await device.open()
+  const pins = [/^Lake Street Garage, /, /^East lot, /].map((name) => button(page, name))
+  const [west, east] = await Promise.all(pins.map((pin) => pin.boundingBox()))
+  const apart = async () => (await pins[1].boundingBox()).x - (await pins[0].boundingBox()).x
+
+  await pins[1].hover()
+  await page.mouse.down()
+  await page.mouse.move(east.x + east.width / 2 - 30, east.y + east.height / 2, { steps: 5 })
+  await expect.poll(async () => (await pins[1].boundingBox()).x).toBeCloseTo(east.x - 30, -0.5)
+  await page.mouse.up()
+  await page.mouse.wheel(0, -100)
+  await expect.poll(apart).toBeCloseTo(2 * (east.x - west.x), -1)
+  expect(await listedZones(page)).toEqual(['Lake Street Garage', 'East lot'])
+
+  await pins[1].click()
+  await expect.poll(() => listedZones(page)).toEqual(['East lot', 'Lake Street Garage'])
+})
+
 test('a spot shows its free, taken and closed hours, and the form says when a day costs less', async ({
   world,
   device,

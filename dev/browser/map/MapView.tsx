@@ -40,9 +40,11 @@ export const MapView = ({
     setInTown(target.getBounds().intersects(STREET_BOUNDS))
     onRegionChange?.(readRegion(target, insets))
   })
-  const pressed = useEffectEvent(({ latlng }: LeafletMouseEvent) =>
-    onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
-  )
+  const pressed = useEffectEvent(({ latlng, originalEvent }: LeafletMouseEvent) => {
+    if (!(originalEvent.target as Element).closest('.map-marker')) {
+      onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng })
+    }
+  })
 
   useEffect(() => {
     const created = new Map(canvas.current!, {

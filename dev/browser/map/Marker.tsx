@@ -1,10 +1,8 @@
-import { divIcon, type LeafletMouseEvent, marker } from 'leaflet'
+import { latLng } from 'leaflet'
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { createPortal } from 'react-dom'
 import type { MapMarker } from '@/types/map'
 import type { PinLayer } from './pinLayer'
-
-const RAISED = 10_000
 
 export const Marker = ({
   layer,
@@ -15,22 +13,13 @@ export const Marker = ({
   raised,
   onPress,
 }: Omit<MapMarker, 'key'> & { layer: PinLayer }): ReactElement => {
-  const [html] = useState(() => document.createElement('div'))
-  const [pin] = useState(() =>
-    marker([lat, lng], { icon: divIcon({ html, className: 'map-marker', iconSize: [0, 0] }), keyboard: false }),
-  )
+  const [element] = useState(() => Object.assign(document.createElement('div'), { className: 'map-marker' }))
   const [seen, setSeen] = useState(false)
-  // Leaflet tells a pointer's click from the end of a drag. A keyboard's click, whose detail is 0, goes to the button.
-  const clicked = useEffectEvent(({ originalEvent }: LeafletMouseEvent) => originalEvent.detail > 0 && onPress?.())
-
-  useEffect(() => {
-    pin.on('click', (event) => clicked(event)).once('add', () => setSeen(true))
-    return () => layer.remove(pin.off('click'))
-  }, [layer, pin])
+  const tapped = useEffectEvent(() => onPress?.())
 
   useEffect(
-    () => layer.place(pin.setLatLng([lat, lng]).setZIndexOffset(raised ? RAISED : 0)),
-    [layer, pin, lat, lng, raised],
+    () => layer({ element, point: latLng(lat, lng), raised, onSeen: () => setSeen(true), onTap: () => tapped() }),
+    [layer, element, lat, lng, raised],
   )
 
   return createPortal(
@@ -43,6 +32,6 @@ export const Marker = ({
         {seen && view}
       </div>
     ),
-    html,
+    element,
   )
 }

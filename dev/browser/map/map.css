@@ -20,6 +20,9 @@
   font: 10px/14px var(--regular);
   pointer-events: none;
 }
+.leaflet-map-pane {
+  will-change: transform;
+}
 /* Spares a drag the search for the pin under the mouse. */
 .leaflet-dragging .leaflet-container::after {
   content: '';
@@ -28,15 +31,25 @@
   z-index: 1000;
 }
 
-.map-marker > div {
+.map-marker {
   position: absolute;
-  width: max-content;
-  transform: translate(-50%, -100%);
+  display: flex;
+  align-items: end;
+  justify-content: center;
+  width: 0;
+  height: 0;
   pointer-events: none;
 }
-.map-marker > div > * {
+/* A view would otherwise be painted apart from its pin. */
+.map .map-marker * {
+  position: static;
+  z-index: auto;
+}
+.map-marker > * {
   display: flex;
+  flex: none;
   flex-direction: column;
+  width: max-content;
   align-items: center;
 }
 .map-marker button {

@@ -1,28 +1,72 @@
-import type { LatLngBounds, Map, Marker } from 'leaflet'
+import type { LatLng, LatLngBounds, Map } from 'leaflet'
 
-export interface PinLayer {
-  place(pin: Marker): void
-  remove(pin: Marker): void
+interface Pin {
+  element: HTMLElement
+  point: LatLng
+  raised?: boolean
+  onSeen(): void
+  onTap(): void
 }
+
+/** Adds a pin, and returns what removes it. */
+export type PinLayer = (pin: Pin) => () => void
 
 /** As a share of the map's size. A pin reaches into view before its point does. */
 const MARGIN = 0.15
+const RAISED = 10_000
 
-/** Like a phone's map, it draws only the pins that are in view. */
+/**
+ * Like a phone's map, it draws only the pins that come into view. They make one picture, which a drag only moves.
+ * Leaflet's own markers would each be a layer, which the browser composes again for every frame.
+ */
 export const createPinLayer = (map: Map): PinLayer => {
-  const pins = new Set<Marker>()
+  const pins = new Set<Pin>()
+  const drawn = new Set<Pin>()
   let view: LatLngBounds | undefined
-  const draw = (pin: Marker): void => void (view?.contains(pin.getLatLng()) ? pin.addTo(map) : pin.remove())
+
+  const place = ({ element, point, raised }: Pin, centre = map.getCenter(), zoom = map.getZoom()): void => {
+    const offCentre = map.project(point, zoom).subtract(map.project(centre, zoom))
+    const { x, y } = map.containerPointToLayerPoint(map.getSize().divideBy(2).add(offCentre)).round()
+    element.style.cssText = `left: ${x}px; top: ${y}px; z-index: ${y + (raised ? RAISED : 0)}`
+  }
+  const draw = (pin: Pin): void => {
+    if (!drawn.has(pin) && view?.contains(pin.point)) {
+      drawn.add(pin)
+      place(pin)
+      map.getPanes().markerPane.append(pin.element)
+      pin.onSeen()
+    }
+  }
+  const erase = (pin: Pin): void => {
+    drawn.delete(pin)
+    pin.element.remove()
+  }
   const look = (): void => {
     view = map.getBounds().pad(MARGIN)
     pins.forEach(draw)
   }
-  map.whenReady(look).on('move resize', look)
-  return {
-    place: (pin) => {
-      pins.add(pin)
-      draw(pin)
-    },
-    remove: (pin) => void pins.delete(pin.remove()),
+
+  map
+    .whenReady(look)
+    .on('move resize', look)
+    .on('moveend', () => drawn.forEach((pin) => view?.contains(pin.point) || erase(pin)))
+    .on('zoom viewreset', () => drawn.forEach((pin) => place(pin)))
+    .on('zoomanim', ({ center, zoom }) => drawn.forEach((pin) => place(pin, center, zoom)))
+    // Leaflet tells a tap from the end of a drag. A keyboard's click, whose detail is 0, goes to the pin's button.
+    .on('click', ({ originalEvent: { detail, target } }) => {
+      if (detail > 0) {
+        Array.from(drawn)
+          .find(({ element }) => element.contains(target as Node))
+          ?.onTap()
+      }
+    })
+
+  return (pin) => {
+    pins.add(pin)
+    draw(pin)
+    return () => {
+      pins.delete(pin)
+      erase(pin)
+    }
   }
 }
