@@ -68,5 +68,5 @@ module.exports = defineConfig([
   forbid(['mobile/index.tsx', 'mobile/native/**'], NOT_IN_APP),
   ...layered('mobile', '@', [...NOT_IN_APP, '@/native/**'], ['screens', 'components', 'hooks', 'services']),
   forbid(['packages/baylet-rules/**'], NOT_IN_PACKAGES),
-  forbid(['packages/baylet-types/**'], [...NOT_IN_PACKAGES, '@baylet/rules']),
+  forbid(['packages/baylet-{types,zod}/**'], [...NOT_IN_PACKAGES, '@baylet/rules']),
 ])

@@ -1,6 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A locale's data is slow to parse, so it waits until it is needed. */
 // Hermes' own Intl has no time zone offsets, plural rules or units, and differs between iOS and Android.
-import '@formatjs/intl-getcanonicallocales/polyfill-force.js'
 import '@formatjs/intl-locale/polyfill-force.js'
 import '@formatjs/intl-pluralrules/polyfill-force.js'
 import '@formatjs/intl-pluralrules/locale-data/en.js'

@@ -1,4 +1,4 @@
-import type * as z from 'zod'
+import type * as z from '@baylet/zod'
 import { en } from './lang/en'
 import { es } from './lang/es'
 import { fr } from './lang/fr'

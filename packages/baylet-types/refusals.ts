@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { clashSchema } from './schemas/hosting'
 
 /** Every reason the server gives for saying no, with its HTTP status. */

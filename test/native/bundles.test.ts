@@ -65,8 +65,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     )
   })
 
-  test('the release bundle has no CSS parser', () => {
-    expect(release[platform].sources.filter((source) => source.includes('/css-tree/'))).toEqual([])
+  test('the release bundle has no CSS parser, and only the compiled part of zod', () => {
+    expect(release[platform].sources.filter((source) => /node_modules\/(css-tree|zod)\//.test(source))).toEqual([])
+    expect(release[platform].sources).toContain('/packages/baylet-zod/dist/index.js')
   })
 
   test("the release bundle holds the server's address, and no login or development route", () => {

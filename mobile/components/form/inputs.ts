@@ -1,6 +1,6 @@
 import { decimalsOf, parseMoney, toMajor } from '@baylet/rules'
 import { MAX_PRICE, problem } from '@baylet/types'
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 
 export const EMAIL_INPUT = {
   inputMode: 'email',

@@ -1,6 +1,6 @@
 import { atLocal, shiftDate, toIso } from '@baylet/rules'
 import { blockInputSchema, type Body } from '@baylet/types'
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { t } from '@/lang/i18n'
 
 interface TypedBlock {

@@ -1,7 +1,7 @@
 import { plainMoney } from '@baylet/rules'
 import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
+import * as z from '@baylet/zod'
 import { type ReactNode, startTransition } from 'react'
-import * as z from 'zod'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SwitchRow from '@/components/choice/SwitchRow'
 import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'

@@ -1,5 +1,5 @@
+import * as z from '@baylet/zod'
 import type { ReactNode } from 'react'
-import * as z from 'zod'
 import Segments from '@/components/choice/Segments'
 import FieldNote from '@/components/form/FieldNote'
 import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'

@@ -1,6 +1,6 @@
 import { labelRange } from '@baylet/rules'
 import { MAX_SPOTS_AT_ONCE, problem, type Spot, spotInputSchema } from '@baylet/types'
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { typedPrice } from '@/components/form/inputs'
 
 type Shared = Pick<Spot, 'zoneId' | 'label' | 'type' | 'size' | 'active'> & {

@@ -1,6 +1,6 @@
 import { zoneInputSchema } from '@baylet/types'
+import type * as z from '@baylet/zod'
 import type { UseFormReturn } from 'react-hook-form'
-import type * as z from 'zod'
 import { t } from '@/lang/i18n'
 import type { Position } from '@/types/map'
 

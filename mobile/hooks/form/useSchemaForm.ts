@@ -1,4 +1,5 @@
 import { problemMessages } from '@baylet/types'
+import type * as z from '@baylet/zod'
 import { zodResolver } from '@hookform/resolvers/zod'
 import {
   type Control,
@@ -9,7 +10,6 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form'
-import type * as z from 'zod'
 import { t, voice } from '@/lang/i18n'
 import * as ToastService from '@/services/ToastService'
 

@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import {
   codeRequestSchema,
   deletionByCodeSchema,

@@ -1,4 +1,4 @@
-import type * as z from 'zod'
+import type * as z from '@baylet/zod'
 
 /**
  * Who gets in. `guest` is anyone and `user` anyone signed in. The rest name the caller's tie to the thing at

@@ -1,4 +1,4 @@
-import type * as z from 'zod'
+import type * as z from '@baylet/zod'
 import { accountRoutes } from './accountRoutes'
 import { bookingRoutes } from './bookingRoutes'
 import type { RouteDefinition } from './definition'

@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { pageOf, pageQuery } from '../schemas/fields'
 import { addressQuery, bestSpotQuery, nearbyQuery, placeSchema, zoneSpotsQuery } from '../schemas/search'
 import { listedSpotSchema, spotSchema } from '../schemas/spot'

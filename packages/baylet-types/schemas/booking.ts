@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { amount, id, instant, line, pageQuery, paragraph, storable } from './fields'
 
 export const UNITS = ['hour', 'day'] as const

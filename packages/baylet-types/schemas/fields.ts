@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { problem } from '../problems'
 
 export const LANGUAGES = ['en', 'fr', 'es'] as const

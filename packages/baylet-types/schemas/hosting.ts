@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { problem } from '../problems'
 import { BOOKING_STATUSES } from './booking'
 import { amount, calendarDate, id, instant, month, pageQuery, weekday } from './fields'

@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { UNITS } from './booking'
 import { amount, id, instant, MAX_PAGE_SIZE, pageOf, pageQuery, queryNumber } from './fields'
 

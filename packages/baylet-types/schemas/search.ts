@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { problem } from '../problems'
 import { UNITS } from './booking'
 import { amount, instant, latitude, line, longitude, pageQuery, queryFlag, queryNumber } from './fields'

@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { id, instant, line, pageQuery, price } from './fields'
 import { zoneSchema } from './zone'
 

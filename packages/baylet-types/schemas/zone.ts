@@ -1,4 +1,4 @@
-import * as z from 'zod'
+import * as z from '@baylet/zod'
 import { amount, clearable, clockTime, id, instant, latitude, line, longitude, paragraph } from './fields'
 
 export const REPORT_REASONS = ['not_real', 'wrong_details', 'unsafe', 'offensive', 'other'] as const

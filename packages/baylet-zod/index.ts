@@ -1,0 +1,36 @@
+// The parts of zod that the app ships. Metro would bundle all of it, five times as much, so it gets this file as esbuild
+// has compiled it. After a change here, run `npm run prepare -w @baylet/zod`.
+export {
+  array,
+  boolean,
+  coerce,
+  custom,
+  discriminatedUnion,
+  email,
+  enum,
+  guid,
+  int,
+  iso,
+  literal,
+  looseObject,
+  NEVER,
+  number,
+  object,
+  preprocess,
+  record,
+  string,
+  stringbool,
+} from 'zod'
+export type {
+  core,
+  input,
+  output,
+  RefinementCtx,
+  ZodArray,
+  ZodNullable,
+  ZodNumber,
+  ZodObject,
+  ZodOptional,
+  ZodString,
+  ZodType,
+} from 'zod'
