@@ -98,6 +98,14 @@ export const useList = <Name extends ListName>(
     }
   }, [wantsRest, updatedAt, fetchNextPage])
 
+  const loadMore = async (): Promise<void> => {
+    const after = await fetchNextPage({ cancelRefetch: false })
+    // It has only waited for a reload that was under way.
+    if (!after.error && after.data?.pages.length === data?.pages.length) {
+      await fetchNextPage({ cancelRefetch: false })
+    }
+  }
+
   return {
     data: useMemo(() => itemsOf(data), [data]),
     firstPage: data?.pages[0] as Reply<Name> | undefined,
@@ -107,7 +115,7 @@ export const useList = <Name extends ListName>(
     needsUser,
     reload,
     hasMore,
-    loadMore: () => hasMore && void fetchNextPage({ cancelRefetch: false }),
+    loadMore: () => hasMore && void loadMore(),
   }
 }
 

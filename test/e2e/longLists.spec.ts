@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { button, select, smallTown, tap } from './support/steps'
+import { button, comeBack, longList, select, smallTown, tap } from './support/steps'
 
 const A_SPOT = /^[AB]\d+ /
 
@@ -14,12 +14,22 @@ const garage = async (world) => {
 
 const scrollTo = (page, target, step = 400) =>
   expect(async () => {
-    await page.locator('main div[tabindex="0"]:has(button, [role=checkbox]):visible').evaluate((list, points) => {
+    await longList(page).evaluate((list, points) => {
       list.scrollBy(0, points)
       return new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
     }, step)
     await expect(target).toBeInViewport({ timeout: 200 })
   }).toPass({ intervals: [0] })
+
+const leaveAndReturn = async (page) => {
+  for (const state of ['hidden', 'visible']) {
+    await page.evaluate(
+      (value) => void Object.defineProperty(document, 'visibilityState', { value, configurable: true }),
+      state,
+    )
+    await comeBack(page)
+  }
+}
 
 const labelsOf = async (rows) => (await rows.allInnerTexts()).map((row) => row.match(/[AB]\d+/)[0])
 
@@ -90,5 +100,18 @@ test('a page that fails is asked for again by a tap, and not over and over', asy
 
   await page.unroute(nextPage)
   await tap(page, 'Try again')
+  await expect(button(page, /^A101 /)).toBeVisible()
+})
+
+test('the next page comes even if the end is reached while the list reloads', async ({ world, device, page }) => {
+  const { zone } = await garage(world)
+  await device.open({ path: `/zones/${zone.id}` })
+  await expect(button(page, /^A1 /)).toBeVisible()
+  let reload
+  await page.route(/\/spots\?.*limit=/, (route) => (reload = route), { times: 1 })
+  await expect.poll(() => leaveAndReturn(page).then(() => Boolean(reload))).toBe(true)
+
+  await scrollTo(page, button(page, /^A100 /), 5000)
+  await reload.continue()
   await expect(button(page, /^A101 /)).toBeVisible()
 })

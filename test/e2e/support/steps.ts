@@ -13,6 +13,8 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true })
 
+export const longList = (page) => page.locator('main div[tabindex="0"]:has(button, [role=checkbox]):visible')
+
 export const tap = async (scope, ...names) => {
   for (const name of names) {
     await button(scope, name).click()
