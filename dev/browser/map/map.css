@@ -40,6 +40,10 @@
   height: 0;
   pointer-events: none;
 }
+/* In step with the streets. */
+.leaflet-zoom-anim .map-marker {
+  transition: inset 0.25s cubic-bezier(0, 0, 0.25, 1);
+}
 /* A view would otherwise be painted apart from its pin. */
 .map .map-marker * {
   position: static;

@@ -48,7 +48,7 @@ export const createPinLayer = (map: Map): PinLayer => {
 
   map
     .whenReady(look)
-    .on('move resize', look)
+    .on('move', look)
     .on('moveend', () => drawn.forEach((pin) => view?.contains(pin.point) || erase(pin)))
     .on('zoom viewreset', () => drawn.forEach((pin) => place(pin)))
     .on('zoomanim', ({ center, zoom }) => drawn.forEach((pin) => place(pin, center, zoom)))
