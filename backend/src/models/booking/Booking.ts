@@ -126,7 +126,7 @@ export const listHolding = statement<{ zoneId: string; spotId: string | null; st
       claims.start_at as "startAt", claims.end_at as "endAt"
     from claims join bookings on bookings.id = booking_id join users on users.id = driver_id
     where claims.zone_id = ${arg.zoneId} and claims.spot_id = coalesce(${arg.spotId}, claims.spot_id)
-      and claims.start_at < ${arg.endAt} and claims.end_at > ${arg.startAt}
+      and claims.start_at < ${arg.endAt} and claims.end_at > ${arg.startAt} and booking_id is not null
     order by claims.start_at`,
 )
 

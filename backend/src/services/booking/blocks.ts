@@ -114,8 +114,11 @@ const add = async (tx: Transaction, { body, now }: Call<'blockSpot'>, place: Pla
     })
   }
 
-  await write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, now, Claim.addForBlock)
-  return found(await Block.read(tx, block))
+  const [, added] = await Promise.all([
+    write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, now, Claim.addForBlock),
+    Block.read(tx, block),
+  ])
+  return found(added)
 }
 
 export const blockSpot: Handler<'blockSpot'> = (call) =>
