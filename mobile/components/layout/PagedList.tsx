@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/ui/Button'
 import Spinner from '@/components/ui/Spinner'
@@ -21,6 +21,7 @@ export interface PagedListProps<Item> {
   tight?: boolean
   /** A row that scrolls away is drawn again as another. Only for rows that hold no state, which would go with them. */
   recycled?: boolean
+  /** A new one has every row drawn and measured again. */
   renderItem(row: { item: Item }): ReactElement
   keyOf?(item: Item): string
 }
@@ -29,7 +30,7 @@ const NO_ROWS: never[] = []
 
 const idOf = (item: unknown): string => (item as { id: string }).id
 
-/** Draws only the rows near the screen, and asks for the next page before they run out. */
+/** Draws only the rows near the screen, more once it is scrolled, and asks for the next page before they run out. */
 const PagedList = <Item,>({
   source,
   empty,
@@ -39,43 +40,48 @@ const PagedList = <Item,>({
   recycled = false,
   renderItem,
   keyOf = idOf,
-}: PagedListProps<Item>): ReactNode => (
-  <LegendList
-    showImmediately
-    tabIndex={0}
-    data={source.data ?? NO_ROWS}
-    renderItem={renderItem}
-    // Without it, a row is drawn again only when its item changes.
-    extraData={renderItem}
-    keyExtractor={keyOf}
-    recycleItems={recycled}
-    estimatedItemSize={rowHeight}
-    onEndReached={source.loadMore}
-    onEndReachedThreshold={3}
-    drawDistance={500}
-    keyboardShouldPersistTaps="handled"
-    refreshControl={<PullToRefresh reload={source.reload} />}
-    ListHeaderComponent={header}
-    ListHeaderComponentStyle={styles.header}
-    ListEmptyComponent={source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />}
-    ListFooterComponent={
-      source.hasMore ? (
-        source.error ? (
-          <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
-        ) : (
-          <Spinner />
-        )
-      ) : null
-    }
-    ListFooterComponentStyle={styles.footer}
-    // A browser scrolls only an opaque list without waiting for the app's thread.
-    style={{ flex: 1, backgroundColor: usePalette().page }}
-    contentContainerStyle={[
-      styles.content,
-      { gap: tight ? 0 : SIZES.gap, paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom },
-    ]}
-  />
-)
+}: PagedListProps<Item>): ReactNode => {
+  const [scrolled, setScrolled] = useState(false)
+  return (
+    <LegendList
+      showImmediately
+      tabIndex={0}
+      data={source.data ?? NO_ROWS}
+      renderItem={renderItem}
+      extraData={renderItem}
+      keyExtractor={keyOf}
+      recycleItems={recycled}
+      estimatedItemSize={rowHeight}
+      onEndReached={source.loadMore}
+      onEndReachedThreshold={3}
+      drawDistance={scrolled ? 700 : 100}
+      onScroll={() => setScrolled(true)}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh reload={source.reload} />}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={
+        source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />
+      }
+      ListFooterComponent={
+        source.hasMore ? (
+          source.error ? (
+            <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
+          ) : (
+            <Spinner />
+          )
+        ) : null
+      }
+      ListFooterComponentStyle={styles.footer}
+      // A browser scrolls only an opaque list without waiting for the app's thread.
+      style={{ flex: 1, backgroundColor: usePalette().page }}
+      contentContainerStyle={[
+        styles.content,
+        { gap: tight ? 0 : SIZES.gap, paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom },
+      ]}
+    />
+  )
+}
 
 // In a browser the list takes these as CSS, so they spell out what a phone has by default.
 const styles = {

@@ -1,5 +1,5 @@
 import type { ListedSpot } from '@baylet/types'
-import { type ReactNode, useMemo } from 'react'
+import { type ReactNode, useCallback, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import PagedList, { type PagedListProps } from '@/components/layout/PagedList'
 import SpotTile, { type SpotTileProps } from './SpotTile'
@@ -16,24 +16,34 @@ const rowsOf = (spots: ListedSpot[], columns: number): ListedSpot[][] =>
 const keyOf = ([first]: ListedSpot[]): string => first.id
 
 /** It makes its own rows, since the list's columns would leave neighbours of unequal height. */
-const SpotGrid = ({ source, empty, header, ...tile }: SpotGridProps): ReactNode => {
+const SpotGrid = ({ source, currency, takenLabel, onOpen, ...list }: SpotGridProps): ReactNode => {
   const columns = useWindowDimensions().fontScale > LARGE_TEXT ? 1 : 2
   const rows = useMemo(() => source.data && rowsOf(source.data, columns), [source.data, columns])
+  const renderRow = useCallback(
+    ({ item }: { item: ListedSpot[] }) => (
+      <View style={styles.row}>
+        {item.map((spot, column) => (
+          <SpotTile
+            key={column}
+            spot={spot}
+            currency={currency}
+            takenLabel={takenLabel}
+            half={columns > 1}
+            onOpen={onOpen}
+          />
+        ))}
+      </View>
+    ),
+    [columns, currency, takenLabel, onOpen],
+  )
   return (
     <PagedList
+      {...list}
       recycled
       rowHeight={154}
       source={{ ...source, data: rows }}
-      empty={empty}
-      header={header}
       keyOf={keyOf}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          {item.map((spot, column) => (
-            <SpotTile key={column} {...tile} spot={spot} half={columns > 1} />
-          ))}
-        </View>
-      )}
+      renderItem={renderRow}
     />
   )
 }

@@ -51,6 +51,16 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
     },
     [zones, navigation],
   )
+  const renderRow = useCallback(
+    ({ item }: { item: OwnSpot }) => (
+      <OwnSpotRow
+        spot={item}
+        selected={boxed ? Boolean(selection?.has(item.id)) : undefined}
+        onPress={boxed ? toggle : edit}
+      />
+    ),
+    [boxed, selection, toggle, edit],
+  )
 
   if (spots.needsUser) {
     return <GuestInvite tab="Spots" />
@@ -96,18 +106,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
           />
         </Row>
       </Toolbar>
-      <PagedList
-        recycled
-        source={spots}
-        empty={{ icon: 'local-parking', ...empty }}
-        renderItem={({ item }) => (
-          <OwnSpotRow
-            spot={item}
-            selected={boxed ? Boolean(selection?.has(item.id)) : undefined}
-            onPress={boxed ? toggle : edit}
-          />
-        )}
-      />
+      <PagedList recycled source={spots} empty={{ icon: 'local-parking', ...empty }} renderItem={renderRow} />
       {selecting && (
         <Footer inTab>
           <Row wrap gap={8}>
