@@ -13,8 +13,8 @@ import { vacancyOf } from './vacancy'
 interface ZoneMapProps extends Pick<MapViewProps, 'focus' | 'insets' | 'onRegionChange'> {
   zones: NearbyZone[]
   forStay: boolean
-  /** The degrees across what the map shows now. */
-  lngDelta: number
+  /** Of what the map shows now. */
+  zoom: number
   position: Position | null
   selectedId: string | null
   onSelect(id: string | null): void
@@ -25,6 +25,9 @@ const TILE = 256
 /** Pins that would be closer than this many points become one. */
 const CROWDED = 54
 
+export const zoomOf = ({ lngDelta }: Region, width: number): number =>
+  Math.round(Math.log2((360 * width) / TILE / lngDelta))
+
 const priceOf = (zones: NearbyZone[]): string | undefined => {
   const free = zones.filter((zone) => zone.freeSpots > 0)
   const prices = (free.length > 0 ? free : zones).flatMap((zone) => zone.lowestPrice ?? [])
@@ -34,7 +37,7 @@ const priceOf = (zones: NearbyZone[]): string | undefined => {
 const ZoneMap = ({
   zones,
   forStay,
-  lngDelta,
+  zoom,
   position,
   selectedId,
   onSelect,
@@ -43,7 +46,6 @@ const ZoneMap = ({
 }: ZoneMapProps): ReactNode => {
   const { MapView } = useAdapters()
   const tilesAcross = useWindowDimensions().width / TILE
-  const zoom = Math.round(Math.log2((360 * tilesAcross) / lngDelta))
 
   const index = useMemo(
     () =>

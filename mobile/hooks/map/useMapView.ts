@@ -6,12 +6,10 @@ import type { Position, Region } from '@/types/map'
 import { lastCentre, type Nearby, useNearby } from './useNearby'
 
 const VIEW_METRES = 2300
-/** How far the map must be panned before it offers to search there. */
-const PAN_METRES = 500
-/** Zoomed out further than this, a search of the centre would find little of what is in view. */
-const MAX_SEARCHED_DEGREES = 2
+/** How far the user or the map must move for a new search to be worth it. */
+export const PAN_METRES = 500
 
-interface MapView {
+export interface MapView {
   nearby: Nearby
   /** Where the zones are searched from. */
   centre: Position | null
@@ -19,12 +17,9 @@ interface MapView {
   position: Position | null
   /** True while it is being found, and afterwards why it was not. */
   locating: boolean | PositionService.NoPosition
-  /** What the map was last told to show, and what it shows now. */
+  /** What the map was last told to show. */
   focus: Region
-  shown: Region
-  panned: boolean
   setFocus(region: Region): void
-  setShown(region: Region): void
   searchAt(position: Position, move: boolean): void
   recentre(): void
 }
@@ -36,7 +31,6 @@ export const useMapView = (): MapView => {
   const [focus, setFocus] = useState(
     centre ? PositionService.regionAround(centre, VIEW_METRES) : PositionService.WHOLE_WORLD,
   )
-  const [shown, setShown] = useState(focus)
   const [position, setPosition] = useState<Position | null>(null)
   const [locating, setLocating] = useState<MapView['locating']>(true)
   const nearby = useNearby(centre)
@@ -59,9 +53,7 @@ export const useMapView = (): MapView => {
     setCentre({ lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) })
     setFramed(!move)
     if (move) {
-      const region = PositionService.regionAround({ lat, lng }, VIEW_METRES)
-      setFocus(region)
-      setShown(region)
+      setFocus(PositionService.regionAround({ lat, lng }, VIEW_METRES))
     }
   }, [])
 
@@ -100,6 +92,5 @@ export const useMapView = (): MapView => {
     }
   }
 
-  const panned = shown.latDelta < MAX_SEARCHED_DEGREES && PositionService.isBeyond(PAN_METRES, centre ?? focus, shown)
-  return { nearby, centre, position, locating, focus, shown, panned, setFocus, setShown, searchAt, recentre }
+  return { nearby, centre, position, locating, focus, setFocus, searchAt, recentre }
 }
