@@ -22,13 +22,8 @@
 }
 .leaflet-map-pane {
   will-change: transform;
-}
-/* Spares a drag the search for the pin under the mouse. */
-.leaflet-dragging .leaflet-container::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-  z-index: 1000;
+  /* Or every pin would inherit a drag's cursor. */
+  cursor: auto;
 }
 
 .map-marker {

@@ -13,6 +13,8 @@ export type PinLayer = (pin: Pin) => () => void
 
 /** As a share of the map's size. A pin reaches into view before its point does. */
 const MARGIN = 0.15
+/** Pins that have left the view stay this long, in case the next drag brings them back. */
+const REST_MS = 1000
 const RAISED = 10_000
 
 /**
@@ -23,6 +25,7 @@ export const createPinLayer = (map: Map): PinLayer => {
   const pins = new Set<Pin>()
   const drawn = new Set<Pin>()
   let view: LatLngBounds | undefined
+  let tidying: ReturnType<typeof setTimeout> | undefined
 
   const place = ({ element, point, raised }: Pin, centre = map.getCenter(), zoom = map.getZoom()): void => {
     const offCentre = map.project(point, zoom).subtract(map.project(centre, zoom))
@@ -49,7 +52,10 @@ export const createPinLayer = (map: Map): PinLayer => {
   map
     .whenReady(look)
     .on('move', look)
-    .on('moveend', () => drawn.forEach((pin) => view?.contains(pin.point) || erase(pin)))
+    .on('movestart', () => clearTimeout(tidying))
+    .on('moveend', () => {
+      tidying = setTimeout(() => drawn.forEach((pin) => view?.contains(pin.point) || erase(pin)), REST_MS)
+    })
     .on('zoom viewreset', () => drawn.forEach((pin) => place(pin)))
     .on('zoomanim', ({ center, zoom }) => drawn.forEach((pin) => place(pin, center, zoom)))
     // Leaflet tells a tap from the end of a drag. A keyboard's click, whose detail is 0, goes to the pin's button.
