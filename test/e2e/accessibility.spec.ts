@@ -1,14 +1,7 @@
-import AxeBuilder from '@axe-core/playwright'
+import { violationsOn } from './support/axe'
 import { expect } from './support/fixtures'
 import { SCENES, showScene } from './support/scenes'
 import { test } from './support/stagedTest'
-
-const violationsOn = async (page) => {
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
-  )
-}
 
 const smallTargetsOn = (page) =>
   page
@@ -30,3 +23,9 @@ for (const [name, scene] of Object.entries(SCENES)) {
     expect(await violationsOn(page)).toEqual([])
   })
 }
+
+test('axe does report a button without a name', async ({ device, page, stage }) => {
+  await showScene(device, SCENES.profile, stage)
+  await page.getByRole('main').evaluate((main) => main.append(document.createElement('button')))
+  expect(await violationsOn(page)).toEqual([expect.stringMatching(/^button-name/)])
+})

@@ -1,12 +1,12 @@
-import AxeBuilder from '@axe-core/playwright'
 import { seedTown } from '@baylet/dev/town/seedTown'
 import { LOGINS } from '@baylet/dev/town/town'
 import { displayShortCode, HOUR } from '@baylet/rules'
+import { violationsOn } from './support/axe'
 import { expect, test } from './support/fixtures'
 
 const panelOf = (page) => page.getByRole('complementary', { name: 'Dev panel' })
 
-const violationsIn = async (page) => (await new AxeBuilder({ page }).include('#dev-panel').analyze()).violations
+const violationsIn = (page) => violationsOn(page, '#dev-panel')
 
 const bookAhead = async (world) => {
   const [host, driver] = await Promise.all([world.newHost(), world.newDriver()])
