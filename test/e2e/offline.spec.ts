@@ -14,7 +14,7 @@ test('three zones are still there after a failed refresh and two restarts, and t
   await host.addZone({ name: 'South lot', lat: LOOP.lat - 0.006 })
   await device.open()
   // When Playwright retries a click, it scrolls the frame that clips the sheet, which then covers the position button.
-  await button(page, 'View spots: Lake Street Garage').dispatchEvent('click')
+  await button(page, 'View spots: Lake Street Garage').click({ scroll: 'none' })
   await tap(page, /^A1 /, 'Back', 'Back')
   await expect.poll(() => saved(page)).toContain('listZoneSpots')
 

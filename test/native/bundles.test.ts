@@ -66,7 +66,8 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   })
 
   test('the release bundle has no CSS parser, and only the compiled part of zod', () => {
-    expect(release[platform].sources.filter((source) => /node_modules\/(css-tree|zod)\//.test(source))).toEqual([])
+    expect(release[platform].sources.filter((source) => source.includes('/css-tree/'))).toEqual([])
+    expect(release[platform].sources.filter((source) => source.includes('node_modules/zod/'))).toEqual([])
     expect(release[platform].sources).toContain('/packages/baylet-zod/dist/index.js')
   })
 
