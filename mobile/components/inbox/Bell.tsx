@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Badge } from 'react-native-paper'
 import IconButton from '@/components/ui/IconButton'
@@ -36,4 +36,4 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', top: 3, right: 1, fontFamily: FONTS.bold, fontSize: 11 },
 })
 
-export default Bell
+export default memo(Bell)

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Bell from '@/components/inbox/Bell'
@@ -56,4 +56,4 @@ const styles = StyleSheet.create({
   text: { fontSize: 18, lineHeight: 24 },
 })
 
-export default Header
+export default memo(Header)

@@ -1,15 +1,12 @@
 import { localDate } from '@baylet/rules'
-import { PAYMENT_METHODS, type Spot, type SpotDetail } from '@baylet/types'
+import type { Spot, SpotDetail } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
-import RadioList from '@/components/choice/RadioList'
 import Form from '@/components/form/Form'
 import Column from '@/components/layout/Column'
 import Footer from '@/components/layout/Footer'
-import { kindOf } from '@/components/listing/spotKinds'
-import SpotPhoto from '@/components/listing/SpotPhoto'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
@@ -18,7 +15,6 @@ import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import VehiclePicker from '@/components/vehicle/VehiclePicker'
 import VehicleSheet from '@/components/vehicle/VehicleSheet'
-import { useAdapters } from '@/context/AdaptersContext'
 import { type OnPlaced, useReserve } from '@/hooks/booking/useReserve'
 import { useUsualVehicle } from '@/hooks/booking/useUsualVehicle'
 import { useLeaveGuard } from '@/hooks/form/useLeaveGuard'
@@ -33,11 +29,11 @@ import * as StayService from '@/services/StayService'
 import type { Navigation } from '@/types/navigation'
 import type { Order, Repeat, Stay } from '@/types/stay'
 import Alternatives from './Alternatives'
+import MethodPicker from './MethodPicker'
 import RepeatFields from './RepeatFields'
 import SeriesSheet from './SeriesSheet'
+import SpotCard from './SpotCard'
 import WhenCard from './WhenCard'
-
-const METHOD_ICONS = { wallet: 'account-balance-wallet', cash: 'payments' } as const
 
 interface BookingFormProps {
   spot: SpotDetail
@@ -48,7 +44,6 @@ interface BookingFormProps {
 const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): ReactNode => {
   const { zone } = spot
   const navigation = useNavigation<Navigation>()
-  const { wallet } = useAdapters()
   const now = useNow()
   const [outcome, setOutcome] = useState<SeriesOutcome>()
   const [addingVehicle, setAddingVehicle] = useState(false)
@@ -89,7 +84,6 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
     navigation.setParams({ spotId: other.id })
   }
 
-  const methods = PAYMENT_METHODS.filter((value) => wallet || value === 'cash')
   const ends = [
     t('reserve.ends', { when: format.moment(range.end, zone.timeZone, now) }),
     format.timeZoneNote(zone.timeZone, range.end),
@@ -98,17 +92,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
     <>
       <Form>
         <Column>
-          <Card>
-            <Row gap={12}>
-              <SpotPhoto thumbnail spot={spot} />
-              <Stack grow gap={0}>
-                <Text kind="section">{zone.name}</Text>
-                <Text kind="detail" ink="muted">
-                  {format.facts(t('spot.named', { label: spot.label }), kindOf(spot))}
-                </Text>
-              </Stack>
-            </Row>
-          </Card>
+          <SpotCard spot={spot} />
           <WhenCard spot={spot} stay={stay.value} range={range} onChange={changeStay}>
             <RepeatFields
               value={repeat.value}
@@ -127,16 +111,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
             />
           </Card>
           <Card style={styles.choices}>
-            <RadioList
-              label={t('pay.title')}
-              options={methods.map((value) => ({
-                value,
-                icon: METHOD_ICONS[value],
-                label: t(`pay.${value}`),
-                detail: t(`pay.${value}Detail`),
-              }))}
-              {...method}
-            />
+            <MethodPicker {...method} />
           </Card>
           {zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
         </Column>

@@ -27,18 +27,17 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   const zones = useOwn('listOwnZones').data
   const zoneId = zones?.find(({ id }) => id === route.params?.zoneId)?.id
   const [type, setType] = useState<SpotType>()
-  /** Null unless spots are being selected. */
-  const [selection, setSelection] = useState<Set<string> | null>(null)
+  const [selecting, setSelecting] = useState(false)
+  const [selection, setSelection] = useState(new Set<string>())
   const [editing, setEditing] = useState(false)
-  const selecting = selection !== null
-  const boxed = useAfterFrame(selecting)
+  const ticks = useAfterFrame(selecting) ? selection : null
   const spots = useList('listOwnSpots', { query: { zoneId, type, limit: MAX_PAGE_SIZE } }, { whole: selecting })
   // A filter may have hidden some of those that were ticked.
-  const selected = spots.data?.filter(({ id }) => selection?.has(id)) ?? []
+  const selected = spots.data?.filter(({ id }) => selection.has(id)) ?? []
 
   const toggle = useCallback(
     ({ id }: OwnSpot) =>
-      setSelection((ids) => ids && new Set(ids.has(id) ? [...ids].filter((each) => each !== id) : [...ids, id])),
+      setSelection((ids) => new Set(ids.has(id) ? [...ids].filter((each) => each !== id) : [...ids, id])),
     [],
   )
   const edit = useCallback(
@@ -53,13 +52,9 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   )
   const renderRow = useCallback(
     ({ item }: { item: OwnSpot }) => (
-      <OwnSpotRow
-        spot={item}
-        selected={boxed ? Boolean(selection?.has(item.id)) : undefined}
-        onPress={boxed ? toggle : edit}
-      />
+      <OwnSpotRow spot={item} selected={ticks?.has(item.id)} onPress={ticks ? toggle : edit} />
     ),
-    [boxed, selection, toggle, edit],
+    [ticks, toggle, edit],
   )
 
   if (spots.needsUser) {
@@ -67,9 +62,13 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   }
 
   const add = (): void => navigation.navigate('SpotForm', { zoneId })
+  const startSelecting = (): void => {
+    setSelection(new Set())
+    setSelecting(true)
+  }
   const stopSelecting = (): void => {
     setEditing(false)
-    setSelection(null)
+    setSelecting(false)
   }
   const empty: Omit<EmptyStateProps, 'icon'> =
     zones?.length === 0
@@ -85,7 +84,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   ) : (
     <>
       {Boolean(spots.data?.length) && (
-        <IconButton icon="checklist" ink="onBrand" label={t('spots.select')} onPress={() => setSelection(new Set())} />
+        <IconButton icon="checklist" ink="onBrand" label={t('spots.select')} onPress={startSelecting} />
       )}
       <IconButton icon="add" ink="onBrand" label={t('spots.add')} onPress={add} />
     </>
