@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react'
+import { memo, type ReactElement, useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { Marker } from 'react-native-maps'
 import type { MapMarker } from '@/types/map'
@@ -35,4 +35,4 @@ const GoogleMarker = ({ marker }: { marker: MapMarker }): ReactElement => {
   )
 }
 
-export default GoogleMarker
+export default memo(GoogleMarker)

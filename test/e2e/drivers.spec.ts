@@ -5,6 +5,7 @@ import {
   button,
   choose,
   comeBack,
+  field,
   fill,
   openTab,
   pick,
@@ -61,6 +62,20 @@ test('search by when and what shows totals, closed zones and price order, and ca
   await sees(page, 'Total $4.50')
   await tap(page, 'Confirm')
   await expect.poll(bookings).toMatchObject([{ spotLabel: 'E1', startAt: at('19:00'), quantity: 3 }])
+})
+
+test('the filters open as they apply now, without what was left unapplied', async ({ world, device, page }) => {
+  await smallTown(world)
+  await device.open()
+  await tap(page, 'Filters')
+  await fill(page, { 'Top price per hour (USD)': '3' })
+  await tap(page, 'Show zones', /^Filters/)
+  await choose(page, 'EV charging')
+  await tap(page, 'Close', /^Filters/)
+  await expect(page.getByRole('radio', { name: 'EV charging' })).not.toBeChecked()
+
+  await tap(page, 'Close', 'Now', 'Longer', 'Show zones', /^Filters/)
+  await expect(field(page, 'Top price for the stay (USD)')).toHaveValue('6.00')
 })
 
 test('crowded pins cluster and open up, and a pan offers to search there', async ({ world, device, page }) => {

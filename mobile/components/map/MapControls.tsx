@@ -1,24 +1,19 @@
 import type { Place } from '@baylet/types'
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
-import ToggleChip from '@/components/choice/ToggleChip'
 import SearchBox from '@/components/form/SearchBox'
 import Card from '@/components/ui/Card'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { COLUMN, FLOATING, SIZES } from '@/config/theme.config'
-import { filterCount, useSearch } from '@/context/SearchContext'
 import { useAddresses } from '@/hooks/map/useAddresses'
-import { useNow } from '@/hooks/useNow'
-import { useRead } from '@/hooks/useRead'
-import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { messageOf } from '@/services/apiClient'
 import type { Position } from '@/types/map'
-import FilterSheet from './FilterSheet'
+import FilterChip from './FilterChip'
 import Suggestions from './Suggestions'
-import WhenSheet from './WhenSheet'
+import WhenChip from './WhenChip'
 
 interface MapControlsProps {
   near: Position | null
@@ -30,15 +25,9 @@ interface MapControlsProps {
 
 /** Where, when and what: the controls that float at the top of the map. */
 const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): ReactNode => {
-  const [search] = useSearch()
-  const { stay } = search
-  const now = useNow()
-  const currency = useRead('health', {}).data?.currency
   const [{ text, typing }, setBox] = useState({ text: '', typing: false })
-  const [sheet, setSheet] = useState<'when' | 'filters' | null>(null)
   const { data: places, error, outdated } = useAddresses(typing ? text : '', near)
   const suggesting = typing && Boolean(places ?? error)
-  const filters = filterCount(search)
 
   const pick = (place?: Place): void => {
     if (place) {
@@ -86,29 +75,12 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
       ) : (
         <>
           <Row wrap gap={8} style={styles.chips}>
-            <ToggleChip
-              role="button"
-              icon="schedule"
-              on={stay !== null}
-              label={stay ? format.stay(stay, timeZone, now) : t('stay.now')}
-              accessibilityHint={t('stay.when')}
-              style={FLOATING}
-              onPress={() => setSheet('when')}
-            />
-            <ToggleChip
-              role="button"
-              icon="tune"
-              on={filters > 0}
-              label={format.facts(t('filter.title'), filters > 0 && String(filters))}
-              style={FLOATING}
-              onPress={() => setSheet('filters')}
-            />
+            <WhenChip timeZone={timeZone} />
+            <FilterChip />
           </Row>
           {children}
         </>
       )}
-      {sheet === 'when' && <WhenSheet timeZone={timeZone} onClose={() => setSheet(null)} />}
-      {sheet === 'filters' && currency && <FilterSheet currency={currency} onClose={() => setSheet(null)} />}
     </Stack>
   )
 }

@@ -1,18 +1,19 @@
 import { Portal } from '@gorhom/portal'
-import { type ReactNode, use, useEffect, useId } from 'react'
+import { Activity, type ReactNode, use, useEffect } from 'react'
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import Animated, { useReducedMotion } from 'react-native-reanimated'
+import Animated, { css, useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
+import { filled } from '@/config/paint.config'
 import { FLOATING, RADII, SIZES } from '@/config/theme.config'
 import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
-import { SheetContext } from '@/context/SheetContext'
 import { useBackButton } from '@/hooks/useBackButton'
 import { useBottomInset } from '@/hooks/useBottomInset'
+import { useSheetStack } from '@/hooks/useSheetStack'
 import { t } from '@/lang/i18n'
 import Layer from './Layer'
 
@@ -28,36 +29,29 @@ interface SheetProps {
   onClose(): void
 }
 
-const RISE = { from: { transform: [{ translateY: 48 }] } }
+const RISE = css.keyframes({ from: { transform: [{ translateY: 48 }] } })
 
-const Panel = ({ title, flush, busy, footer, children, onClose: close }: SheetProps): ReactNode => {
+const Panel = ({
+  title,
+  flush,
+  busy,
+  footer,
+  children,
+  covered,
+  onClose: close,
+}: SheetProps & { covered: boolean }): ReactNode => {
   const onClose = (): void => (busy ? undefined : close())
-  const id = useId()
-  const [open, setOpen] = use(SheetContext)
   const { card, scrim } = usePalette()
   const { top } = useSafeAreaInsets()
   const bottom = useBottomInset()
   const rise = useReducedMotion() ? null : { animationName: RISE, animationDuration: 160 }
 
-  useEffect(() => {
-    setOpen((ids) => [...ids, id])
-    return () => {
-      Keyboard.dismiss()
-      setOpen((ids) => ids.filter((each) => each !== id))
-    }
-  }, [id, setOpen])
-
-  const covered = open.includes(id) && open.at(-1) !== id
+  useEffect(() => () => Keyboard.dismiss(), [])
   useBackButton(!covered, onClose)
 
   return (
     <Layer covered={covered}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
-        onPress={onClose}
-      />
+      <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, filled(scrim)]} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
         <Animated.View
           role="dialog"
@@ -91,12 +85,17 @@ const Panel = ({ title, flush, busy, footer, children, onClose: close }: SheetPr
  * Open while mounted, and out of sight while its screen is. It is no native modal, so toasts, other sheets and the
  * sign-in prompt can all come over it.
  */
-const Sheet = (props: SheetProps): ReactNode =>
-  use(FocusContext) && (
+const Sheet = (props: SheetProps): ReactNode => {
+  const open = use(FocusContext)
+  const covered = useSheetStack(open)
+  return (
     <Portal>
-      <Panel {...props} />
+      <Activity mode={open ? 'visible' : 'hidden'}>
+        <Panel {...props} covered={covered} />
+      </Activity>
     </Portal>
   )
+}
 
 const styles = StyleSheet.create({
   room: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },

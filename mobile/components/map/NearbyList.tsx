@@ -1,0 +1,106 @@
+import type { NearbyZone } from '@baylet/types'
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet'
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import PassCard from '@/components/booking/PassCard'
+import Button from '@/components/ui/Button'
+import Row from '@/components/ui/Row'
+import Spinner from '@/components/ui/Spinner'
+import Text from '@/components/ui/Text'
+import { COLUMN, SIZES } from '@/config/theme.config'
+import type { Nearby } from '@/hooks/map/useNearby'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
+import { useOnline } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import NearbyCard from './NearbyCard'
+
+export interface NearbyListProps {
+  nearby: Nearby
+  selectedId: string | null
+  whenEmpty: ReactElement
+  /** At the end of its bar. */
+  action: ReactNode
+}
+
+const Gap = memo(function Gap(): ReactNode {
+  return <View style={styles.gap} />
+})
+
+/** A new order fills the same cards again. */
+const placeOf = (_zone: NearbyZone, index: number): string => String(index)
+
+const priceRank = (zone: NearbyZone): number => (zone.freeSpots > 0 ? Number(zone.lowestPrice) : Number.MAX_VALUE)
+
+const NearbyList = ({
+  nearby: { data, stay, outdated },
+  selectedId,
+  whenEmpty,
+  action,
+}: NearbyListProps): ReactNode => {
+  const online = useOnline()
+  const list = useRef<BottomSheetFlatListMethods>(null)
+  const [byPrice, setByPrice] = useState(false)
+
+  // The server gives them nearest first.
+  const zones = useMemo(() => {
+    const ordered = byPrice
+      ? data?.slice().sort((a, b) => priceRank(a) - priceRank(b) || a.distance - b.distance)
+      : data
+    return (
+      ordered && [...ordered.filter(({ id }) => id === selectedId), ...ordered.filter(({ id }) => id !== selectedId)]
+    )
+  }, [data, selectedId, byPrice])
+  // At rest the sheet shows little more than the first card, so the others follow a frame later.
+  const earlier = useAfterFrame(zones)
+  const cards = zones?.map((zone, place) => (place > 0 && earlier?.[place]) || zone)
+
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [selectedId, byPrice])
+
+  const renderCard = useCallback(
+    ({ item }: { item: NearbyZone }) => <NearbyCard zone={item} stay={stay} selected={item.id === selectedId} />,
+    [stay, selectedId],
+  )
+
+  return (
+    <>
+      <Row gap={0} style={styles.bar}>
+        <Text kind="section" level={2} numberOfLines={1} grow>
+          {zones?.length ? t('map.nearbyCount', { count: zones.length }) : t('map.nearby')}
+        </Text>
+        {outdated && online && <Spinner />}
+        {zones && zones.length > 1 && (
+          <Button
+            small
+            look="link"
+            icon="swap-vert"
+            label={t(byPrice ? 'map.cheapest' : 'map.nearest')}
+            onPress={() => setByPrice(!byPrice)}
+          />
+        )}
+        {action}
+      </Row>
+      <BottomSheetFlatList
+        ref={list}
+        tabIndex={0}
+        data={cards}
+        keyExtractor={placeOf}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        windowSize={3}
+        renderItem={renderCard}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={selectedId ? null : PassCard}
+        ListEmptyComponent={whenEmpty}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { ...COLUMN, paddingVertical: 0, paddingRight: 6 },
+  content: { ...COLUMN, paddingTop: 4 },
+  gap: { height: SIZES.gap },
+})
+
+export default NearbyList

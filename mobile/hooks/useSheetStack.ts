@@ -1,0 +1,30 @@
+import { useId, useLayoutEffect, useSyncExternalStore } from 'react'
+
+/** The ids of the open sheets, the top one last. Everything under that one is out of reach. */
+let stack: string[] = []
+const listeners = new Set<() => void>()
+
+const setStack = (ids: string[]): void => {
+  stack = ids
+  listeners.forEach((listener) => listener())
+}
+
+const subscribe = (listener: () => void): (() => void) => {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+export const useAnySheetOpen = (): boolean => useSyncExternalStore(subscribe, () => stack.length > 0)
+
+/** Keeps a sheet on the stack while it is open, and says whether a later one covers it. */
+export const useSheetStack = (open: boolean): boolean => {
+  const id = useId()
+  // From a layout effect, this update brings the sheet's portal along into the same frame.
+  useLayoutEffect(() => {
+    if (open) {
+      setStack([...stack, id])
+      return () => setStack(stack.filter((each) => each !== id))
+    }
+  }, [id, open])
+  return useSyncExternalStore(subscribe, () => stack.slice(0, -1).includes(id))
+}
