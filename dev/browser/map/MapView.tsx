@@ -40,9 +40,13 @@ export const MapView = ({
     setInTown(target.getBounds().intersects(STREET_BOUNDS))
     onRegionChange?.(readRegion(target, insets))
   })
-  const pressed = useEffectEvent(({ latlng, originalEvent }: LeafletMouseEvent) => {
-    if (!(originalEvent.target as Element).closest('.map-marker')) {
+  const pressed = useEffectEvent(({ latlng, originalEvent: { target, detail } }: LeafletMouseEvent) => {
+    const pin = (target as Element).closest('.map-marker')
+    if (!pin) {
       onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng })
+    } else if (detail > 0) {
+      // Only Leaflet can tell a tap from the end of a drag, so a pin heeds just this click and a keyboard's.
+      pin.querySelector('button')?.click()
     }
   })
 
@@ -77,7 +81,7 @@ export const MapView = ({
   return (
     <div className="map" style={{ background: colours.land }}>
       <div ref={canvas} role="group" aria-label={label} />
-      {pins && markers.map(({ key, ...marker }) => <Marker key={key} layer={pins} {...marker} />)}
+      {pins && markers.map((marker) => <Marker key={marker.key} layer={pins} marker={marker} />)}
       <small style={{ bottom: insets.bottom }}>
         {inTown ? '© OpenStreetMap contributors © Mapbox' : 'The preview has streets for Chicago only'}
       </small>

@@ -1,24 +1,16 @@
 import { latLng } from 'leaflet'
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
+import { memo, type ReactElement, useEffect, useState } from 'react'
 import { createPortal } from 'react-dom'
 import type { MapMarker } from '@/types/map'
 import type { PinLayer } from './pinLayer'
 
-export const Marker = ({
-  layer,
-  lat,
-  lng,
-  view,
-  label,
-  raised,
-  onPress,
-}: Omit<MapMarker, 'key'> & { layer: PinLayer }): ReactElement => {
+export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer; marker: MapMarker }): ReactElement {
+  const { lat, lng, view, label, raised, onPress } = marker
   const [element] = useState(() => Object.assign(document.createElement('div'), { className: 'map-marker' }))
-  const [seen, setSeen] = useState(false)
-  const tapped = useEffectEvent(() => onPress?.())
+  const [seen, setSeen] = useState(raised)
 
   useEffect(
-    () => layer({ element, point: latLng(lat, lng), raised, onSeen: () => setSeen(true), onTap: () => tapped() }),
+    () => layer({ element, point: latLng(lat, lng), raised, onSeen: () => setSeen(true) }),
     [layer, element, lat, lng, raised],
   )
 
@@ -34,4 +26,4 @@ export const Marker = ({
     ),
     element,
   )
-}
+})

@@ -22,8 +22,23 @@
 }
 .leaflet-map-pane {
   will-change: transform;
+  /* A browser moves what is being animated without sorting the page into layers again. */
+  animation: draggable 1s paused;
+  animation-composition: add;
   /* Or every pin would inherit a drag's cursor. */
   cursor: auto;
+}
+@keyframes draggable {
+  to {
+    transform: translateX(0);
+  }
+}
+/* A clear ground under the pins makes them one layer. Far apart, they would each get their own. */
+.leaflet-marker-pane::before {
+  content: '';
+  position: absolute;
+  inset: -20000px;
+  z-index: -20000;
 }
 
 .map-marker {
@@ -57,4 +72,7 @@
   background: none;
   cursor: pointer;
   pointer-events: auto;
+}
+.map-marker button:active {
+  opacity: 0.65;
 }

@@ -5,7 +5,6 @@ interface Pin {
   point: LatLng
   raised?: boolean
   onSeen(): void
-  onTap(): void
 }
 
 /** Adds a pin, and returns what removes it. */
@@ -58,14 +57,6 @@ export const createPinLayer = (map: Map): PinLayer => {
     })
     .on('zoom viewreset', () => drawn.forEach((pin) => place(pin)))
     .on('zoomanim', ({ center, zoom }) => drawn.forEach((pin) => place(pin, center, zoom)))
-    // Leaflet tells a tap from the end of a drag. A keyboard's click, whose detail is 0, goes to the pin's button.
-    .on('click', ({ originalEvent: { detail, target } }) => {
-      if (detail > 0) {
-        Array.from(drawn)
-          .find(({ element }) => element.contains(target as Node))
-          ?.onTap()
-      }
-    })
 
   return (pin) => {
     pins.add(pin)
