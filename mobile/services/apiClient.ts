@@ -79,6 +79,10 @@ export const call = async <Name extends RouteName>(name: Name, request?: Request
   const { method, path, takes }: RouteDefinition = routes[name]
   const { query, body, idempotencyKey, ...params } = request ?? {}
   const sentToken = accessToken
+  if (method === 'get') {
+    // The screen that asks is shown first.
+    await new Promise((resolve) => setTimeout(resolve))
+  }
   const sentAt = Date.now()
   const readClock = (response?: AxiosResponse): void => ClockService.sync(response?.headers[SERVER_TIME_HEADER], sentAt)
   try {

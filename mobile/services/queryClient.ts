@@ -29,13 +29,11 @@ export type Read<Name extends RouteName> = Omit<Request<Name>, 'query'> & {
 export type ListName = { [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never }[RouteName]
 export type ItemOf<Name extends ListName> = Reply<Name> extends Page<infer Item> ? Item : never
 
-export const read = async <Name extends RouteName>(
+export const read = <Name extends RouteName>(
   name: Name,
   request: Read<Name>,
   cursor?: string,
 ): Promise<Reply<Name>> => {
-  // The screen that asks is shown first.
-  await new Promise((resolve) => setTimeout(resolve))
   const query = { ...request.query, ...(request.stay && StayService.toQuery(request.stay)), cursor }
   return call(name, { ...request, query } as unknown as Request<Name>)
 }
