@@ -1,5 +1,5 @@
 import type { SpotSize, SpotType } from '@baylet/types'
-import { createContext, type ReactNode, use, useMemo, useState } from 'react'
+import { createContext, type ReactNode, startTransition, use, useMemo, useState } from 'react'
 import { NEXT_HOUR } from '@/services/StayService'
 import type { Stay } from '@/types/stay'
 
@@ -37,5 +37,7 @@ export const useSearch = (): SearchValue => use(SearchContext) as SearchValue
 
 export const SearchProvider = ({ children }: { children: ReactNode }): ReactNode => {
   const [search, setSearch] = useState(ANYTHING_NOW)
-  return <SearchContext value={useMemo((): SearchValue => [search, setSearch], [search])}>{children}</SearchContext>
+  // The sheet that changes it closes without waiting for the map to be drawn again.
+  const value = useMemo((): SearchValue => [search, (wanted) => startTransition(() => setSearch(wanted))], [search])
+  return <SearchContext value={value}>{children}</SearchContext>
 }

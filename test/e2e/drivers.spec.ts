@@ -78,6 +78,19 @@ test('the filters open as they apply now, without what was left unapplied', asyn
   await expect(field(page, 'Top price for the stay (USD)')).toHaveValue('6.00')
 })
 
+test('an open sheet keeps what was typed when address suggestions come late', async ({ world, device, page }) => {
+  await smallTown(world)
+  await device.open()
+  const asked = new Promise((resolve) => void page.route(/\/addresses\?/, resolve))
+  await fill(page, { 'Search an address': 'nowhere' })
+  await tap(page, 'Filters')
+  await fill(page, { 'Top price per hour (USD)': '3' })
+
+  await (await asked).continue()
+  await sees(page, /^No address matches/)
+  await expect(field(page, 'Top price per hour (USD)')).toHaveValue('3')
+})
+
 test('crowded pins cluster and open up, and a pan offers to search there', async ({ world, device, page }) => {
   const { host } = await smallTown(world)
   await host.addSpot(await host.addZone({ name: 'Next door', lng: LOOP.lng + 0.002 }))

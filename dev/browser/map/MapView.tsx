@@ -1,5 +1,6 @@
 import { type LeafletMouseEvent, Map } from 'leaflet'
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { type ReactElement, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { FocusContext } from '@/context/FocusContext'
 import type { MapViewProps, Region } from '@/types/map'
 import { Marker } from './Marker'
 import { createPinLayer } from './pinLayer'
@@ -25,6 +26,8 @@ export const MapView = ({
   const [inTown, setInTown] = useState(true)
   const pins = useMemo(() => map && createPinLayer(map), [map])
   const colours = MAP_COLOURS[dark ? 'dark' : 'light']
+  // When its screen is uncovered, it is drawn a frame after the rest.
+  const contentVisibility = use(FocusContext) ? 'visible' : 'hidden'
 
   const fit = useEffectEvent((target: Map) => {
     // A move waits until the map has a size.
@@ -79,7 +82,7 @@ export const MapView = ({
   }, [map, colours])
 
   return (
-    <div className="map" style={{ background: colours.land }}>
+    <div className="map" style={{ background: colours.land, contentVisibility }}>
       <div ref={canvas} role="group" aria-label={label} />
       {pins && markers.map((marker) => <Marker key={marker.key} layer={pins} marker={marker} />)}
       <small style={{ bottom: insets.bottom }}>

@@ -16,7 +16,12 @@ export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer;
 
   return createPortal(
     onPress ? (
-      <button type="button" aria-label={label} onClick={({ detail }) => detail === 0 && onPress()}>
+      <button
+        type="button"
+        aria-label={label}
+        aria-current={raised}
+        onClick={({ detail }) => detail === 0 && onPress()}
+      >
         {seen && view}
       </button>
     ) : (

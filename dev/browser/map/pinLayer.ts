@@ -1,4 +1,4 @@
-import type { LatLng, LatLngBounds, Map } from 'leaflet'
+import { type LatLng, type LatLngBounds, latLngBounds, type Map } from 'leaflet'
 
 interface Pin {
   element: HTMLElement
@@ -10,8 +10,8 @@ interface Pin {
 /** Adds a pin, and returns what removes it. */
 export type PinLayer = (pin: Pin) => () => void
 
-/** As a share of the map's size. A pin reaches into view before its point does. */
-const MARGIN = 0.15
+/** In pixels, sideways and upwards. A pin reaches into view before its point does. */
+const REACH = 50
 /** Pins that have left the view stay this long, in case the next drag brings them back. */
 const REST_MS = 1000
 const RAISED = 10_000
@@ -44,7 +44,8 @@ export const createPinLayer = (map: Map): PinLayer => {
     pin.element.remove()
   }
   const look = (): void => {
-    view = map.getBounds().pad(MARGIN)
+    const farCorner = map.getSize().add([REACH, REACH])
+    view = latLngBounds(map.containerPointToLatLng([-REACH, 0]), map.containerPointToLatLng(farCorner))
     pins.forEach(draw)
   }
 

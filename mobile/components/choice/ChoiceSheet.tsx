@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, startTransition } from 'react'
 import Sheet from '@/components/overlay/Sheet'
 import type { Choice } from './choice'
 import RadioList from './RadioList'
@@ -9,7 +9,7 @@ const ChoiceSheet = <Value,>({ onChange, onClose, ...choice }: Choice<Value> & {
       {...choice}
       onChange={(value) => {
         onClose()
-        onChange(value)
+        startTransition(() => onChange(value))
       }}
     />
   </Sheet>

@@ -1,7 +1,7 @@
-import { plainMoney } from '@baylet/rules'
+import { memoize, plainMoney } from '@baylet/rules'
 import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
 import * as z from '@baylet/zod'
-import { type ReactNode, startTransition } from 'react'
+import type { ReactNode } from 'react'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SwitchRow from '@/components/choice/SwitchRow'
 import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'
@@ -15,30 +15,30 @@ import { type Search, useSearch, withoutFilters } from '@/context/SearchContext'
 import { useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { t } from '@/lang/i18n'
 
+const schemaIn = memoize((currency: string) =>
+  z.object({
+    type: z.enum(SPOT_TYPES).nullable(),
+    size: z.enum(SPOT_SIZES).nullable(),
+    maxPrice: optionalTypedPrice(currency),
+    covered: z.boolean(),
+    stepFree: z.boolean(),
+  }),
+)
+
 const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void }): ReactNode => {
   const [search, setSearch] = useSearch()
   const { stay, spot, zone } = search
-  const { control, handleSubmit } = useSchemaForm(
-    z.object({
-      type: z.enum(SPOT_TYPES).nullable(),
-      size: z.enum(SPOT_SIZES).nullable(),
-      maxPrice: optionalTypedPrice(currency),
-      covered: z.boolean(),
-      stepFree: z.boolean(),
-    }),
-    {
-      type: spot.type ?? null,
-      size: spot.size ?? null,
-      maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
-      covered: zone.covered ?? false,
-      stepFree: zone.stepFree ?? false,
-    },
-  )
+  const { control, handleSubmit } = useSchemaForm(schemaIn(currency), {
+    type: spot.type ?? null,
+    size: spot.size ?? null,
+    maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
+    covered: zone.covered ?? false,
+    stepFree: zone.stepFree ?? false,
+  })
 
   const show = (wanted: Search): void => {
+    setSearch(wanted)
     onClose()
-    // The sheet goes without waiting for the map to be drawn again.
-    startTransition(() => setSearch(wanted))
   }
   const apply = handleSubmit(({ type, size, maxPrice, covered, stepFree }) =>
     show({

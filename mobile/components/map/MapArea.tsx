@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, startTransition, useCallback, useState } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import Button from '@/components/ui/Button'
 import Notice from '@/components/ui/Notice'
@@ -14,7 +14,6 @@ import ZoneMap, { zoomOf } from './ZoneMap'
 
 interface MapAreaProps extends Pick<MapViewProps, 'insets'> {
   view: MapView
-  selectedId: string | null
   onSelect(id: string | null): void
 }
 
@@ -23,7 +22,7 @@ const MAX_SEARCHED_DEGREES = 2
 const NO_ZONES: never[] = []
 
 /** The map and the controls over it. It keeps where the map has been panned to, so that a pan draws nothing else again. */
-const MapArea = ({ view, selectedId, insets, onSelect }: MapAreaProps): ReactNode => {
+const MapArea = ({ view, insets, onSelect }: MapAreaProps): ReactNode => {
   const { nearby, centre, position, locating, focus, setFocus, searchAt } = view
   const { outlets } = useAdapters()
   const { width } = useWindowDimensions()
@@ -36,6 +35,16 @@ const MapArea = ({ view, selectedId, insets, onSelect }: MapAreaProps): ReactNod
   }
   const panned = shown.latDelta < MAX_SEARCHED_DEGREES && PositionService.isBeyond(PAN_METRES, centre ?? focus, shown)
 
+  const [selectedId, setSelectedId] = useState<string | null>(null)
+  const select = useCallback(
+    (id: string | null) => {
+      // The pin grows without waiting for the list.
+      setSelectedId(id)
+      startTransition(() => onSelect(id))
+    },
+    [onSelect],
+  )
+
   return (
     <>
       <ZoneMap
@@ -46,7 +55,7 @@ const MapArea = ({ view, selectedId, insets, onSelect }: MapAreaProps): ReactNod
         position={position}
         selectedId={selectedId}
         insets={insets}
-        onSelect={onSelect}
+        onSelect={select}
         onFocus={setFocus}
         onRegionChange={setShown}
       />

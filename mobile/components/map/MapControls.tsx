@@ -3,7 +3,6 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import SearchBox from '@/components/form/SearchBox'
 import Card from '@/components/ui/Card'
-import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { COLUMN, FLOATING, SIZES } from '@/config/theme.config'
@@ -11,9 +10,8 @@ import { useAddresses } from '@/hooks/map/useAddresses'
 import { t } from '@/lang/i18n'
 import { messageOf } from '@/services/apiClient'
 import type { Position } from '@/types/map'
-import FilterChip from './FilterChip'
+import SearchChips from './SearchChips'
 import Suggestions from './Suggestions'
-import WhenChip from './WhenChip'
 
 interface MapControlsProps {
   near: Position | null
@@ -60,6 +58,7 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
         onChange={type}
         onSubmitEditing={submit}
       />
+      <SearchChips timeZone={timeZone} hidden={suggesting} />
       {suggesting ? (
         <Card flush style={styles.suggestions}>
           <ScrollView keyboardShouldPersistTaps="handled">
@@ -73,13 +72,7 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
           </ScrollView>
         </Card>
       ) : (
-        <>
-          <Row wrap gap={8} style={styles.chips}>
-            <WhenChip timeZone={timeZone} />
-            <FilterChip />
-          </Row>
-          {children}
-        </>
+        children
       )}
     </Stack>
   )
@@ -88,7 +81,6 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
 const styles = StyleSheet.create({
   controls: { ...COLUMN, position: 'absolute', maxHeight: '100%', padding: 12, pointerEvents: 'box-none' },
   overSheet: { zIndex: 1 },
-  chips: { alignSelf: 'flex-start' },
   suggestions: { ...FLOATING, flexShrink: 1 },
   none: { padding: SIZES.inset },
 })

@@ -26,9 +26,6 @@ const Gap = memo(function Gap(): ReactNode {
   return <View style={styles.gap} />
 })
 
-/** A new order fills the same cards again. */
-const placeOf = (_zone: NearbyZone, index: number): string => String(index)
-
 const priceRank = (zone: NearbyZone): number => (zone.freeSpots > 0 ? Number(zone.lowestPrice) : Number.MAX_VALUE)
 
 const NearbyList = ({
@@ -39,7 +36,8 @@ const NearbyList = ({
 }: NearbyListProps): ReactNode => {
   const online = useOnline()
   const list = useRef<BottomSheetFlatListMethods>(null)
-  const [byPrice, setByPrice] = useState(false)
+  const [wantsCheapest, setWantsCheapest] = useState(false)
+  const byPrice = useAfterFrame(wantsCheapest)
 
   // The server gives them nearest first.
   const zones = useMemo(() => {
@@ -50,9 +48,6 @@ const NearbyList = ({
       ordered && [...ordered.filter(({ id }) => id === selectedId), ...ordered.filter(({ id }) => id !== selectedId)]
     )
   }, [data, selectedId, byPrice])
-  // At rest the sheet shows little more than the first card, so the others follow a frame later.
-  const earlier = useAfterFrame(zones)
-  const cards = zones?.map((zone, place) => (place > 0 && earlier?.[place]) || zone)
 
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [selectedId, byPrice])
 
@@ -73,8 +68,8 @@ const NearbyList = ({
             small
             look="link"
             icon="swap-vert"
-            label={t(byPrice ? 'map.cheapest' : 'map.nearest')}
-            onPress={() => setByPrice(!byPrice)}
+            label={t(wantsCheapest ? 'map.cheapest' : 'map.nearest')}
+            onPress={() => setWantsCheapest(!wantsCheapest)}
           />
         )}
         {action}
@@ -82,11 +77,10 @@ const NearbyList = ({
       <BottomSheetFlatList
         ref={list}
         tabIndex={0}
-        data={cards}
-        keyExtractor={placeOf}
+        data={zones}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
-        windowSize={3}
+        windowSize={2}
         renderItem={renderCard}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={selectedId ? null : PassCard}

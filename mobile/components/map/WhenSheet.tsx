@@ -10,7 +10,8 @@ import type { Stay } from '@/types/stay'
 
 const WhenSheet = ({ timeZone, onClose }: { timeZone: string; onClose(): void }): ReactNode => {
   const [search, setSearch] = useSearch()
-  const [draft, setDraft] = useState(search.stay ?? StayService.NEXT_HOUR)
+  const [edited, setEdited] = useState<Stay>()
+  const draft = edited ?? search.stay ?? StayService.NEXT_HOUR
   const problem = StayService.startProblem(draft, useNow())
   const apply = (stay: Stay | null): void => {
     setSearch(withStay(search, stay))
@@ -22,7 +23,7 @@ const WhenSheet = ({ timeZone, onClose }: { timeZone: string; onClose(): void })
       submit={{ label: t('filter.apply'), disabled: Boolean(problem), onPress: () => apply(draft) }}
       onClose={onClose}
     >
-      <StayFields value={draft} timeZone={timeZone} onChange={setDraft} />
+      <StayFields value={draft} timeZone={timeZone} onChange={setEdited} />
       {search.stay && <Button small look="link" label={t('stay.clear')} onPress={() => apply(null)} />}
     </FormSheet>
   )

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal'
-import { Activity, type ReactNode, use, useEffect } from 'react'
+import { type ReactNode, use, useEffect } from 'react'
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { css, useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -11,6 +11,7 @@ import { filled } from '@/config/paint.config'
 import { FLOATING, RADII, SIZES } from '@/config/theme.config'
 import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
+import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useBackButton } from '@/hooks/useBackButton'
 import { useBottomInset } from '@/hooks/useBottomInset'
 import { useSheetStack } from '@/hooks/useSheetStack'
@@ -29,8 +30,16 @@ interface SheetProps {
   onClose(): void
 }
 
-const RISE = css.keyframes({ from: { transform: [{ translateY: 48 }] } })
+const RISE = {
+  animationName: css.keyframes({
+    from: { transform: [{ translateY: '100%' }, { translateY: -SIZES.header }] },
+    to: { transform: [{ translateY: '0%' }, { translateY: 0 }] },
+  }),
+  animationDuration: 180,
+  animationTimingFunction: 'ease-out',
+} as const
 
+/** Its title comes over the screen's edge at once, and it rises from there when the rest has been laid out. */
 const Panel = ({
   title,
   flush,
@@ -44,7 +53,8 @@ const Panel = ({
   const { card, scrim } = usePalette()
   const { top } = useSafeAreaInsets()
   const bottom = useBottomInset()
-  const rise = useReducedMotion() ? null : { animationName: RISE, animationDuration: 160 }
+  const arrived = useAfterFrame(true, false)
+  const rising = !useReducedMotion() && arrived
 
   useEffect(() => () => Keyboard.dismiss(), [])
   useBackButton(!covered, onClose)
@@ -54,11 +64,13 @@ const Panel = ({
       <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, filled(scrim)]} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
         <Animated.View
+          // Added to a view that is already there, the animation would start before the body is drawn.
+          key={String(arrived)}
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, rise, { backgroundColor: card }]}
+          style={[styles.sheet, rising && RISE, { backgroundColor: card }]}
         >
           <Row style={styles.header}>
             <Text kind="name" level={2} numberOfLines={3} grow>
@@ -66,15 +78,19 @@ const Panel = ({
             </Text>
             <IconButton icon="close" label={t('common.close')} disabled={busy} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
-            {children}
-          </ScrollView>
-          {footer && (
-            <Stack gap={8} style={styles.content}>
-              {footer}
-            </Stack>
+          {arrived && (
+            <>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
+                {children}
+              </ScrollView>
+              {footer && (
+                <Stack gap={8} style={styles.content}>
+                  {footer}
+                </Stack>
+              )}
+              <View style={{ height: bottom + 8 }} />
+            </>
           )}
-          <View style={{ height: bottom + 8 }} />
         </Animated.View>
       </KeyboardAvoidingView>
     </Layer>
@@ -89,11 +105,11 @@ const Sheet = (props: SheetProps): ReactNode => {
   const open = use(FocusContext)
   const covered = useSheetStack(open)
   return (
-    <Portal>
-      <Activity mode={open ? 'visible' : 'hidden'}>
+    open && (
+      <Portal>
         <Panel {...props} covered={covered} />
-      </Activity>
-    </Portal>
+      </Portal>
+    )
   )
 }
 

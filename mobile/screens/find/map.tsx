@@ -48,7 +48,7 @@ const MapScreen = (): ReactNode => {
 
   return (
     <Screen place="tab" updatedAt={nearby.updatedAt}>
-      <MapArea view={view} selectedId={selectedId} insets={insets} onSelect={setChosenId} />
+      <MapArea view={view} insets={insets} onSelect={setChosenId} />
       <Animated.View style={[styles.locate, aboveSheet]}>
         <IconButton
           icon="my-location"
