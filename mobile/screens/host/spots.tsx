@@ -3,16 +3,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useCallback, useState } from 'react'
 import GuestInvite from '@/components/account/GuestInvite'
-import SelectField from '@/components/choice/SelectField'
 import type { EmptyStateProps } from '@/components/layout/EmptyState'
 import Footer from '@/components/layout/Footer'
 import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
-import Toolbar from '@/components/layout/Toolbar'
-import { typeOptions } from '@/components/listing/spotKinds'
 import BatchEditSheet from '@/components/ownListings/BatchEditSheet'
 import OwnSpotRow from '@/components/ownListings/OwnSpotRow'
-import ZoneFilter from '@/components/ownListings/ZoneFilter'
+import SpotFilters from '@/components/ownListings/SpotFilters'
 import Button from '@/components/ui/Button'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
@@ -35,6 +32,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   // A filter may have hidden some of those that were ticked.
   const selected = spots.data?.filter(({ id }) => selection.has(id)) ?? []
 
+  const setZone = useCallback((id?: string) => tab.setParams({ zoneId: id }), [tab])
   const toggle = useCallback(
     ({ id }: OwnSpot) =>
       setSelection((ids) => new Set(ids.has(id) ? [...ids].filter((each) => each !== id) : [...ids, id])),
@@ -92,19 +90,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
 
   return (
     <Screen place="tab" title={t('tabs.Spots')} updatedAt={spots.updatedAt} actions={actions}>
-      <Toolbar>
-        <Row gap={8}>
-          <ZoneFilter grow value={zoneId} onChange={(value) => tab.setParams({ zoneId: value })} />
-          <SelectField
-            small
-            grow
-            label={t('spot.type')}
-            options={[{ value: undefined, label: t('spots.allTypes'), icon: 'apps' }, ...typeOptions()]}
-            value={type}
-            onChange={setType}
-          />
-        </Row>
-      </Toolbar>
+      <SpotFilters zoneId={zoneId} type={type} onZone={setZone} onType={setType} />
       <PagedList recycled source={spots} empty={{ icon: 'local-parking', ...empty }} renderItem={renderRow} />
       {selecting && (
         <Footer inTab>
