@@ -31,10 +31,7 @@ interface SheetProps {
 }
 
 const RISE = {
-  animationName: css.keyframes({
-    from: { transform: [{ translateY: '100%' }, { translateY: -SIZES.header }] },
-    to: { transform: [{ translateY: '0%' }, { translateY: 0 }] },
-  }),
+  animationName: css.keyframes({ from: { transform: [{ translateY: '80%' }] } }),
   animationDuration: 180,
   animationTimingFunction: 'ease-out',
 } as const
