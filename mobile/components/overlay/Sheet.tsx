@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal'
-import { type ReactNode, use, useEffect } from 'react'
+import { type ReactNode, use, useEffect, useState } from 'react'
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { css, useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -51,7 +51,9 @@ const Panel = ({
   const { top } = useSafeAreaInsets()
   const bottom = useBottomInset()
   const arrived = useAfterFrame(true, false)
-  const rising = !useReducedMotion() && arrived
+  // A phone starts an animation as soon as it is asked for, which must not be before the body is there.
+  const [bodyEnd, setBodyEnd] = useState<View | null>(null)
+  const rising = !useReducedMotion() && bodyEnd !== null
 
   useEffect(() => () => Keyboard.dismiss(), [])
   useBackButton(!covered, onClose)
@@ -61,8 +63,6 @@ const Panel = ({
       <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, filled(scrim)]} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
         <Animated.View
-          // Added to a view that is already there, the animation would start before the body is drawn.
-          key={String(arrived)}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -85,7 +85,7 @@ const Panel = ({
                   {footer}
                 </Stack>
               )}
-              <View style={{ height: bottom + 8 }} />
+              <View ref={setBodyEnd} style={{ height: bottom + 8 }} />
             </>
           )}
         </Animated.View>
