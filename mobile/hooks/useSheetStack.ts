@@ -1,20 +1,16 @@
 import { useId, useLayoutEffect, useSyncExternalStore } from 'react'
+import { createListeners } from '@/services/listeners'
 
 /** The ids of the open sheets, the top one last. Everything under that one is out of reach. */
 let stack: string[] = []
-const listeners = new Set<() => void>()
+const listeners = createListeners()
 
 const setStack = (ids: string[]): void => {
   stack = ids
-  listeners.forEach((listener) => listener())
+  listeners.notify()
 }
 
-const subscribe = (listener: () => void): (() => void) => {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
-}
-
-export const useAnySheetOpen = (): boolean => useSyncExternalStore(subscribe, () => stack.length > 0)
+export const useAnySheetOpen = (): boolean => useSyncExternalStore(listeners.subscribe, () => stack.length > 0)
 
 /** Keeps a sheet on the stack while it is open, and says whether a later one covers it. */
 export const useSheetStack = (open: boolean): boolean => {
@@ -26,5 +22,5 @@ export const useSheetStack = (open: boolean): boolean => {
       return () => setStack(stack.filter((each) => each !== id))
     }
   }, [id, open])
-  return useSyncExternalStore(subscribe, () => stack.slice(0, -1).includes(id))
+  return useSyncExternalStore(listeners.subscribe, () => stack.slice(0, -1).includes(id))
 }

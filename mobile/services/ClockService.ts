@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createListeners } from './listeners'
 
 const KEY = 'baylet.clock'
 /** Instances of the server may differ by this much without the app minding. */
 const TOLERANCE_MS = 1000
 
 let offset = 0
-const listeners = new Set<() => void>()
+const listeners = createListeners()
 
 export const toServerTime = (phoneTime: number): number => phoneTime + offset
 
@@ -23,11 +24,8 @@ export const sync = (serverTime: string, sentAt: number): void => {
   if (read < toServerTime(sentAt) - TOLERANCE_MS || read > serverNow() + TOLERANCE_MS) {
     offset = Math.round(read - (sentAt + Date.now()) / 2)
     void AsyncStorage.setItem(KEY, String(offset))
-    listeners.forEach((listener) => listener())
+    listeners.notify()
   }
 }
 
-export const onJump = (listener: () => void): (() => void) => {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
-}
+export const onJump = listeners.subscribe
