@@ -22,6 +22,8 @@ export interface NearbyListProps {
   action: ReactNode
 }
 
+const TOP = { offset: 0, animated: false }
+
 const Gap = memo(function Gap(): ReactNode {
   return <View style={styles.gap} />
 })
@@ -49,7 +51,16 @@ const NearbyList = ({
     )
   }, [data, selectedId, byPrice])
 
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [selectedId, byPrice])
+  useEffect(() => {
+    if (selectedId) {
+      list.current?.scrollToOffset(TOP)
+    }
+  }, [selectedId])
+
+  const switchOrder = (): void => {
+    list.current?.scrollToOffset(TOP)
+    setWantsCheapest(!wantsCheapest)
+  }
 
   const renderCard = useCallback(
     ({ item }: { item: NearbyZone }) => <NearbyCard zone={item} stay={stay} selected={item.id === selectedId} />,
@@ -69,7 +80,7 @@ const NearbyList = ({
             look="link"
             icon="swap-vert"
             label={t(wantsCheapest ? 'map.cheapest' : 'map.nearest')}
-            onPress={() => setWantsCheapest(!wantsCheapest)}
+            onPress={switchOrder}
           />
         )}
         {action}
