@@ -19,7 +19,22 @@ export const findChromium = () => {
   return found
 }
 
+const UNWANTED_FEATURES = [
+  // Every new window loads its address bar's pop-ups, even when headless, which costs more than starting the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last such list, so these are repeated from Playwright's.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'OptimizationHints',
+]
+
 export const launchOptionsWith = (args = []) => ({
   executablePath: findChromium(),
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', ...args],
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    `--disable-features=${UNWANTED_FEATURES}`,
+    ...args,
+  ],
 })
