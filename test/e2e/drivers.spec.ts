@@ -11,6 +11,7 @@ import {
   pick,
   repeatThisWeek,
   sees,
+  slide,
   smallTown,
   tap,
   text,
@@ -134,6 +135,34 @@ test('a pin follows a drag and a zoom, and only a tap on it brings its zone to t
 
   await pins[1].click()
   await expect.poll(() => listedZones(page)).toEqual(['East lot', 'Lake Street Garage'])
+})
+
+test('a finger drags and pinches the map, which stays there while another screen covers it', async ({
+  world,
+  newDevice,
+}) => {
+  const { host } = await smallTown(world)
+  await host.addSpot(await host.addZone({ name: 'West lot', lng: LOOP.lng - 0.012 }))
+  await host.addSpot(await host.addZone({ name: 'Far west', lng: LOOP.lng - 0.065 }))
+  const { page, open } = await newDevice({ hasTouch: true })
+  await open()
+  const pins = [/^West lot, /, /^Lake Street Garage, /].map((name) => button(page, name))
+  const places = () => Promise.all(pins.map(async (pin) => (await pin.boundingBox()).x))
+  const [west, east] = await places()
+
+  await slide(page, 420, [60, 180])
+  await tap(page, 'Search this area')
+  await expect.poll(() => listedZones(page)).toContain('Far west')
+  const dragged = await places()
+  // The first 15 points only tell a drag from a tap.
+  expect(dragged).toEqual([west, east].map((x) => expect.closeTo(x + 105, -1)))
+  await tap(page, 'View spots: West lot', 'Back')
+  await expect.poll(places).toEqual(dragged)
+
+  await slide(page, 350, [240, 200], [320, 360])
+  await expect.poll(() => places().then(([left, right]) => right - left)).toBeCloseTo(2 * (east - west), -1)
+  await pins[1].tap()
+  await expect.poll(async () => (await listedZones(page))[0]).toBe('Lake Street Garage')
 })
 
 test('a spot shows its free, taken and closed hours, and the form says when a day costs less', async ({

@@ -3,6 +3,7 @@ import { type ReactElement, use, useEffect, useEffectEvent, useMemo, useRef, use
 import { FocusContext } from '@/context/FocusContext'
 import type { MapViewProps, Region } from '@/types/map'
 import { Marker } from './Marker'
+import { panByScrolling } from './panning'
 import { createPinLayer } from './pinLayer'
 import { createStreetLayer, MAP_COLOURS, MAX_ZOOM, STREET_BOUNDS } from './streetLayer'
 import { readRegion, showRegion } from './viewport'
@@ -43,15 +44,9 @@ export const MapView = ({
     setInTown(target.getBounds().intersects(STREET_BOUNDS))
     onRegionChange?.(readRegion(target, insets))
   })
-  const pressed = useEffectEvent(({ latlng, originalEvent: { target, detail } }: LeafletMouseEvent) => {
-    const pin = (target as Element).closest('.map-marker')
-    if (!pin) {
-      onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng })
-    } else if (detail > 0) {
-      // Only Leaflet can tell a tap from the end of a drag, so a pin heeds just this click and a keyboard's.
-      pin.querySelector('button')?.click()
-    }
-  })
+  const pressed = useEffectEvent(({ latlng }: LeafletMouseEvent) =>
+    onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
+  )
 
   useEffect(() => {
     const created = new Map(canvas.current!, {
@@ -60,10 +55,12 @@ export const MapView = ({
       minZoom: 2,
       maxZoom: MAX_ZOOM,
       trackResize: false,
-      worldCopyJump: true,
+      dragging: false,
+      boxZoom: false,
       wheelPxPerZoomLevel: 150,
     })
-    created.on('moveend', () => moved(created)).on('click', (event) => pressed(event))
+    const isDragged = panByScrolling(created)
+    created.on('moveend', () => isDragged() || moved(created)).on('click', (event) => pressed(event))
     const observer = new ResizeObserver(() => fit(created))
     observer.observe(created.getContainer())
     setMap(created)
@@ -83,7 +80,9 @@ export const MapView = ({
 
   return (
     <div className="map" style={{ background: colours.land, contentVisibility }}>
-      <div ref={canvas} role="group" aria-label={label} />
+      <div className="map-scroller">
+        <div ref={canvas} role="group" aria-label={label} />
+      </div>
       {pins && markers.map((marker) => <Marker key={marker.key} layer={pins} marker={marker} />)}
       <small style={{ bottom: insets.bottom }}>
         {inTown ? '© OpenStreetMap contributors © Mapbox' : 'The preview has streets for Chicago only'}

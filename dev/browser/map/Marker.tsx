@@ -20,7 +20,10 @@ export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer;
         type="button"
         aria-label={label}
         aria-current={raised}
-        onClick={({ detail }) => detail === 0 && onPress()}
+        onClick={(event) => {
+          event.stopPropagation()
+          onPress()
+        }}
       >
         {seen && view}
       </button>

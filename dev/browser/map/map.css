@@ -4,10 +4,31 @@
   overflow: hidden;
   isolation: isolate;
 }
-.map > :first-child {
+.map-scroller {
+  position: relative;
   height: 100%;
-  background: none;
+  overflow: scroll;
+  overscroll-behavior: none;
+  overflow-anchor: none;
+  scrollbar-width: none;
+  background: inherit;
   isolation: isolate;
+  cursor: grab;
+  user-select: none;
+}
+.map-scroller::after {
+  content: '';
+  position: absolute;
+  top: var(--far-corner);
+  left: var(--far-corner);
+  padding: 1px;
+}
+.map-scroller > [role] {
+  height: 100%;
+  overflow: visible;
+  contain: layout;
+  background: none;
+  will-change: translate;
 }
 .map > small {
   position: absolute;
@@ -22,16 +43,6 @@
 }
 .leaflet-map-pane {
   will-change: transform;
-  /* A browser moves what is being animated without sorting the page into layers again. */
-  animation: draggable 1s paused;
-  animation-composition: add;
-  /* Or every pin would inherit a drag's cursor. */
-  cursor: auto;
-}
-@keyframes draggable {
-  to {
-    transform: translateX(0);
-  }
 }
 /* A clear ground under the pins makes them one layer. Far apart, they would each get their own. */
 .leaflet-marker-pane::before {
