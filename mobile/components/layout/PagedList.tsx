@@ -42,6 +42,8 @@ const PagedList = <Item,>({
   keyOf = idOf,
 }: PagedListProps<Item>): ReactNode => {
   const [scrolled, setScrolled] = useState(false)
+  // Reused rows are cheap to keep, and enough of them last through a hard fling.
+  const pointsAhead = recycled ? 1500 : 700
   return (
     <LegendList
       showImmediately
@@ -54,7 +56,7 @@ const PagedList = <Item,>({
       estimatedItemSize={rowHeight}
       onEndReached={source.loadMore}
       onEndReachedThreshold={3}
-      drawDistance={scrolled ? 700 : 100}
+      drawDistance={scrolled ? pointsAhead : 100}
       onScroll={() => setScrolled(true)}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh reload={source.reload} />}
