@@ -22,8 +22,10 @@ export const PreferencesProvider = ({
       ...preferences,
       prefer: (changes) => {
         const next = { ...preferences, ...changes }
-        void PreferenceService.keep(next)
-        setPreferences(next)
+        if (JSON.stringify(next) !== JSON.stringify(preferences)) {
+          void PreferenceService.keep(next)
+          setPreferences(next)
+        }
       },
     }),
     [preferences],

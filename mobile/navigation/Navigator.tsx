@@ -67,7 +67,7 @@ const Navigator = ({ children }: { children: ReactNode }): ReactNode => {
       ref={navigationRef}
       linking={linking}
       theme={theme}
-      documentTitle={{ formatter: () => 'Baylet' }}
+      documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
       <OverlayHost>{SCREENS}</OverlayHost>
