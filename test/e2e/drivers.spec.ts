@@ -129,6 +129,7 @@ test('a pin follows a drag and a zoom, and only a tap on it brings its zone to t
   await page.mouse.move(east.x + east.width / 2 - 30, east.y + east.height / 2, { steps: 5 })
   await expect.poll(async () => (await pins[1].boundingBox()).x).toBeCloseTo(east.x - 30, -0.5)
   await page.mouse.up()
+  await page.keyboard.press('End')
   await page.mouse.wheel(0, -100)
   await expect.poll(apart).toBeCloseTo(2 * (east.x - west.x), -1)
   expect(await listedZones(page)).toEqual(['Lake Street Garage', 'East lot'])

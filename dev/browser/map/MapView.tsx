@@ -59,8 +59,7 @@ export const MapView = ({
       boxZoom: false,
       wheelPxPerZoomLevel: 150,
     })
-    const isDragged = panByScrolling(created)
-    created.on('moveend', () => isDragged() || moved(created)).on('click', (event) => pressed(event))
+    created.whenReady(() => panByScrolling(created, () => moved(created))).on('click', (event) => pressed(event))
     const observer = new ResizeObserver(() => fit(created))
     observer.observe(created.getContainer())
     setMap(created)
