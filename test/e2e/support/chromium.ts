@@ -23,11 +23,12 @@ const UNWANTED_FEATURES = [
   // Every new window loads its address bar's pop-ups, even when headless, which costs more than starting the app.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
-  // Chromium reads only the last such list, so these are repeated from Playwright's.
+  // Chromium reads only the last such list, so this repeats what matters on loopback from Playwright's.
   'AvoidUnnecessaryBeforeUnloadCheckSync',
   'DestroyProfileOnBrowserClose',
   'MediaRouter',
   'OptimizationHints',
+  'PaintHolding',
 ]
 
 export const launchOptionsWith = (args = []) => ({
