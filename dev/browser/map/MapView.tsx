@@ -1,4 +1,4 @@
-import { type LeafletMouseEvent, Map } from 'leaflet'
+import { type Layer, type LeafletMouseEvent, Map } from 'leaflet'
 import { type ReactElement, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { FocusContext } from '@/context/FocusContext'
 import type { MapViewProps, Region } from '@/types/map'
@@ -11,6 +11,10 @@ import 'leaflet/dist/leaflet.css'
 import './map.css'
 
 const NO_INSETS = { top: 0, bottom: 0 }
+
+/** A screen that has been left does not wait for its map's tiles to be thrown away. */
+const removeSoon = (part: Map | Layer, map: Map): void =>
+  void (map.getContainer().isConnected ? part.remove() : setTimeout(() => part.remove()))
 
 export const MapView = ({
   focus,
@@ -66,15 +70,17 @@ export const MapView = ({
     return () => {
       observer.disconnect()
       shownFocus.current = null
-      created.off('moveend').remove()
+      removeSoon(created.off('moveend'), created)
     }
   }, [])
 
   useEffect(() => map && fit(map), [map, focus])
 
   useEffect(() => {
-    const layer = map && createStreetLayer(colours).addTo(map)
-    return () => void layer?.remove()
+    if (map) {
+      const layer = createStreetLayer(colours).addTo(map)
+      return () => removeSoon(layer, map)
+    }
   }, [map, colours])
 
   return (
