@@ -1,5 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native'
 import { type ReactElement, type ReactNode, useState } from 'react'
+import { Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/ui/Button'
 import Spinner from '@/components/ui/Spinner'
@@ -27,6 +28,9 @@ export interface PagedListProps<Item> {
 }
 
 const NO_ROWS: never[] = []
+
+/** In a browser the list would put this on its element. */
+const WITH_KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } })
 
 const idOf = (item: unknown): string => (item as { id: string }).id
 
@@ -58,7 +62,7 @@ const PagedList = <Item,>({
       onEndReachedThreshold={3}
       drawDistance={scrolled ? pointsAhead : 100}
       onScroll={() => setScrolled(true)}
-      keyboardShouldPersistTaps="handled"
+      {...WITH_KEYBOARD}
       refreshControl={<PullToRefresh reload={source.reload} />}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
