@@ -1,5 +1,6 @@
 import { LOOP } from '../support/world'
 import { expect, test } from './support/fixtures'
+import { slide } from './support/pointers'
 import {
   at,
   button,
@@ -11,7 +12,6 @@ import {
   pick,
   repeatThisWeek,
   sees,
-  slide,
   smallTown,
   tap,
   text,

@@ -78,16 +78,3 @@ export const repeatThisWeek = async ({ open, page }, { driver, spot }) => {
   await page.getByRole('switch', { name: 'Repeat on these weekdays' }).click()
   await pick(page, 'Last day', '2031-03-07')
 }
-
-/** Slides each finger [from, to] across the screen at height `y`, and rests before lifting so that nothing is flung. */
-export const slide = async (page, y, ...fingers) => {
-  const session = await page.context().newCDPSession(page)
-  for (let tenths = 0; tenths <= 10; tenths++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: tenths === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: fingers.map(([from, to]) => ({ x: from + ((to - from) * tenths) / 10, y })),
-    })
-  }
-  await page.waitForTimeout(200)
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
-}
