@@ -1,4 +1,4 @@
-import { Column, Placeholder, type SQL, sql } from 'drizzle-orm'
+import { Column, type Placeholder, type SQL, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import { PgDialect } from 'drizzle-orm/pg-core'
 import type { QueryConfig } from 'pg'
@@ -18,11 +18,13 @@ let count = 0
 export const statement = <Args extends object, Row = never>(
   build: (arg: Placeholders<Args>) => SQL,
 ): Statement<Args, Row> => {
-  const { sql: text, params } = dialect.sqlToQuery(build(placeholders as Placeholders<Args>))
+  // Constants go into the text: as parameters they are hidden from the planner, and a list of them is built for each row.
+  const { sql: text, params } = dialect.sqlToQuery(sql`${build(placeholders as Placeholders<Args>)}`.inlineParams())
+  const names = (params as Placeholder[]).map(({ name }) => name as keyof Args)
   // Inherited, since the driver copies a query's own properties one by one on every call.
   const query: QueryConfig = Object.create({ name: `baylet_${++count}`, text })
   return async (db, args) => {
-    const values = params.map((param) => (param instanceof Placeholder ? args[param.name as keyof Args] : param))
+    const values = names.map((name) => args[name])
     return (await db.$client.query(query, values)).rows
   }
 }
@@ -45,7 +47,7 @@ const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value
 export const selectList = (fields: Record<string, Column | SQL>): SQL =>
   listOf(fields, (key, field) => sql`${field} as ${sql.identifier(key)}`)
 
-const ISO_8601 = sql.raw(`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`)
+const ISO_8601 = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 /** A `lookup` of a wide row, which comes as one JSON value: the driver takes longer to set up a column than to read it. */
 export const wideLookup = <Args extends object, Row>(

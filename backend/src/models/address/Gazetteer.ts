@@ -28,8 +28,8 @@ interface Wanted {
 }
 
 // These two bound the work for a text, such as "s", that a large part of the table matches.
-const MAX_MATCHES = sql.raw('600')
-const MAX_NEIGHBOURS = sql.raw('1000')
+const MAX_MATCHES = 600
+const MAX_NEIGHBOURS = 1000
 
 const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL => {
   const located = sql`${arg.lat}::float8 is not null`
