@@ -25,6 +25,15 @@ test('own spots are filtered by zone and by type', async () => {
   expect(await own({ zoneId: annex.id, type: 'ev' })).toEqual(['X2'])
 })
 
+test('own spots page through zones of the same name, one zone after the other', async () => {
+  const twin = await scene.addZone({ name: scene.zone.name.toUpperCase() })
+  await Promise.all(['A2', 'A3'].map((label) => scene.addSpot(label)))
+  await Promise.all(['A1', 'A2', 'A3'].map((label) => scene.host.addSpot(twin, { label })))
+  const spots = await allPages(scene.host, 'listOwnSpots', { query: { limit: 2 } })
+  expect(labelsOf(spots)).toEqual(['A1', 'A2', 'A3', 'A1', 'A2', 'A3'])
+  expect(new Set(idsOf(spots)).size).toBe(6)
+})
+
 test('a spot is booked now while a claim covers now or a car is checked in; a stay depends on claims alone', async () => {
   const statusAt = async (clock, query?) => {
     scene.jumpTo(at(clock))

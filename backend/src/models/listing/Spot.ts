@@ -117,15 +117,24 @@ export const listSecrets = listByLabel<{ zoneId: string }, SpotSecret>(
   (arg) => sql`${SECRETS} where zone_id = ${arg.zoneId}`,
 )
 
+/** Zone by zone, so that a page does not sort all of a host's spots. */
 const listOwnAfter = statement<
   Omit<Query<'listOwnSpots'>, 'cursor'> & { userId: string; afterName: string; afterZone: string; afterKey: string },
   OwnSpot
 >(
   (arg) => sql`
-    select ${selectList({ ...spotFields, zoneName, currency })} from ${WITH_ZONE}
-    where zones.owner_id = ${arg.userId} and zones.id = coalesce(${arg.zoneId}, zones.id) and type = coalesce(${arg.type}, type)
-      and (lower(name), zones.id, label_key) > (lower(${arg.afterName}), ${arg.afterZone}, ${arg.afterKey})
-    order by lower(name), zones.id, label_key limit ${arg.limit} + 1`,
+    select ${selectList({ ...spotFields, zoneName, currency })} from (
+      select id, name, currency, lower(name) as sorted,
+        (lower(name), id) = (lower(${arg.afterName}), ${arg.afterZone}) as begun from zones
+      where owner_id = ${arg.userId} and id = coalesce(${arg.zoneId}, id)
+        and (lower(name), id) >= (lower(${arg.afterName}), ${arg.afterZone})
+      order by sorted, id
+    ) zones, lateral (
+      select * from spots where zone_id = zones.id and type = coalesce(${arg.type}, type)
+        and label_key > case when begun then ${arg.afterKey} else '' end
+      order by label_key limit ${arg.limit} + 1
+    ) spots
+    order by sorted, zones.id, label_key limit ${arg.limit} + 1`,
 )
 
 const ownCursor = z.tuple([fields.storable, fields.id, fields.storable])
