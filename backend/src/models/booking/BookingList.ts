@@ -61,7 +61,8 @@ interface ListArgs {
 const listing = memoize(
   (side: 'driver' | 'host', tab: View, filter: View, zone: 'one' | 'any', search: 'text' | 'none') =>
     statement<ListArgs, Booking>((arg) => {
-      const [beyond, direction] = isLatestFirst(tab, filter) ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`]
+      const inHistory = isLatestFirst(tab, filter)
+      const [beyond, direction] = inHistory ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`]
       const order = sql`order by start_at ${direction}, bookings.id ${direction}`
       const page = sql`
         where ${bookings[`${side}Id`]} = ${arg.userId} and ${VIEWS[tab](arg.now)} and ${VIEWS[filter](arg.now)}
@@ -69,8 +70,8 @@ const listing = memoize(
           ${sql`and (strpos(plate, ${arg.plate}) > 0 or strpos(driver_search_name, ${arg.name}) > 0)`.if(search === 'text')}
           and (start_at, bookings.id) ${beyond} (${arg.startAt}, ${arg.id})
         ${order} limit ${arg.limit} + 1`
-      // Sifting for ids alone stays within the host's index, and `is true` keeps the planner from the zone's.
-      return zone === 'one' || search === 'text'
+      // Sifting history for ids alone stays within the host's index, and `is true` keeps the planner from the zone's.
+      return inHistory && (zone === 'one' || search === 'text')
         ? sql`${SELECT} where bookings.id = any(array(select id from bookings ${page})) ${order}`
         : sql`${SELECT} ${page}`
     }),
