@@ -54,6 +54,22 @@ test("months follow the zone's clock, and a deleted zone keeps its takings", asy
   expect(march.zones).toMatchObject([{ zoneName: 'Annex', cashReceived: 100 }])
 })
 
+test("a month runs from its first to its last day, and cash is due in the month of the stay's local start", async () => {
+  scene.jumpTo(at('10:00', '2027-03-31'))
+  await takeCash(scene.spot, scene.clock())
+  await scene.driver.book(scene.spot, at('22:00', '2027-03-31'), { quantity: 1 })
+  await scene.other.book(scene.spot, at('23:00', '2027-03-31'), { quantity: 3 })
+
+  const march = { cashReceived: 400, cashDue: 200 }
+  expect((await earnings()).zones).toMatchObject([march])
+  expect((await earnings({ month: '2027-05' })).months).toMatchObject([
+    ...['2026-12', '2027-01', '2027-02'].map((month) => ({ month, cashReceived: 0, cashDue: 0 })),
+    { month: '2027-03', ...march },
+    { month: '2027-04', cashReceived: 0, cashDue: 600 },
+    { month: '2027-05', cashReceived: 0, cashDue: 0 },
+  ])
+})
+
 test('occupancy is the booked share of the month, and time that was booked again counts once', async () => {
   await scene.addSpot('A2')
   const days = (quantity) => ({ unit: 'day', quantity })

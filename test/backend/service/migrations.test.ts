@@ -62,7 +62,7 @@ test('bookings and payments from before the export had its indexes are unchanged
     { indexdef: expect.stringContaining('booking_id') },
   ])
   expect(await stored()).toEqual(before)
-  const scope = { hostId, zoneId: null, from: '2027-03-01', to: '2027-04-01' }
+  const scope = { hostId, zoneId: null, month: '2027-03' }
   const { value: lines } = await transaction(db, (tx) => Earnings.readPayments(tx, scope).next())
   expect(lines).toMatchObject([
     { method: 'wallet', spotLabel: 'A1', plate: 'AB123CD', amount: 200 },

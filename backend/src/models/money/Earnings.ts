@@ -1,8 +1,8 @@
 import type { Takings } from '@baylet/types'
-import { type SQL, sql } from 'drizzle-orm'
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { readInBatches } from '../batches'
 import type { Transaction } from '../database'
-import { type Placeholders, selectList, type Statement, statement } from '../statement'
+import { selectList, statement } from '../statement'
 import { WITH_PAYMENTS } from '../tables/bookings'
 import { payments } from '../tables/payments'
 import type { PaymentRow } from './Payment'
@@ -10,43 +10,53 @@ import type { PaymentRow } from './Payment'
 export interface Scope {
   hostId: string
   zoneId: string | null
-  /** The first day, and the day after the last, in each zone's own time. */
-  from: string
-  to: string
+  /** YYYY-MM, in each zone's own time. */
+  month: string
 }
 
-const inScope = (table: SQL, arg: Scope | Placeholders<Scope>): SQL => sql`
-  ${table}.host_id = ${arg.hostId} and ${table}.zone_id = coalesce(${arg.zoneId}, ${table}.zone_id)
-  and local_date >= ${arg.from} and local_date < ${arg.to}`
+type InScope = Record<keyof Scope, SQLWrapper | string | null>
 
-const paidIn = (arg: Scope | Placeholders<Scope>): SQL => inScope(sql`payments`, arg)
+const firstDay = ({ month }: InScope): SQL => sql`(${month} || '-01')`
+const startOf = (arg: InScope): SQL => sql`(select ${firstDay(arg)}::timestamp)`
+const endOf = (arg: InScope): SQL => sql`(${startOf(arg)} + '1 month')`
 
-const sumOf = (...statuses: PaymentRow['status'][]): SQL =>
-  sql`coalesce(sum(amount) filter (where status in ${statuses}), 0)::bigint`
+const ofHost = (table: SQL, arg: InScope): SQL =>
+  sql`${table}.host_id = ${arg.hostId} and ${table}.zone_id = coalesce(${arg.zoneId}, ${table}.zone_id)`
+
+const paidIn = (arg: InScope): SQL =>
+  sql`${ofHost(sql`payments`, arg)} and local_date between ${firstDay(arg)} and ${arg.month} || '-31'`
 
 /** Payments count on the day that they were made, and cash due on the day that the stay starts. */
-const takingsBy = <Key>(key: Record<keyof Key, SQL>): Statement<Scope, Takings & Key> =>
-  statement((arg) => {
-    const groups = sql.join(Object.values(key), sql`, `)
-    return sql`
-      select ${selectList(key)}, ${sumOf('paid', 'refund_due')} as wallet, ${sumOf('cash_received')} as "cashReceived",
-        ${sumOf('refunded')} as refunded, 0 as "cashDue"
-      from payments where ${paidIn(arg)} group by ${groups}
-      union all
-      select ${groups}, 0, 0, 0, sum(cash_due)::bigint
-      from bookings, lateral (select to_char(start_at at time zone time_zone, 'YYYY-MM-DD') as local_date) stay
-      where ${inScope(sql`bookings`, arg)} and cash_due > 0 and start_at between ${arg.from}::date - 1 and ${arg.to}::date + 1
-      group by ${groups}`
-  })
+const moneyIn = (arg: InScope): SQL => sql`(
+  select zone_id, zone_name, status, amount from payments where ${paidIn(arg)}
+  union all
+  select zone_id, zone_name, 'cash_due', cash_due from bookings
+  where ${ofHost(sql`bookings`, arg)} and cash_due > 0
+    and start_at between ${startOf(arg)} - interval '1 day' and ${endOf(arg)} + interval '1 day'
+    and date_trunc('month', start_at at time zone time_zone) = ${startOf(arg)}
+) money`
 
-/** A zone can have several rows, as can a day below. */
-export const listByZone = takingsBy<{ zoneId: string; zoneName: string }>({
-  zoneId: sql`zone_id`,
-  zoneName: sql`zone_name`,
+const sumOf = (...statuses: (PaymentRow['status'] | 'cash_due')[]): SQL =>
+  sql`coalesce(sum(amount) filter (where status in ${statuses}), 0)::bigint`
+
+const TAKINGS = selectList({
+  wallet: sumOf('paid', 'refund_due'),
+  cashReceived: sumOf('cash_received'),
+  cashDue: sumOf('cash_due'),
+  refunded: sumOf('refunded'),
 })
 
-/** By the day, which is the order of the payments' index and needs no sort. */
-export const listByDay = takingsBy<{ date: string }>({ date: sql`local_date` })
+export const listByZone = statement<Scope, Takings & { zoneId: string; zoneName: string }>(
+  (arg) =>
+    sql`select zone_id as "zoneId", max(zone_name) as "zoneName", ${TAKINGS} from ${moneyIn(arg)} group by zone_id`,
+)
+
+export const listByMonth = statement<Scope & { months: string[] }, Takings & { month: string }>(
+  (arg) => sql`
+    select * from unnest(${arg.months}::text[]) as month,
+      lateral (select ${TAKINGS} from ${moneyIn({ hostId: arg.hostId, zoneId: arg.zoneId, month: sql`month` })}) takings
+    order by month`,
+)
 
 export interface UseRow {
   zoneId: string
@@ -65,7 +75,7 @@ export const listUse = statement<Scope, UseRow>(
        from bookings, lateral (select least(end_at, checked_out_at, closes) - greatest(start_at, opens) as used) stay
        where zone_id = zones.id and end_at > opens and start_at < closes and used > '0'
          and status not in ('cancelled', 'pending_payment')) as booked
-    from zones, timezone(time_zone, ${arg.from}::timestamp) as opens, timezone(time_zone, ${arg.to}::timestamp) as closes
+    from zones, timezone(time_zone, ${startOf(arg)}) as opens, timezone(time_zone, ${endOf(arg)}) as closes
     where owner_id = ${arg.hostId} and id = coalesce(${arg.zoneId}, id)`,
 )
 

@@ -21,45 +21,41 @@ const occupancyOf = (rows: Earnings.UseRow[]): number | null => {
 }
 
 /** The month asked for or, by default, the one that it is now in the host's first zone. */
-export const scopeOf = async ({
-  db,
-  userId,
-  query,
-  now,
-}: Call<'readEarnings'>): Promise<Earnings.Scope & { month: string }> => {
+export const scopeOf = async ({ db, userId, query, now }: Call<'readEarnings'>): Promise<Earnings.Scope> => {
   const month =
     query.month ??
     localDate(now, (await Zone.listOwn(db, userId, { limit: 1 })).items[0]?.timeZone ?? 'UTC').slice(0, 7)
-  return { month, hostId: userId, zoneId: query.zoneId ?? null, from: `${month}-01`, to: `${shiftMonth(month, 1)}-01` }
+  return { month, hostId: userId, zoneId: query.zoneId ?? null }
 }
+
+const byZone = <Row extends { zoneId: string }>(rows: Row[]): Map<string, Row[]> =>
+  new Map(rows.map((row) => [row.zoneId, [row]]))
 
 export const readEarnings: Handler<'readEarnings'> = async (call) => {
   const scope = await scopeOf(call)
-  const months = Array.from({ length: CHART_MONTHS }, (_slot, index) =>
-    shiftMonth(scope.month, index + 1 - CHART_MONTHS),
-  )
-  const [days, current, use] = await Promise.all([
-    Earnings.listByDay(call.db, { ...scope, from: `${months[0]}-01`, to: scope.from }),
+  const { month } = scope
+  const months = Array.from({ length: CHART_MONTHS - 1 }, (_slot, index) => shiftMonth(month, -1 - index))
+  const [earlier, current, use] = await Promise.all([
+    Earnings.listByMonth(call.db, { months, ...scope }),
     Earnings.listByZone(call.db, scope),
     Earnings.listUse(call.db, scope),
   ])
-  const ofMonth = (month: string): Takings[] =>
-    month === scope.month ? current : days.filter(({ date }) => date.startsWith(month))
+  const [takingsIn, useOf] = [byZone(current), byZone(use)]
   // A deleted zone keeps the name on its payments.
   const names = new Map([...current, ...use].map((row) => [row.zoneId, row.zoneName]))
 
   return {
     currency: call.settings.CURRENCY,
-    month: scope.month,
+    month,
     total: { ...takingsOf(current), occupancy: occupancyOf(use) },
     zones: [...names]
       .map(([zoneId, zoneName]) => ({
         zoneId,
         zoneName,
-        ...takingsOf(current.filter((row) => row.zoneId === zoneId)),
-        occupancy: occupancyOf(use.filter((row) => row.zoneId === zoneId)),
+        occupancy: occupancyOf(useOf.get(zoneId) ?? []),
+        ...takingsOf(takingsIn.get(zoneId) ?? []),
       }))
       .sort((a, b) => takenOf(b) - takenOf(a) || a.zoneName.localeCompare(b.zoneName)),
-    months: months.map((month) => ({ month, ...takingsOf(ofMonth(month)) })),
+    months: [...earlier, { month, ...takingsOf(current) }],
   }
 }
