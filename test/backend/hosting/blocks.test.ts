@@ -1,6 +1,6 @@
 import { DAY, toIso } from '@baylet/rules'
 import { LOOP } from '../../support/world'
-import { allPages, at, expectRefusal, idsOf, setScene, WALLET } from '../booking/scene'
+import { allPages, at, expectRefusal, idsOf, LONDON, setScene, WALLET } from '../booking/scene'
 
 const scene = setScene()
 
@@ -44,6 +44,23 @@ describe.each([
     expect(await scene.otherTries(at('17:00', '2027-04-01'))).toBe(TAKEN)
     expect(await scene.otherTries(at('21:00', '2027-04-01'))).toBe('201')
     expect(await scene.otherTries(at('18:00', '2027-04-02'))).toBe('201')
+  })
+
+  test('on every day of the week leaves the hours between free, in search and for an extension', async () => {
+    await block({ ...NOON, weekdays: [0, 1, 2, 3, 4, 5, 6] })
+    const freeFor = async (from, to) => {
+      const query = { from: at(from, '2027-03-10'), to: at(to, '2027-03-10') }
+      const zones = await allPages(scene.guest, 'findZones', { query: { ...LONDON, ...query } })
+      const [spot] = await allPages(scene.guest, 'listZoneSpots', { id: scene.zone.id, query })
+      return [zones.find(({ id }) => id === scene.zone.id).freeSpots, spot.status]
+    }
+    expect(await freeFor('10:00', '12:00')).toEqual([1, 'free'])
+    expect(await freeFor('13:00', '15:00')).toEqual([0, 'booked'])
+    expect(await freeFor('14:00', '16:00')).toEqual([1, 'free'])
+
+    const booking = await scene.driver.book(scene.spot, at('09:00', '2027-03-10'))
+    await scene.act('extend', booking, { quantity: 1 })
+    await expectRefusal(scene.attempt('extend', booking, { quantity: 1 }), TAKEN)
   })
 
   test('is stored once and topped up past the longest stay, without a date that was removed', async () => {
@@ -110,6 +127,15 @@ test('a weekly block still reaches past the longest stay after 13 days without j
   const booking = await scene.driver.book(scene.spot, at('09:00', '2027-05-11'), { unit: 'day', quantity: 1 })
   await expectRefusal(scene.attempt('extend', booking, { quantity: 2 }), TAKEN)
   expect(await takenOn('2027-06-10')).toHaveLength(1)
+})
+
+test('a block that is topped up too late leaves out the week that was booked meanwhile', async () => {
+  await scene.host.call('blockZone', { id: scene.zone.id, body: THURSDAY_EVENINGS })
+  scene.jumpTo(at('09:00', '2027-04-25'))
+  const { startAt, endAt } = await scene.driver.book(scene.spot, at('18:00', '2027-06-17'))
+  await scene.runJobs()
+  expect(await takenOn('2027-06-17')).toEqual([{ startAt, endAt }])
+  expect(await takenOn('2027-06-24')).toMatchObject([{ startAt: at('17:00', '2027-06-24') }])
 })
 
 test.each([

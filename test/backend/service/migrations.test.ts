@@ -2,10 +2,12 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { migrateDatabase } from '@baylet/backend/src/migrate'
+import * as Claim from '@baylet/backend/src/models/booking/Claim'
 import { openDatabase } from '@baylet/backend/src/models/database'
 import * as Earnings from '@baylet/backend/src/models/money/Earnings'
 import { transaction } from '@baylet/backend/src/models/transaction'
 import { dropDatabase, ensureDatabase } from '@baylet/dev/backend/localDatabase'
+import { rangeOf, spanOf } from '@baylet/rules'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { ROOT } from '../../support/instance'
 import { freshDatabaseUrl } from '../../support/world'
@@ -68,4 +70,36 @@ test('bookings and payments from before the export had its indexes are unchanged
     { method: 'wallet', spotLabel: 'A1', plate: 'AB123CD', amount: 200 },
     { method: 'cash', spotLabel: 'A2', plate: 'AB123CD', amount: 200 },
   ])
+})
+
+const MONDAY_BLOCKS = `
+  with yard as (
+    insert into zones (owner_id, name, address, lat, lng, open_time, close_time, time_zone, currency, created_at, updated_at)
+    select id, 'Yard', '1 Sample Street', 0, 0, '00:00', '00:00', 'UTC', 'USD', now(), now() from users returning id
+  ), blocked as (
+    insert into blocks (zone_id, start_at, end_at, weekdays, skipped_dates, time_zone, claimed_until, created_at)
+    select id, start_at, start_at + '2 hours', '{1}', '{}', 'UTC', '2027-03-20', now()
+    from yard, unnest('{2027-03-01 10:00, 2027-03-01 11:00}'::timestamptz[]) start_at returning *
+  )
+  insert into claims (block_id, zone_id, start_at, end_at)
+  select id, zone_id, start_at + later, end_at + later from blocked, unnest('{0, 7 days, 14 days}'::interval[]) later`
+
+test('blocks from when each occurrence was a claim hold the same times, and no others', async () => {
+  await migrateUpTo('0003_export_indexes')
+  await query(PAID_BOOKINGS)
+  await query(MONDAY_BLOCKS)
+  const claimHour = (label, start) =>
+    query(`
+      insert into claims (booking_id, zone_id, start_at, end_at)
+      select bookings.id, zones.id, '${start}', timestamptz '${start}' + '1 hour' from bookings, zones where spot_label = '${label}'`)
+  await claimHour('A1', '2027-03-02 10:00')
+  const before = await query('select start_at as "startAt", end_at as "endAt" from claims order by start_at')
+
+  await migrateDatabase(url)
+  const [zone] = await query('select null as id, id as "zoneId" from zones')
+  const taken = await Claim.takenRanges(db, zone, rangeOf({ startAt: '2027-01-01', endAt: '2028-01-01' }))
+  expect(taken.sort((a, b) => a.start - b.start).map(spanOf)).toEqual(before)
+  expect(await query('table claims')).toHaveLength(3)
+  await expect(claimHour('A2', '2027-03-08 12:30')).rejects.toMatchObject({ constraint: 'no_overlap' })
+  await claimHour('A2', '2027-03-08 13:00')
 })

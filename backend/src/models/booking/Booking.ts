@@ -1,9 +1,10 @@
-import { cashDueOf, deadlineOf, remindersAfter, toIso } from '@baylet/rules'
+import { cashDueOf, deadlineOf, type Range, remindersAfter, toIso } from '@baylet/rules'
 import type { Clash } from '@baylet/types'
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm'
 import type { Transaction } from '../database'
 import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
 import { bookings, LIVE } from '../tables/bookings'
+import { toPeriods } from '../tables/columns'
 
 /** What is left out follows from the rest, and is worked out on writing. */
 export type BookingRow = Omit<typeof bookings.$inferSelect, 'cashDue' | 'dueAt' | 'driverSearchName'>
@@ -119,16 +120,22 @@ export const tallyUnpaid = statement<{ driverId: string; now: string; startAt: s
       and (payment_status = 'cash_due' or payment_status = 'pending' and due_at > ${arg.now})`,
 )
 
-/** The bookings that hold a spot, or any spot of a zone, in a time. */
-export const listHolding = statement<{ zoneId: string; spotId: string | null; startAt: string; endAt: string }, Clash>(
+type Place = { zoneId: string; spotId: string | null }
+
+const listHoldingIn = statement<Place & { times: string }, Clash>(
   (arg) => sql`
     select booking_id as "bookingId", spot_label as "spotLabel", display_name as "driverName",
       claims.start_at as "startAt", claims.end_at as "endAt"
     from claims join bookings on bookings.id = booking_id join users on users.id = driver_id
     where claims.zone_id = ${arg.zoneId} and claims.spot_id = coalesce(${arg.spotId}, claims.spot_id)
-      and claims.start_at < ${arg.endAt} and claims.end_at > ${arg.startAt} and booking_id is not null
+      and claims.start_at < upper(${arg.times}::tstzmultirange) and claims.end_at > lower(${arg.times}::tstzmultirange)
+      and tstzrange(claims.start_at, claims.end_at) && ${arg.times}::tstzmultirange and booking_id is not null
     order by claims.start_at`,
 )
+
+/** The bookings that hold a spot, or any spot of a zone, in any of these times. */
+export const listHolding = (tx: Transaction, place: Place, ranges: Range[]): Promise<Clash[]> =>
+  listHoldingIn(tx, { times: toPeriods(ranges), ...place })
 
 export const removeAllOf = async (tx: Transaction, userId: string): Promise<string[]> =>
   (await tx.delete(bookings).where(eq(driverId, userId)).returning({ id })).map((row) => row.id)

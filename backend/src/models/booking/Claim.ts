@@ -1,14 +1,17 @@
 import { type Range, rangeOf, spanOf } from '@baylet/rules'
 import { and, isNotNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import type { Db, Transaction } from '../database'
-import { columnNames, givenRows, givenValues, statement } from '../statement'
+import { statement } from '../statement'
 import { claims } from '../tables/claims'
+import { toPeriods } from '../tables/columns'
 
-/** A table of the claims that hold a spot: its own, and those on its whole zone. */
+/** A table of the times for which a spot is held, by its own claims and by those on its whole zone. */
 export const claimsOn = (spotId: SQLWrapper, zoneId: SQLWrapper): SQL => sql`(
-  select start_at, end_at, booking_id from claims where spot_id = ${spotId} and zone_id = ${zoneId}
-  union all
-  select start_at, end_at, booking_id from claims where spot_id is null and zone_id = ${zoneId})`
+  select coalesce(lower(part), start_at) as start_at, coalesce(upper(part), end_at) as end_at, booking_id from (
+    select * from claims where spot_id = ${spotId} and zone_id = ${zoneId}
+    union all
+    select * from claims where spot_id is null and zone_id = ${zoneId}
+  ) claims left join unnest(parts) part on true)`
 
 const listOverlapping = statement<
   { spotId: string; zoneId: string; startAt: string; endAt: string },
@@ -22,35 +25,23 @@ const listOverlapping = statement<
 export const takenRanges = async (db: Db, spot: { id: string; zoneId: string }, within: Range): Promise<Range[]> =>
   (await listOverlapping(db, { spotId: spot.id, zoneId: spot.zoneId, ...spanOf(within) })).map(rangeOf)
 
-const removeOfBlock = statement<{ id: string }>((arg) => sql`delete from claims where block_id = ${arg.id}`)
-
 interface BlockKeys {
   id: string
   zoneId: string
   spotId: string | null
 }
 
-const span = { startAt: claims.startAt, endAt: claims.endAt }
+const replace = statement<BlockKeys & { parts: string }>(
+  (arg) => sql`
+    with removed as (delete from claims where block_id = ${arg.id})
+    insert into claims (block_id, zone_id, spot_id, start_at, end_at, parts)
+    select ${arg.id}, ${arg.zoneId}, ${arg.spotId}, lower(parts), upper(parts), parts
+    from (select ${arg.parts}::tstzmultirange as parts) given where not isempty(parts)`,
+)
 
-type BlockWriter = (tx: Transaction, block: BlockKeys, ranges: Range[]) => Promise<unknown>
-
-const inserting = (onConflict: SQL): BlockWriter => {
-  const insert = statement<BlockKeys & { json: string }>(
-    (arg) => sql`
-      insert into claims (block_id, zone_id, spot_id, ${columnNames(span)})
-      select ${arg.id}, ${arg.zoneId}, ${arg.spotId}, ${givenValues(span)} from ${givenRows(span, arg.json)} ${onConflict}`,
-  )
-  return (tx, block, ranges) => insert(tx, { json: JSON.stringify(ranges.map(spanOf)), ...block })
-}
-
-/** For times that are known to be free: `on conflict` searches the constraint's index once more for each row. */
-export const addForBlock = inserting(sql``)
-
-const addWhereFree = inserting(sql`on conflict do nothing`)
-
-/** An occurrence that would cover a booking is left out. */
-export const replaceForBlock: BlockWriter = (tx, block, ranges) =>
-  Promise.all([removeOfBlock(tx, block), addWhereFree(tx, block, ranges)])
+/** One claim for all of a block's occurrences, since each row costs a search of the constraint's index. */
+export const replaceForBlock = (tx: Transaction, block: BlockKeys, ranges: Range[]): Promise<unknown> =>
+  replace(tx, { parts: toPeriods(ranges), ...block })
 
 /** A booking's claim goes when the booking ends; a block's is left to this. */
 export const removePast = async (db: Db, now: string): Promise<void> => {

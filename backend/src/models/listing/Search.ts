@@ -27,7 +27,8 @@ const isFree = (zoneId: SQLWrapper, arg: Placeholders<When>): SQL => sql`(
   spots.id not in (
     select spot_id from claims
     where claims.zone_id = ${zoneId} and start_at < greatest(${arg.to}::timestamptz, ${arg.parkedBy}::timestamptz)
-      and (start_at < ${arg.to} and end_at > ${arg.from} or parked and ${arg.parkedBy}::timestamptz is not null)
+      and (start_at < ${arg.to} and end_at > ${arg.from} and (parts is null or parts && tstzrange(${arg.from}, ${arg.to}))
+        or parked and ${arg.parkedBy}::timestamptz is not null)
   )) is true`
 
 const rate = (arg: Placeholders<Wanted>): SQL =>

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings'
-import { instant } from './columns'
+import { instant, periods } from './columns'
 import { spots, zones } from './listings'
 
 /** A spot, or with no spot a whole zone, for a time. */
@@ -22,7 +22,7 @@ export const blocks = pgTable(
     weekdays: integer().array().notNull(),
     skippedDates: text().array().notNull(),
     timeZone: text().notNull(),
-    /** How far a weekly block's claims have been written. Null for a block that happens once. */
+    /** How far a weekly block's claim has been written. Null for a block that happens once. */
     claimedUntil: instant(),
     createdAt: instant().notNull(),
   },
@@ -42,6 +42,8 @@ export const claims = pgTable(
     blockId: uuid().references(() => blocks.id, { onDelete: 'cascade' }),
     /** The car is checked in, so the spot is booked now even outside the claim's time. */
     parked: boolean().notNull().default(false),
+    /** What a block holds between the claim's start and end. A booking holds all of it, and has none. */
+    parts: periods(),
   },
   (table) => [
     check('one_reason', sql`(booking_id is null) <> (block_id is null)`),
@@ -50,6 +52,7 @@ export const claims = pgTable(
       .on(table.blockId)
       .where(sql`block_id is not null`),
     index('claims_by_spot').on(table.spotId, table.zoneId, table.endAt),
-    index('claims_by_zone').on(table.zoneId, table.startAt, table.endAt, table.parked, table.spotId),
+    // An entry has room for 120 parts.
+    index('claims_by_zone').on(table.zoneId, table.startAt, table.endAt, table.parked, table.spotId, table.parts),
   ],
 )

@@ -1,3 +1,4 @@
+import { type Range, toIso } from '@baylet/rules'
 import { customType } from 'drizzle-orm/pg-core'
 
 /** Connections are in UTC, where PostgreSQL's text is a few edits from ISO 8601; `Date` would be ten times slower. */
@@ -10,6 +11,12 @@ export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
   fromDriver: parseInstant,
 })
+
+/** Any number of half-open ranges of time. */
+export const periods = customType<{ data: string }>({ dataType: () => 'tstzmultirange' })
+
+export const toPeriods = (ranges: Range[]): string =>
+  `{${ranges.map(({ start, end }) => `[${toIso(start)},${toIso(end)})`).join()}}`
 
 /** Minor units. */
 export const money = customType<{ data: number; driverData: string }>({ dataType: () => 'bigint', fromDriver: Number })

@@ -3,9 +3,9 @@ import {
   atLocal,
   DAY,
   END_HORIZON,
-  hullOf,
   localClock,
   localDate,
+  mergeRanges,
   type Occurrence,
   occurrencesOf,
   offsetAt,
@@ -15,7 +15,7 @@ import {
   spanOf,
   toIso,
 } from '@baylet/rules'
-import type { Block as BlockReply } from '@baylet/types'
+import type { Block as BlockReply, Clash } from '@baylet/types'
 import type { Call, Handler, SignedIn } from '../../call'
 import * as Block from '../../models/booking/Block'
 import * as Booking from '../../models/booking/Booking'
@@ -28,7 +28,7 @@ import { found, invalidField, owned, Refusal } from '../../refusal'
 import type { Runtime } from '../../runtime'
 import { settleSpots, settleZone } from './settle'
 
-/** A weekly block's claims are topped up while they still reach a week past the latest end that can be booked. */
+/** A weekly block's claim is topped up while it still reaches a week past the latest end that can be booked. */
 const RENEW_WITHIN = END_HORIZON + 7 * DAY
 const CLAIM_AHEAD = RENEW_WITHIN + 7 * DAY
 const MAX_DAYS = 366
@@ -37,14 +37,33 @@ const MAX_CLASHES_LISTED = 50
 type Draft = Omit<Block.BlockRow, 'claimedUntil'>
 type Place = Pick<Draft, 'zoneId' | 'spotId' | 'timeZone'>
 
-const toClaim = (block: Draft, now: number): Occurrence[] =>
-  occurrencesOf(block, { start: now, end: block.weekdays.length > 0 ? now + CLAIM_AHEAD : Infinity })
+interface Survey {
+  /** The bookings that are in a block's way, and the occurrences that they meet or leave free. */
+  clashes: Clash[]
+  clashing: Occurrence[]
+  free: Occurrence[]
+}
 
-const write = (tx: Transaction, block: Draft, now: number, claim = Claim.replaceForBlock): Promise<unknown> =>
+const survey = async (tx: Transaction, block: Draft, now: number): Promise<Survey> => {
+  const occurrences = occurrencesOf(block, {
+    start: now,
+    end: block.weekdays.length > 0 ? now + CLAIM_AHEAD : Infinity,
+  })
+  const clashes = await Booking.listHolding(tx, block, occurrences)
+  const booked = mergeRanges(clashes.map(rangeOf))
+  const isBooked = (occurrence: Occurrence): boolean => booked.some((range) => overlaps(range, occurrence))
+  return { clashes, clashing: occurrences.filter(isBooked), free: occurrences.filter((each) => !isBooked(each)) }
+}
+
+const write = (tx: Transaction, block: Draft, free: Range[], now: number): Promise<unknown> =>
   Promise.all([
     Block.save(tx, { ...block, claimedUntil: block.weekdays.length > 0 ? toIso(now + CLAIM_AHEAD) : null }),
-    claim(tx, block, toClaim(block, now)),
+    Claim.replaceForBlock(tx, block, free),
   ])
+
+/** An occurrence that would cover a booking is left out. */
+const rewrite = async (tx: Transaction, block: Draft, now: number): Promise<unknown> =>
+  write(tx, block, (await survey(tx, block, now)).free, now)
 
 const draftOf = (place: Place, range: Range, weekdays: number[], now: number): Draft => ({
   id: randomUUID(),
@@ -64,7 +83,7 @@ const lockPlace = async (tx: Transaction, { zoneId, spotId }: Place, now: number
 
 /** For a spot that is locked, and free for that time. */
 export const blockOnce = (tx: Transaction, spot: Spot.SpotTerms, range: Range, now: number): Promise<unknown> =>
-  write(tx, draftOf(placeOf(spot), range, [], now), now)
+  write(tx, draftOf(placeOf(spot), range, [], now), [range], now)
 
 /** After a zone has moved, or taken a spot in, its weekly blocks keep their local times. Their spots must be locked. */
 export const keepBlocksLocal = async (
@@ -77,7 +96,7 @@ export const keepBlocksLocal = async (
     const [start, end] = [block.startAt, block.endAt]
       .map(Date.parse)
       .map((time) => atLocal(localDate(time, block.timeZone), localClock(time, block.timeZone), timeZone))
-    await write(tx, { ...block, ...spanOf({ start, end }), timeZone }, now)
+    await rewrite(tx, { ...block, ...spanOf({ start, end }), timeZone }, now)
   }
 }
 
@@ -100,14 +119,8 @@ const add = async (tx: Transaction, { body, now }: Call<'blockSpot'>, place: Pla
   const weekly = block.weekdays.length > 0
   checkLength(block, weekly, now)
 
-  const occurrences = toClaim(block, now)
-  const holding = await Booking.listHolding(tx, { ...place, ...spanOf(hullOf([rangeOf(block), ...occurrences])) })
-  const hit = holding.map((booking) => ({ booking, range: rangeOf(booking) }))
-  const clashing = occurrences.filter((occurrence) => hit.some(({ range }) => overlaps(range, occurrence)))
-  if (clashing.length > 0 && !(weekly && body.skipClashes)) {
-    const clashes = hit
-      .filter(({ range }) => clashing.some((occurrence) => overlaps(range, occurrence)))
-      .map(({ booking }) => booking)
+  const { clashes, clashing, free } = await survey(tx, block, now)
+  if (clashes.length > 0 && !(weekly && body.skipClashes)) {
     throw new Refusal('block_clash', {
       values: { bookings: clashes.length },
       clashes: clashes.slice(0, MAX_CLASHES_LISTED),
@@ -115,7 +128,7 @@ const add = async (tx: Transaction, { body, now }: Call<'blockSpot'>, place: Pla
   }
 
   const [, added] = await Promise.all([
-    write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, now, Claim.addForBlock),
+    write(tx, { ...block, skippedDates: clashing.map(({ date }) => date) }, free, now),
     Block.read(tx, block),
   ])
   return found(added)
@@ -160,7 +173,7 @@ export const removeBlockDate: Handler<'removeBlockDate'> = (call) =>
     const { date } = call.params
     const around = { start: Date.parse(date) - DAY, end: Date.parse(date) + 2 * DAY }
     found(block.weekdays.length > 0 && occurrencesOf(block, around).some((occurrence) => occurrence.date === date))
-    await write(tx, { ...block, skippedDates: [...block.skippedDates, date].sort() }, call.now)
+    await rewrite(tx, { ...block, skippedDates: [...block.skippedDates, date].sort() }, call.now)
   })
 
 /** Gives how many blocks it topped up. */
@@ -170,7 +183,7 @@ export const renewBlocks = async ({ db, clock }: Runtime): Promise<number> => {
   for (const { id } of due) {
     await transaction(db, async (tx) => {
       const block = await lockBlock(tx, id, now)
-      return block && write(tx, block, now)
+      return block && rewrite(tx, block, now)
     })
   }
   return due.length
