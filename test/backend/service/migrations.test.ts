@@ -50,7 +50,7 @@ const PAID_BOOKINGS = `
   select id, payment_method, payment_status, total_price, currency, host_id, zone_id, zone_name, start_at::date, start_at
   from booked returning host_id as "hostId"`
 
-test('bookings and payments from before the export had its indexes are unchanged, and are exported', async () => {
+test('bookings and payments from before earnings had their indexes are unchanged, added up and exported', async () => {
   await migrateUpTo('0002_constraints')
   const [{ hostId }] = await query(PAID_BOOKINGS)
   const stored = () => Promise.all(['bookings', 'payments'].map((table) => query(`table ${table} order by id`)))
@@ -65,6 +65,9 @@ test('bookings and payments from before the export had its indexes are unchanged
   ])
   expect(await stored()).toEqual(before)
   const scope = { hostId, zoneId: null, month: '2027-03' }
+  expect(await Earnings.listByMonth(db, { ...scope, months: [scope.month] })).toMatchObject([
+    { wallet: 200, cashReceived: 200 },
+  ])
   const { value: lines } = await transaction(db, (tx) => Earnings.readPayments(tx, scope).next())
   expect(lines).toMatchObject([
     { method: 'wallet', spotLabel: 'A1', plate: 'AB123CD', amount: 200 },

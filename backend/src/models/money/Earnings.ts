@@ -26,17 +26,28 @@ const ofHost = (table: SQL, arg: InScope): SQL =>
 const paidIn = (arg: InScope): SQL =>
   sql`${ofHost(sql`payments`, arg)} and local_date between ${firstDay(arg)} and ${arg.month} || '-31'`
 
-/** Payments count on the day that they were made, and cash due on the day that the stay starts. */
-const moneyIn = (arg: InScope): SQL => sql`(
-  select zone_id, zone_name, status, amount from payments where ${paidIn(arg)}
-  union all
-  select zone_id, zone_name, 'cash_due', cash_due from bookings
-  where ${ofHost(sql`bookings`, arg)} and cash_due > 0
-    and start_at between ${startOf(arg)} - interval '1 day' and ${endOf(arg)} + interval '1 day'
-    and date_trunc('month', start_at at time zone time_zone) = ${startOf(arg)}
-) money`
+/** A failed payment has no host. */
+const HOSTS_STATUSES = ['paid', 'refund_due', 'refunded', 'cash_received'] as const satisfies PaymentRow['status'][]
 
-const sumOf = (...statuses: (PaymentRow['status'] | 'cash_due')[]): SQL =>
+type HostsStatus = (typeof HOSTS_STATUSES)[number]
+
+/**
+ * A table of what `addUp` makes of the money in each status. Payments count on the day that they were made, and cash due
+ * on the day that the stay starts.
+ */
+const moneyIn = (arg: InScope, addUp: (money: SQL) => SQL): SQL => {
+  const paid = sql`(select zone_id, zone_name, amount from payments where status = wanted and ${paidIn(arg)}) paid`
+  const due = sql`(
+    select zone_id, zone_name, cash_due as amount from bookings where ${ofHost(sql`bookings`, arg)} and cash_due > 0
+      and start_at between ${startOf(arg)} - interval '1 day' and ${endOf(arg)} + interval '1 day'
+      and date_trunc('month', start_at at time zone time_zone) = ${startOf(arg)}) due`
+  return sql`(
+    select wanted as status, sums.* from unnest(${`{${HOSTS_STATUSES}}`}::text[]) wanted, lateral (${addUp(paid)}) sums
+    union all
+    select 'cash_due', * from (${addUp(due)}) sums) money`
+}
+
+const sumOf = (...statuses: (HostsStatus | 'cash_due')[]): SQL =>
   sql`coalesce(sum(amount) filter (where status in ${statuses}), 0)::bigint`
 
 const TAKINGS = selectList({
@@ -46,15 +57,20 @@ const TAKINGS = selectList({
   refunded: sumOf('refunded'),
 })
 
+const perZone = (money: SQL): SQL =>
+  sql`select zone_id, max(zone_name) as zone_name, sum(amount) as amount from ${money} group by zone_id`
+
 export const listByZone = statement<Scope, Takings & { zoneId: string; zoneName: string }>(
-  (arg) =>
-    sql`select zone_id as "zoneId", max(zone_name) as "zoneName", ${TAKINGS} from ${moneyIn(arg)} group by zone_id`,
+  (arg) => sql`
+    select zone_id as "zoneId", max(zone_name) as "zoneName", ${TAKINGS} from ${moneyIn(arg, perZone)} group by zone_id`,
 )
 
-export const listByMonth = statement<Scope & { months: string[] }, Takings & { month: string }>(
-  (arg) => sql`
-    select * from unnest(${arg.months}::text[]) as month,
-      lateral (select ${TAKINGS} from ${moneyIn({ hostId: arg.hostId, zoneId: arg.zoneId, month: sql`month` })}) takings
+const inAll = (money: SQL): SQL => sql`select sum(amount) as amount from ${money}`
+
+export const listByMonth = statement<Omit<Scope, 'month'> & { months: string[] }, Takings & { month: string }>(
+  ({ hostId, zoneId, months }) => sql`
+    select * from unnest(${months}::text[]) as month,
+      lateral (select ${TAKINGS} from ${moneyIn({ hostId, zoneId, month: sql`month` }, inAll)}) takings
     order by month`,
 )
 
@@ -83,8 +99,7 @@ const { localDate, zoneName, method, status, amount, currency } = payments
 const exported = { localDate, zoneName, method, status, amount, currency }
 
 export type PaymentLine = Pick<PaymentRow, keyof typeof exported> & {
-  /** A failed payment has no host. */
-  status: Exclude<PaymentRow['status'], 'failed'>
+  status: HostsStatus
   spotLabel: string | null
   plate: string | null
 }
@@ -96,5 +111,5 @@ export const readPayments = (tx: Transaction, scope: Scope): AsyncGenerator<Paym
     sql`
       select ${selectList(exported)}, spot_label as "spotLabel", plate
       from payments left join bookings on bookings.id = booking_id and bookings.host_id = payments.host_id and ${WITH_PAYMENTS}
-      where ${paidIn(scope)} order by payments.created_at`,
+      where payments.status in ${HOSTS_STATUSES} and ${paidIn(scope)} order by payments.created_at`,
   )

@@ -18,7 +18,7 @@ export const payments = pgTable(
     hostId: uuid(),
     zoneId: uuid(),
     zoneName: text(),
-    /** YYYY-MM-DD in the zone's time. */
+    /** YYYY-MM-DD in the zone's time. Its collation is "C". */
     localDate: text(),
     createdAt: instant().notNull(),
   },
@@ -28,13 +28,13 @@ export const payments = pgTable(
     // All that earnings and their export need, since a host's payments lie on as many pages of the table.
     index('payments_by_host').on(
       table.hostId,
+      table.status,
       table.localDate,
       table.createdAt,
       table.amount,
       table.bookingId,
       table.zoneId,
       table.method,
-      table.status,
       table.currency,
       table.zoneName,
     ),
