@@ -43,7 +43,7 @@ const replace = statement<BlockKeys & { parts: string }>(
 export const replaceForBlock = (tx: Transaction, block: BlockKeys, ranges: Range[]): Promise<unknown> =>
   replace(tx, { parts: toPeriods(ranges), ...block })
 
-/** A booking's claim goes when the booking ends; a block's is left to this. */
+/** A booking's claim goes when the booking ends; a weekly block's is rewritten; any other is left to this. */
 export const removePast = async (db: Db, now: string): Promise<void> => {
   await db.delete(claims).where(and(isNotNull(claims.blockId), lte(claims.endAt, now)))
 }

@@ -4,7 +4,7 @@ import { readInBatches } from '../batches'
 import type { Transaction } from '../database'
 import { selectList, statement } from '../statement'
 import { WITH_PAYMENTS } from '../tables/bookings'
-import { payments } from '../tables/payments'
+import { payments, RECEIVED_STATUSES, type ReceivedStatus } from '../tables/payments'
 import type { PaymentRow } from './Payment'
 
 export interface Scope {
@@ -26,11 +26,6 @@ const ofHost = (table: SQL, arg: InScope): SQL =>
 const paidIn = (arg: InScope): SQL =>
   sql`${ofHost(sql`payments`, arg)} and local_date between ${firstDay(arg)} and ${arg.month} || '-31'`
 
-/** A failed payment has no host. */
-const HOSTS_STATUSES = ['paid', 'refund_due', 'refunded', 'cash_received'] as const satisfies PaymentRow['status'][]
-
-type HostsStatus = (typeof HOSTS_STATUSES)[number]
-
 /**
  * A table of what `addUp` makes of the money in each status. Payments count on the day that they were made, and cash due
  * on the day that the stay starts.
@@ -42,12 +37,12 @@ const moneyIn = (arg: InScope, addUp: (money: SQL) => SQL): SQL => {
       and start_at between ${startOf(arg)} - interval '1 day' and ${endOf(arg)} + interval '1 day'
       and date_trunc('month', start_at at time zone time_zone) = ${startOf(arg)}) due`
   return sql`(
-    select wanted as status, sums.* from unnest(${`{${HOSTS_STATUSES}}`}::text[]) wanted, lateral (${addUp(paid)}) sums
+    select wanted as status, sums.* from unnest(${`{${RECEIVED_STATUSES}}`}::text[]) wanted, lateral (${addUp(paid)}) sums
     union all
     select 'cash_due', * from (${addUp(due)}) sums) money`
 }
 
-const sumOf = (...statuses: (HostsStatus | 'cash_due')[]): SQL =>
+const sumOf = (...statuses: (ReceivedStatus | 'cash_due')[]): SQL =>
   sql`coalesce(sum(amount) filter (where status in ${statuses}), 0)::bigint`
 
 const TAKINGS = selectList({
@@ -99,7 +94,8 @@ const { localDate, zoneName, method, status, amount, currency } = payments
 const exported = { localDate, zoneName, method, status, amount, currency }
 
 export type PaymentLine = Pick<PaymentRow, keyof typeof exported> & {
-  status: HostsStatus
+  /** A failed payment has no host. */
+  status: ReceivedStatus
   spotLabel: string | null
   plate: string | null
 }
@@ -111,5 +107,5 @@ export const readPayments = (tx: Transaction, scope: Scope): AsyncGenerator<Paym
     sql`
       select ${selectList(exported)}, spot_label as "spotLabel", plate
       from payments left join bookings on bookings.id = booking_id and bookings.host_id = payments.host_id and ${WITH_PAYMENTS}
-      where payments.status in ${HOSTS_STATUSES} and ${paidIn(scope)} order by payments.created_at`,
+      where payments.status in ${RECEIVED_STATUSES} and ${paidIn(scope)} order by payments.created_at`,
   )

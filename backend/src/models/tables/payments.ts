@@ -2,6 +2,11 @@ import type { PaymentMethod } from '@baylet/types'
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { instant, money } from './columns'
 
+/** Of money that has come in, whatever has become of it since. */
+export const RECEIVED_STATUSES = ['paid', 'refund_due', 'refunded', 'cash_received'] as const
+
+export type ReceivedStatus = (typeof RECEIVED_STATUSES)[number]
+
 /** Payments outlive bookings, zones and people, so they have no foreign keys. */
 export const payments = pgTable(
   'payments',
@@ -11,7 +16,7 @@ export const payments = pgTable(
     extensionId: uuid(),
     providerRef: text(),
     method: text().$type<PaymentMethod>().notNull(),
-    status: text().$type<'paid' | 'failed' | 'refund_due' | 'refunded' | 'cash_received'>().notNull(),
+    status: text().$type<ReceivedStatus | 'failed'>().notNull(),
     amount: money().notNull(),
     currency: text().notNull(),
     /** Null for money that was never the host's: a payment that failed, or came late, twice or in the wrong amount. */

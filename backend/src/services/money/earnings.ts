@@ -28,9 +28,6 @@ export const scopeOf = async ({ db, userId, query, now }: Call<'readEarnings'>):
   return { month, hostId: userId, zoneId: query.zoneId ?? null }
 }
 
-const byZone = <Row extends { zoneId: string }>(rows: Row[]): Map<string, Row[]> =>
-  new Map(rows.map((row) => [row.zoneId, [row]]))
-
 export const readEarnings: Handler<'readEarnings'> = async (call) => {
   const scope = await scopeOf(call)
   const { month } = scope
@@ -40,22 +37,18 @@ export const readEarnings: Handler<'readEarnings'> = async (call) => {
     Earnings.listByZone(call.db, scope),
     Earnings.listUse(call.db, scope),
   ])
-  const [takingsIn, useOf] = [byZone(current), byZone(use)]
-  // A deleted zone keeps the name on its payments.
-  const names = new Map([...current, ...use].map((row) => [row.zoneId, row.zoneName]))
+  // A deleted zone has no use, and keeps the name on its payments.
+  const zones = new Map(current.map((row) => [row.zoneId, { ...row, occupancy: occupancyOf([]) }]))
+  for (const row of use) {
+    const { zoneId, zoneName } = row
+    zones.set(zoneId, { ...(zones.get(zoneId) ?? takingsOf([])), zoneId, zoneName, occupancy: occupancyOf([row]) })
+  }
 
   return {
     currency: call.settings.CURRENCY,
     month,
     total: { ...takingsOf(current), occupancy: occupancyOf(use) },
-    zones: [...names]
-      .map(([zoneId, zoneName]) => ({
-        zoneId,
-        zoneName,
-        occupancy: occupancyOf(useOf.get(zoneId) ?? []),
-        ...takingsOf(takingsIn.get(zoneId) ?? []),
-      }))
-      .sort((a, b) => takenOf(b) - takenOf(a) || a.zoneName.localeCompare(b.zoneName)),
+    zones: [...zones.values()].sort((a, b) => takenOf(b) - takenOf(a) || a.zoneName.localeCompare(b.zoneName)),
     months: [...earlier, { month, ...takingsOf(current) }],
   }
 }
