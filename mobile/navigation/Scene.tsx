@@ -7,7 +7,7 @@ import { useAfterFrame } from '@/hooks/useAfterFrame'
 
 /** Surrounds every screen: a fault stays inside it, and a new language draws it afresh. */
 const Scene = ({ children }: { children: ReactNode }): ReactElement => (
-  <FocusContext value={useAfterFrame(useIsFocused())}>
+  <FocusContext value={useAfterFrame(useIsFocused(), false)}>
     <ErrorBoundary key={usePreferences().language}>{children}</ErrorBoundary>
   </FocusContext>
 )
