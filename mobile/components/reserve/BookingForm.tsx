@@ -1,19 +1,14 @@
-import { localDate } from '@baylet/rules'
 import type { Spot, SpotDetail } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactNode, useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { type ReactNode, useCallback, useState } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import Form from '@/components/form/Form'
-import Column from '@/components/layout/Column'
 import Footer from '@/components/layout/Footer'
 import Button from '@/components/ui/Button'
-import Card from '@/components/ui/Card'
-import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
-import VehiclePicker from '@/components/vehicle/VehiclePicker'
 import VehicleSheet from '@/components/vehicle/VehicleSheet'
 import { type OnPlaced, useReserve } from '@/hooks/booking/useReserve'
 import { useUsualVehicle } from '@/hooks/booking/useUsualVehicle'
@@ -27,13 +22,10 @@ import type { SeriesOutcome } from '@/services/PaymentService'
 import { type ItemOf, remember } from '@/services/queryClient'
 import * as StayService from '@/services/StayService'
 import type { Navigation } from '@/types/navigation'
-import type { Order, Repeat, Stay } from '@/types/stay'
+import type { Order } from '@/types/stay'
 import Alternatives from './Alternatives'
-import MethodPicker from './MethodPicker'
-import RepeatFields from './RepeatFields'
+import OrderFields from './OrderFields'
 import SeriesSheet from './SeriesSheet'
-import SpotCard from './SpotCard'
-import WhenCard from './WhenCard'
 
 interface BookingFormProps {
   spot: SpotDetail
@@ -47,16 +39,16 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   const now = useNow()
   const [outcome, setOutcome] = useState<SeriesOutcome>()
   const [addingVehicle, setAddingVehicle] = useState(false)
+  const addVehicle = useCallback(() => setAddingVehicle(true), [])
 
   const { control, formState } = useForm({ defaultValues })
   const stay = useField(control, 'stay')
-  const repeat = useField(control, 'repeat')
   const vehicle = useField(control, 'vehicleId')
-  const method = useField(control, 'paymentMethod')
+  const [repeat, paymentMethod] = useWatch({ control, name: ['repeat', 'paymentMethod'] })
   const vehicleId = useUsualVehicle(vehicles.data, vehicle.value)
   const range = StayService.toRange(stay.value, now)
 
-  const order = { stay: stay.value, repeat: repeat.value, vehicleId, paymentMethod: method.value }
+  const order = { stay: stay.value, repeat, vehicleId, paymentMethod }
   const { preview, count, total, busy, refusal, confirm } = useReserve(spot, order)
   const saved = useLeaveGuard(formState.isDirty, busy)
 
@@ -70,15 +62,6 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
     navigation.navigate('Booking', { id: result.id, open: result.walletDue > 0 ? 'payment' : undefined })
   }
 
-  // A repeated stay needs a time of day, so "Now" and repeating each end the other.
-  const changeStay = (value: Stay): void => {
-    stay.onChange(value)
-    repeat.onChange(value.startAt ? repeat.value : null)
-  }
-  const changeRepeat = (value: Repeat | null): void => {
-    repeat.onChange(value)
-    stay.onChange({ ...stay.value, startAt: stay.value.startAt ?? StayService.nextFullHour(now) })
-  }
   const switchSpot = (other: Spot): void => {
     remember('readSpot', { ...other, status: 'free', zone })
     navigation.setParams({ spotId: other.id })
@@ -91,32 +74,17 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   return (
     <>
       <Form>
-        <Column>
-          <SpotCard spot={spot} />
-          <WhenCard spot={spot} stay={stay.value} range={range} onChange={changeStay}>
-            <RepeatFields
-              value={repeat.value}
-              firstDate={localDate(range.start, zone.timeZone)}
-              timeZone={zone.timeZone}
-              preview={preview}
-              onChange={changeRepeat}
-            />
-          </WhenCard>
-          <Card style={styles.choices}>
-            <VehiclePicker
-              vehicles={vehicles}
-              value={vehicleId}
-              onChange={vehicle.onChange}
-              onAdd={() => setAddingVehicle(true)}
-            />
-          </Card>
-          <Card style={styles.choices}>
-            <MethodPicker {...method} />
-          </Card>
-          {zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
-        </Column>
+        <OrderFields
+          control={control}
+          spot={spot}
+          vehicles={vehicles}
+          vehicleId={vehicleId}
+          preview={preview}
+          now={now}
+          onAddVehicle={addVehicle}
+        />
         <Footer>
-          {refusal?.code === 'spot_unavailable' && !repeat.value && (
+          {refusal?.code === 'spot_unavailable' && !repeat && (
             <Alternatives
               spot={spot}
               stay={stay.value}
@@ -129,7 +97,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
             <Stack gap={0} aria-live="polite" style={styles.summary}>
               <Text kind="price">{t('reserve.total', { price: format.money(total, zone.currency) })}</Text>
               <Text kind="detail" ink="muted">
-                {repeat.value ? t('repeat.count', { count }) : ends.filter(Boolean).join('\n')}
+                {repeat ? t('repeat.count', { count }) : ends.filter(Boolean).join('\n')}
               </Text>
             </Stack>
             <Button
@@ -137,7 +105,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
               label={t('common.confirm')}
               busy={busy}
               disabled={count === 0 || !(vehicleId ?? vehicles.data)}
-              onPress={() => (vehicleId ? confirm(vehicleId, onPlaced) : setAddingVehicle(true))}
+              onPress={() => (vehicleId ? confirm(vehicleId, onPlaced) : addVehicle())}
             />
           </Row>
         </Footer>
@@ -152,9 +120,6 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   )
 }
 
-const styles = StyleSheet.create({
-  choices: { paddingVertical: 4, gap: 0 },
-  summary: { minWidth: '55%', maxWidth: '100%' },
-})
+const styles = StyleSheet.create({ summary: { minWidth: '55%', maxWidth: '100%' } })
 
 export default BookingForm
