@@ -1,5 +1,6 @@
+import type { OwnZone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import GuestInvite from '@/components/account/GuestInvite'
 import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
@@ -8,6 +9,8 @@ import IconButton from '@/components/ui/IconButton'
 import { useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
+
+const renderCard = ({ item }: { item: OwnZone }): ReactElement => <OwnZoneCard zone={item} />
 
 const ZonesScreen = (): ReactNode => {
   const navigation = useNavigation<Navigation>()
@@ -25,7 +28,7 @@ const ZonesScreen = (): ReactNode => {
     >
       <PagedList
         source={zones}
-        renderItem={({ item }) => <OwnZoneCard zone={item} />}
+        renderItem={renderCard}
         empty={{
           icon: 'add-location-alt',
           title: t('zones.none'),
