@@ -44,6 +44,12 @@ const find = async (query) => (await world.guest.call('findAddresses', { query }
 const labels = async (query) => (await find(query)).map((place) => place.label)
 
 describe('type-ahead', () => {
+  test('one letter finds the streets nearby, and a town wherever it is', async () => {
+    expect((await labels({ q: '22 m', lat: 50.9, lng: 6.9 }))[0]).toBe('Mühlenstraße 22, 50667 Köln')
+    expect(await labels({ q: '20 l' })).toContain('20 W Lake St, Chicago 60601')
+    expect(await labels({ q: 'k', lat: 33, lng: -99 })).toContain('Köln')
+  })
+
   test.each(
     Object.entries({
       '20 W Lake St, Chicago 60601': [

@@ -46,6 +46,9 @@ export const readingsOf = (terms: Term[]): Reading[] => {
   return [{ numberKey: null, terms }, ...withNumber].filter((reading) => reading.terms.length > 0)
 }
 
+export const isInitial = ({ terms: [term, ...others] }: Reading): boolean =>
+  others.length === 0 && term.unfinished && /^[a-z\d]$/.test(term.typed)
+
 // Words hold only letters and digits, so none can be taken for an operator.
 const tsquery = (readings: Reading[], choices: (term: Term) => string[]): string =>
   readings.map(({ terms }) => terms.map((term) => `(${choices(term).join('|')})`).join('&')).join('|')

@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm'
+import type { Database } from '../database'
 import { spherePoint } from '../sphere'
 import { type Placeholders, statement } from '../statement'
 import type { LabelStyle } from '../tables/addresses'
@@ -22,12 +23,14 @@ interface Wanted {
   loose: string
   /** The same without prefixes and corrections. */
   exact: string
+  /** All that is asked of a name is the first letter of one word. */
+  initial: boolean
   lat: number | null
   lng: number | null
   limit: number
 }
 
-// These two bound the work for a text, such as "s", that a large part of the table matches.
+// These two bound the work for a text, such as "st", that a large part of the table matches.
 const MAX_MATCHES = 600
 const MAX_NEIGHBOURS = 1000
 
@@ -35,10 +38,12 @@ const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL =>
   const located = sql`${arg.lat}::float8 is not null`
   const here = sql`(select ${spherePoint(sql`${arg.lat}::float8`, sql`${arg.lng}::float8`)} where ${located})`
   const columns = sql`${identity}, city, postcode, style, houses, lat, lng, words, point <-> ${here} as chord`
+  // The index lists every match before it gives the first, so an initial is looked for among the neighbours instead.
+  const sought = sql`case when ${arg.initial} then ${arg.exact}::tsquery else ${arg.loose}::tsquery end`
   const shown = sql`id, street, city, postcode, style, houses, lat, lng, chord`
   // The matches are listed in a subquery of their own, lest the limit tempt the planner to scan the table.
   return sql`(
-    with indexed as materialized (select ${columns} from ${table} where words @@ ${arg.loose}::tsquery),
+    with indexed as materialized (select ${columns} from ${table} where words @@ ${sought}),
     matches as (select * from indexed limit ${MAX_MATCHES})
     (select ${shown} from matches order by chord, houses desc limit ${arg.limit})
     union
@@ -46,15 +51,17 @@ const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL =>
       order by length(words), chord, houses desc limit ${arg.limit})
     union
     (select ${shown} from (select ${columns} from ${table} order by chord limit ${MAX_NEIGHBOURS}) neighbours
-      where ${located} and (select count(*) from matches) = ${MAX_MATCHES}
+      where (${arg.initial} or ${located} and (select count(*) from matches) = ${MAX_MATCHES})
         and words @@ ${arg.loose}::tsquery
       limit ${arg.limit}))`
 }
 
-/** The nearest or largest matches, and those with the least left untyped, in no order. */
-export const matching = statement<Wanted, Entry>(
-  (arg) => sql`
-    ${shortlist(sql`streets`, sql`id, name as street`, arg)}
-    union all
-    ${shortlist(sql`localities`, sql`null::uuid as id, '' as street`, arg)}`,
+const listStreets = statement<Wanted, Entry>((arg) => shortlist(sql`streets`, sql`id, name as street`, arg))
+const listLocalities = statement<Wanted, Entry>((arg) =>
+  shortlist(sql`localities`, sql`null::uuid as id, '' as street`, arg),
 )
+
+/** The nearest or largest matches, and those with the least left untyped, in no order. */
+export const matching = async (db: Database, wanted: Wanted): Promise<Entry[]> =>
+  // Towns are few enough to be found by their initial wherever they are.
+  (await Promise.all([listStreets(db, wanted), listLocalities(db, { ...wanted, initial: false })])).flat()
