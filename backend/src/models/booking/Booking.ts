@@ -126,10 +126,11 @@ const listHoldingIn = statement<Place & { times: string }, Clash>(
   (arg) => sql`
     select booking_id as "bookingId", spot_label as "spotLabel", display_name as "driverName",
       claims.start_at as "startAt", claims.end_at as "endAt"
-    from claims join bookings on bookings.id = booking_id join users on users.id = driver_id
+    from (select ${arg.times}::tstzmultirange as times) given,
+      claims join bookings on bookings.id = booking_id join users on users.id = driver_id
     where claims.zone_id = ${arg.zoneId} and claims.spot_id = coalesce(${arg.spotId}, claims.spot_id)
-      and claims.start_at < upper(${arg.times}::tstzmultirange) and claims.end_at > lower(${arg.times}::tstzmultirange)
-      and tstzrange(claims.start_at, claims.end_at) && ${arg.times}::tstzmultirange and booking_id is not null
+      and claims.start_at < upper(times) and claims.end_at > lower(times)
+      and tstzrange(claims.start_at, claims.end_at) && times and booking_id is not null
     order by claims.start_at`,
 )
 

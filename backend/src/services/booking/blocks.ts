@@ -37,8 +37,8 @@ const MAX_CLASHES_LISTED = 50
 type Draft = Omit<Block.BlockRow, 'claimedUntil'>
 type Place = Pick<Draft, 'zoneId' | 'spotId' | 'timeZone'>
 
+/** The bookings that are in a block's way, and the occurrences that they meet or leave free. */
 interface Survey {
-  /** The bookings that are in a block's way, and the occurrences that they meet or leave free. */
   clashes: Clash[]
   clashing: Occurrence[]
   free: Occurrence[]
