@@ -2,6 +2,7 @@ import { isClosedFor, isOpenAt } from '@baylet/rules'
 import { fields, type ListedSpot } from '@baylet/types'
 import * as z from 'zod'
 import type { Handler } from '../call'
+import { vacancyOf } from '../models/listing/Offer'
 import * as Search from '../models/listing/Search'
 import * as Zone from '../models/listing/Zone'
 import * as ZoneCard from '../models/listing/ZoneCard'
@@ -32,16 +33,16 @@ export const findZones: Handler<'findZones'> = async ({ db, query, now }) => {
 
   const page = toPage(rows, limit, ([id, _version, chord]) => [chord, id])
   const cards = await ZoneCard.readAll(db, page.items)
-  const items = page.items.map(([_id, _version, chord, totalSpots, freeSpots, lowestRate], at) => {
+  const items = page.items.map(([_id, _version, chord, takenIds, matching], at) => {
     const card = cards[at]
     if (!card) {
       return null
     }
     const closed = wish.stay ? isClosedFor(card, unit, wish.stay) : !isOpenAt(card, now)
     const distance = Math.round(metresOf(chord))
-    const free = closed && wish.stay ? 0 : freeSpots
+    const { total, free, lowestRate } = vacancyOf(matching ?? card.offer, takenIds, wish.byDay)
     const price = lowestRate === null ? null : lowestRate * wish.quantity
-    return `{${card.members},"distance":${distance},"closed":${closed},"totalSpots":${totalSpots},"freeSpots":${free},"lowestPrice":${price}}`
+    return `{${card.members},"distance":${distance},"closed":${closed},"totalSpots":${total},"freeSpots":${closed && wish.stay ? 0 : free},"lowestPrice":${price}}`
   })
   return `{"items":[${items.filter(Boolean).join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`
 }

@@ -1,3 +1,4 @@
+import { HOUR, toIso } from '@baylet/rules'
 import fc from 'fast-check'
 import { allPages, idsOf, setScene } from '../booking/scene'
 
@@ -55,4 +56,33 @@ test('a search shows every change made since the last one, by whoever made it', 
   expect(JSON.stringify(await search())).not.toContain('Gate')
   await scene.sql("update zones set hidden_by = 'operator' where id = $1", zone.id)
   expect(await search()).toEqual([])
+})
+
+test('counts and prices follow every change to the spots, by whoever made it', async () => {
+  const place = { lat: 55.95, lng: -3.19 }
+  const [near, far] = [await scene.addZone(place), await scene.addZone({ ...place, lat: 55.951 })]
+  const tallies = async (filter) =>
+    (await allPages(scene.guest, 'findZones', { query: { ...place, ...filter } })).map(
+      ({ freeSpots, totalSpots, lowestPrice }) => `${freeSpots} of ${totalSpots} from ${lowestPrice}`,
+    )
+  const NONE = '0 of 0 from null'
+  expect(await tallies()).toEqual([NONE, NONE])
+
+  const cheap = await scene.host.addSpot(near, { label: 'C1', pricePerHour: 100 })
+  const dear = await scene.host.addSpot(near, { label: 'C2', pricePerHour: 300, type: 'ev' })
+  expect(await tallies()).toEqual(['2 of 2 from 100', NONE])
+  expect(await tallies({ type: 'ev' })).toEqual(['1 of 1 from 300'])
+  await scene.host.call('editSpots', { body: { ids: [cheap.id], pricePerHour: 150 } })
+  expect(await tallies()).toEqual(['2 of 2 from 150', NONE])
+  await scene.driver.book(cheap, scene.clock())
+  expect(await tallies()).toEqual(['1 of 2 from 300', NONE])
+  await scene.host.call('editSpot', { id: dear.id, body: { zoneId: far.id } })
+  expect(await tallies()).toEqual(['0 of 1 from 150', '1 of 1 from 300'])
+  await scene.sql('update spots set active = false where id = $1', cheap.id)
+  expect(await tallies()).toEqual([NONE, '1 of 1 from 300'])
+  await scene.sql('update spots set price_per_day = 900 where id = $1', dear.id)
+  const day = { unit: 'day', from: toIso(scene.clock()), to: toIso(scene.clock() + HOUR) }
+  expect(await tallies(day)).toEqual([NONE, '1 of 1 from 900'])
+  await scene.host.call('removeSpot', { id: dear.id })
+  expect(await tallies()).toEqual([NONE, NONE])
 })

@@ -4,6 +4,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { spherePoint } from '../sphere'
 import { lookup, type Placeholders, selectList, statement } from '../statement'
 import { zones } from '../tables/listings'
+import { type Offer, offerOf } from './Offer'
 import { listByLabel, spotFields } from './Spot'
 import * as ZoneCard from './ZoneCard'
 
@@ -22,14 +23,16 @@ export interface Wanted extends When {
   maxRate: number | null
 }
 
-/** A claim on the whole zone has no spot, and its NULL keeps `not in` from being true of any spot. */
-const isFree = (zoneId: SQLWrapper, arg: Placeholders<When>): SQL => sql`(
-  spots.id not in (
-    select spot_id from claims
-    where claims.zone_id = ${zoneId} and start_at < greatest(${arg.to}::timestamptz, ${arg.parkedBy}::timestamptz)
-      and (start_at < ${arg.to} and end_at > ${arg.from} and (parts is null or parts && tstzrange(${arg.from}, ${arg.to}))
-        or parked and ${arg.parkedBy}::timestamptz is not null)
-  )) is true`
+/** The ids of a zone's spots that are not free. A claim on the whole zone has no spot, and gives a NULL. */
+const takenIn = (zoneId: SQLWrapper, arg: Placeholders<When>): SQL => sql`
+  select spot_id from claims
+  where claims.zone_id = ${zoneId} and start_at < greatest(${arg.to}::timestamptz, ${arg.parkedBy}::timestamptz)
+    and (start_at < ${arg.to} and end_at > ${arg.from} and (parts is null or parts && tstzrange(${arg.from}, ${arg.to}))
+      or parked and ${arg.parkedBy}::timestamptz is not null)`
+
+/** That NULL keeps `not in` from being true of any spot. */
+const isFree = (zoneId: SQLWrapper, arg: Placeholders<When>): SQL =>
+  sql`(spots.id not in (${takenIn(zoneId, arg)})) is true`
 
 const rate = (arg: Placeholders<Wanted>): SQL =>
   sql`(case when ${arg.byDay} then price_per_day else price_per_hour end)`
@@ -53,11 +56,11 @@ interface Around extends Wanted {
 
 type ZoneAround = [
   id: string,
-  version: number,
+  version: string,
   chord: number,
-  totalSpots: number,
-  freeSpots: number,
-  lowestRate: number | null,
+  takenIds: (string | null)[],
+  /** Null unless the search is filtered. */
+  matching: Offer | null,
 ]
 
 /** As one JSON value without keys, which is read in a fraction of the time of as many rows. */
@@ -65,21 +68,16 @@ export const zonesAround = statement<Around, { rows: ZoneAround[] }>((arg) => {
   const centre = sql`(select ${spherePoint(arg.lat, arg.lng)})`
   const chord = sql`(point <-> ${centre})`
   const nearest = sql`
-    select json_build_array(id, version, chord, total, free, lowest) from (
+    select json_build_array(
+      id, version, chord, array(${takenIn(sql`zones.id`, arg)}), case when ${arg.filtered} then ${offerOf(matches(arg))} end
+    ) from (
       select id, ${ZoneCard.VERSION}, ${chord} as chord from zones
       where point <@ cube_enlarge(${centre}, ${arg.maxChord}, 3) and ${chord} <= ${arg.maxChord}
         and (${chord}, id) > (${arg.afterChord}, ${arg.afterId})
         and hidden_by is null and covered >= ${arg.covered} and step_free >= ${arg.stepFree}
         and (not ${arg.filtered} or (select true from spots where zone_id = zones.id and ${matches(arg)} limit 1))
       order by chord fetch first (${arg.limit} + 1) rows with ties
-    ) zones, lateral (
-      select count(*) as total, count(*) filter (where free) as free,
-        coalesce(min(rate) filter (where free), min(rate)) as lowest
-      from (
-        select ${rate(arg)} as rate, ${isFree(sql`zones.id`, arg)} as free
-        from spots where zone_id = zones.id and ${matches(arg)} offset 0
-      ) matching
-    ) tally
+    ) zones
     order by chord, id limit ${arg.limit} + 1`
   return sql`select array_to_json(array(${nearest})) as rows`
 })

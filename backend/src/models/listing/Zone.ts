@@ -45,6 +45,14 @@ export const readOwner = lookup<{ id: string }, Ownership>((arg) => sql`${OWNERS
 
 export const lock = lookup<{ id: string }, Ownership>((arg) => sql`${OWNERSHIP} where id = ${arg.id} for no key update`)
 
+/** A change to what spots offer writes to their zones' rows, which come before them in the order of locks. */
+export const lockAround = statement<{ ownerId: string; spotIds: string[]; alsoId?: string }>(
+  (arg) => sql`
+    select from zones where owner_id = ${arg.ownerId}
+      and id = any(array(select distinct zone_id from spots where id = any(${arg.spotIds})) || ${arg.alsoId}::uuid)
+    order by id for no key update`,
+)
+
 export const lockAllOf = statement<{ ownerId: string }, { id: string }>(
   (arg) => sql`select id from zones where owner_id = ${arg.ownerId} order by id for no key update`,
 )

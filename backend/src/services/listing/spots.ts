@@ -65,17 +65,18 @@ export const addSpots: Handler<'addSpots'> = async (call) => {
   return onlyPage(await insertAll(call, shared, labels, 'firstLabel'))
 }
 
-/** Runs `work` with the caller's spot locked, after the zone that it may move to. */
+/** Runs `work` with the caller's spot locked, after its zone and the one that it may move to. */
 export const withOwnSpot = <Result>(
   { db, userId, params }: SignedIn & { params: { id: string } },
   work: (tx: Transaction, spot: Spot.SpotTerms) => Promise<Result>,
   targetZoneId?: string,
 ): Promise<Result> =>
   transaction(db, async (tx) => {
-    if (targetZoneId) {
-      await Zone.lock(tx, { id: targetZoneId })
-    }
-    const [, spot] = await Promise.all([Spot.lock(tx, { ids: [params.id] }), Spot.readTerms(tx, params)])
+    const [, , spot] = await Promise.all([
+      Zone.lockAround(tx, { ownerId: userId, spotIds: [params.id], alsoId: targetZoneId }),
+      Spot.lock(tx, { ids: [params.id] }),
+      Spot.readTerms(tx, params),
+    ])
     return work(tx, owned(spot, userId))
   })
 
@@ -107,6 +108,7 @@ export const editSpot: Handler<'editSpot'> = (call) =>
 
 export const editSpots: Handler<'editSpots'> = ({ db, userId, body: { ids, ...values }, now }) =>
   transaction(db, async (tx) => {
+    await Zone.lockAround(tx, { ownerId: userId, spotIds: ids })
     const own = (await Spot.lock(tx, { ids })).filter((spot) => spot.ownerId === userId)
     found(own.length === new Set(ids).size)
     return onlyPage(await Spot.update(tx, ids, { ...values, updatedAt: toIso(now) }))
