@@ -5,7 +5,7 @@ import { es } from 'date-fns/locale/es'
 import { fr } from 'date-fns/locale/fr'
 import type { Locale } from '../locale'
 import { memoize } from '../memoize'
-import { localDate, toWallTime } from './localTime'
+import { toWallTime } from './localTime'
 import { DAY, MINUTE, type Range } from './ranges'
 
 const US = { names: enUS, time: 'h:mm a', hour: 'h a', date: 'EEE, MMM d', dated: 'MMM d, y', month: 'MMMM y' }
@@ -47,7 +47,8 @@ export const formatTime = (time: number | string, style: TimeStyle, timeZone: st
 
 /** Names the date once if the range stays within it. */
 export const formatRange = ({ start, end }: Range, timeZone: string, locale: Locale): string => {
-  const endStyle = localDate(start, timeZone) === localDate(end, timeZone) ? 'time' : 'dateTime'
+  const dayOf = (time: number): number => Math.floor(toWallTime(time, timeZone) / DAY)
+  const endStyle = dayOf(start) === dayOf(end) ? 'time' : 'dateTime'
   return `${formatTime(start, 'dateTime', timeZone, locale)} – ${formatTime(end, endStyle, timeZone, locale)}`
 }
 

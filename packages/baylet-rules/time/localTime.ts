@@ -6,23 +6,22 @@ const DAYS_REMEMBERED = 1000
 
 const lookUpOffset = (time: number, timeZone: string): number => tzOffset(timeZone, new Date(time)) * MINUTE
 
-const offsetsByDay = memoize((_timeZone: string) => new Map<number, number>())
+const offsetsByDay = memoize((_timeZone: string) => new Map<number, number | null>())
 
-/** Intl is slow, so the offsets at the two ends of a UTC day are remembered. Only if they differ is it asked again. */
+/** Intl is slow, so a UTC day's offset is remembered. It is asked again only if the day's two ends differ. */
 export const offsetAt = (time: number, timeZone: string): number => {
   const known = offsetsByDay(timeZone)
-  if (known.size > DAYS_REMEMBERED) {
-    known.clear()
-  }
-  const atStartOf = (day: number): number => {
-    if (!known.has(day)) {
-      known.set(day, lookUpOffset(day * DAY, timeZone))
-    }
-    return known.get(day) as number
-  }
   const day = Math.floor(time / DAY)
-  const offset = atStartOf(day)
-  return offset === atStartOf(day + 1) ? offset : lookUpOffset(time, timeZone)
+  let offset = known.get(day)
+  if (offset === undefined) {
+    if (known.size > DAYS_REMEMBERED) {
+      known.clear()
+    }
+    const atStart = lookUpOffset(day * DAY, timeZone)
+    offset = atStart === lookUpOffset((day + 1) * DAY, timeZone) ? atStart : null
+    known.set(day, offset)
+  }
+  return offset ?? lookUpOffset(time, timeZone)
 }
 
 /** What the zone's clocks show, counted as if it were UTC. */

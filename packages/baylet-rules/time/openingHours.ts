@@ -1,4 +1,5 @@
 import type { Zone } from '@baylet/types'
+import { memoize } from '../memoize'
 import { fromWallTime, toWallTime } from './localTime'
 import { DAY, HOUR, MINUTE, overlaps, type Range } from './ranges'
 
@@ -7,7 +8,7 @@ export type OpeningHours = Pick<Zone, 'openTime' | 'closeTime' | 'timeZone'>
 export const isAlwaysOpen = ({ openTime, closeTime }: Omit<OpeningHours, 'timeZone'>): boolean =>
   openTime === closeTime || (openTime === '00:00' && closeTime === '23:59')
 
-const sinceMidnight = (clock: string): number => Number(clock.slice(0, 2)) * HOUR + Number(clock.slice(3)) * MINUTE
+const sinceMidnight = memoize((clock: string) => Number(clock.slice(0, 2)) * HOUR + Number(clock.slice(3)) * MINUTE)
 
 /** The openings that touch a range, uncut. A zone that is always open has one, without ends. */
 export const openWindows = (hours: OpeningHours, range: Range): Range[] => {
