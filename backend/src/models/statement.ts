@@ -6,6 +6,8 @@ import type { Db } from './database'
 
 export type Placeholders<Args> = Record<keyof Args, Placeholder>
 export type Statement<Args, Row> = (db: Db, args: Args) => Promise<Row[]>
+type Build<Args> = (arg: Placeholders<Args>) => SQL
+type Fields = Record<string, Column | SQL>
 
 const dialect = new PgDialect({ casing: 'snake_case' })
 const placeholders = new Proxy({}, { get: (_target, name: string) => sql.placeholder(name) })
@@ -15,9 +17,7 @@ let count = 0
  * SQL that is built once and prepared once per connection, in or out of a transaction. It is sent as soon as it is
  * called, and its rows come straight from the driver. For what is hot, or beyond Drizzle's query builder.
  */
-export const statement = <Args extends object, Row = never>(
-  build: (arg: Placeholders<Args>) => SQL,
-): Statement<Args, Row> => {
+export const statement = <Args extends object, Row = never>(build: Build<Args>): Statement<Args, Row> => {
   // Constants go into the text: as parameters they are hidden from the planner, and a list of them is built for each row.
   const { sql: text, params } = dialect.sqlToQuery(sql`${build(placeholders as Placeholders<Args>)}`.inlineParams())
   const names = (params as Placeholder[]).map(({ name }) => name as keyof Args)
@@ -29,13 +29,15 @@ export const statement = <Args extends object, Row = never>(
   }
 }
 
+type Lookup<Args, Row> = (db: Db, args: Args) => Promise<Row | undefined>
+
+const firstOf =
+  <Args, Row>(run: Statement<Args, Row>): Lookup<Args, Row> =>
+  async (db, args) =>
+    (await run(db, args))[0]
+
 /** A statement that gives at most one row. */
-export const lookup = <Args extends object, Row>(
-  build: (arg: Placeholders<Args>) => SQL,
-): ((db: Db, args: Args) => Promise<Row | undefined>) => {
-  const run = statement<Args, Row>(build)
-  return async (db, args) => (await run(db, args))[0]
-}
+export const lookup = <Args extends object, Row>(build: Build<Args>): Lookup<Args, Row> => firstOf(statement(build))
 
 const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value: Value) => SQL): SQL =>
   sql.join(
@@ -44,25 +46,25 @@ const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value
   )
 
 /** A select list whose rows have the keys of `fields`. */
-export const selectList = (fields: Record<string, Column | SQL>): SQL =>
+export const selectList = (fields: Fields): SQL =>
   listOf(fields, (key, field) => sql`${field} as ${sql.identifier(key)}`)
 
 const ISO_8601 = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
-/** A `lookup` of a wide row, which comes as one JSON value: the driver takes longer to set up a column than to read it. */
-export const wideLookup = <Args extends object, Row>(
-  fields: Record<string, Column | SQL>,
-  from: (arg: Placeholders<Args>) => SQL,
-): ((db: Db, args: Args) => Promise<Row | undefined>) => {
+/** For wide rows, which come as one JSON value each: the driver takes longer over a column than `JSON.parse` does. */
+export const wideStatement = <Args extends object, Row>(fields: Fields, from: Build<Args>): Statement<Args, Row> => {
   const list = listOf(fields, (key, field) => {
     const isInstant = field instanceof Column && field.getSQLType().startsWith('timestamp')
-    return sql`${isInstant ? sql`to_char(${field} at time zone 'UTC', ${ISO_8601})` : field} as ${sql.identifier(key)}`
+    return sql`${isInstant ? sql`to_char(${field} at time zone interval '0', ${ISO_8601})` : field} as ${sql.identifier(key)}`
   })
-  const run = lookup<Args, { whole: Row }>(
+  const run = statement<Args, { whole: Row }>(
     (arg) => sql`select to_json(found) as whole from (select ${list} from ${from(arg)}) found`,
   )
-  return async (db, args) => (await run(db, args))?.whole
+  return async (db, args) => (await run(db, args)).map(({ whole }) => whole)
 }
+
+export const wideLookup = <Args extends object, Row>(fields: Fields, from: Build<Args>): Lookup<Args, Row> =>
+  firstOf(wideStatement(fields, from))
 
 export const columnNames = (columns: Record<string, Column>): SQL =>
   listOf(columns, (key) => sql`${sql.identifier(toSnakeCase(key))}`)

@@ -13,7 +13,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Db } from '../database'
 import { LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
 import { searchText } from '../searchText'
-import { selectList, statement } from '../statement'
+import { selectList, statement, wideStatement } from '../statement'
 import { users } from '../tables/accounts'
 import { bookings, LIVE } from '../tables/bookings'
 
@@ -24,7 +24,9 @@ export const bookingFields: Record<string, PgColumn> = Object.fromEntries(
   bookingSchema.keyof().options.map((key) => [key, available[key]]),
 )
 
-export const SELECT = sql`select ${selectList(bookingFields)} from bookings join users on users.id = driver_id`
+const WITH_DRIVER = sql`bookings join users on users.id = driver_id`
+
+export const SELECT = sql`select ${selectList(bookingFields)} from ${WITH_DRIVER}`
 
 type View = BookingTab | HostFilter | 'all'
 
@@ -60,7 +62,7 @@ interface ListArgs {
 
 const listing = memoize(
   (side: 'driver' | 'host', tab: View, filter: View, zone: 'one' | 'any', search: 'text' | 'none') =>
-    statement<ListArgs, Booking>((arg) => {
+    wideStatement<ListArgs, Booking>(bookingFields, (arg) => {
       const inHistory = isLatestFirst(tab, filter)
       const [beyond, direction] = inHistory ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`]
       const order = sql`order by start_at ${direction}, bookings.id ${direction}`
@@ -72,8 +74,8 @@ const listing = memoize(
         ${order} limit ${arg.limit} + 1`
       // Sifting history for ids alone stays within the host's index, and `is true` keeps the planner from the zone's.
       return inHistory && (zone === 'one' || search === 'text')
-        ? sql`${SELECT} where bookings.id = any(array(select id from bookings ${page})) ${order}`
-        : sql`${SELECT} ${page}`
+        ? sql`${WITH_DRIVER} where bookings.id = any(array(select id from bookings ${page})) ${order}`
+        : sql`${WITH_DRIVER} ${page}`
     }),
 )
 

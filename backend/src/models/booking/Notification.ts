@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm'
 import * as z from 'zod'
 import type { Db, Transaction } from '../database'
 import { readCursor, toPage } from '../paging'
-import { columnNames, givenRows, givenValues, selectList, statement } from '../statement'
+import { columnNames, givenRows, givenValues, selectList, statement, wideStatement } from '../statement'
 import { bookings } from '../tables/bookings'
 import { notifications } from '../tables/notifications'
 import type { BookingRow } from './Booking'
@@ -71,24 +71,24 @@ export type NotificationFacts = typeof notifications.$inferSelect &
     room: RoomToExtend | null
   }
 
-const FACTS = selectList({
+const facts = {
   ...{ serial, id, read, ...written, ...about },
   driverName: sql`(select display_name from users where id = driver_id)`,
   room: sql`case when kind in ('end_reminder', 'extension_offer') and ${endAt} = bookings.end_at then ${roomToExtend} end`,
-})
+}
 
 const WITH_BOOKING = sql`notifications join bookings on bookings.id = booking_id`
 
-const UNREAD_COUNT = sql`(select count(*) from (
-  select from notifications where user_id = ${sql.placeholder('userId')} and not read limit 100) unread) as "unreadCount"`
+const unreadCount = sql`(select count(*) from (
+  select from notifications where user_id = ${sql.placeholder('userId')} and not read limit 100) unread)`
 
-const listBefore = statement<
+const listBefore = wideStatement<
   { userId: string; before: number; limit: number },
   NotificationFacts & { unreadCount: number }
 >(
+  { ...facts, unreadCount },
   (arg) => sql`
-    select ${FACTS}, ${UNREAD_COUNT} from ${WITH_BOOKING}
-    where user_id = ${arg.userId} and serial < ${arg.before} order by serial desc limit ${arg.limit} + 1`,
+    ${WITH_BOOKING} where user_id = ${arg.userId} and serial < ${arg.before} order by serial desc limit ${arg.limit} + 1`,
 )
 
 const cursorSchema = z.tuple([z.int()])
@@ -103,7 +103,9 @@ export const list = async (
   return { unreadCount: rows[0]?.unreadCount ?? 0, ...toPage(rows, limit, (row) => [row.serial]) }
 }
 
-export const countUnread = statement<{ userId: string }, { unreadCount: number }>(() => sql`select ${UNREAD_COUNT}`)
+export const countUnread = statement<{ userId: string }, { unreadCount: number }>(
+  () => sql`select ${selectList({ unreadCount })}`,
+)
 
 export const markRead = statement<{ userId: string; ids: string[] | null }>(
   (arg) => sql`
@@ -117,6 +119,6 @@ export const listForMail = statement<
   NotificationFacts & { email: string; language: Language; address: string | null }
 >(
   (arg) => sql`
-    select ${FACTS}, email, language, address from ${WITH_BOOKING} join users on users.id = user_id
+    select ${selectList(facts)}, email, language, address from ${WITH_BOOKING} join users on users.id = user_id
     where serial = any(${arg.serials}) and email_confirmed and mail_enabled order by start_at`,
 )
