@@ -2,6 +2,7 @@ import { pipeline, Readable } from 'node:stream'
 import { promisify } from 'node:util'
 import { createGunzip, gzip } from 'node:zlib'
 import { type RouteDefinition, successStatus } from '@baylet/types'
+import { Semaphore } from 'async-mutex'
 import type { Response } from 'express'
 import type { Visit } from '../call'
 
@@ -10,6 +11,8 @@ const WORTH_COMPRESSING = 14_000
 export const FASTEST = { level: 1 }
 
 const gzipAside = promisify(gzip)
+/** Each takes 256 kB outside the heap, and two keep up with the main thread. */
+const compressors = new Semaphore(2)
 
 const markGzipped = (response: Response): Response =>
   response.setHeader('content-encoding', 'gzip').vary('accept-encoding')
@@ -27,7 +30,7 @@ const sendText = async ({ request, response }: Visit, text: string): Promise<voi
     response.end(text)
     return
   }
-  const packed = await gzipAside(text, FASTEST)
+  const packed = await compressors.runExclusive(() => gzipAside(text, FASTEST))
   markGzipped(response).end(packed)
 }
 
