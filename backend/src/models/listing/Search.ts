@@ -86,18 +86,21 @@ export type SpotInZone = Spot & OpeningHours & { free: boolean }
 
 const { openTime, closeTime, timeZone } = zones
 
+/** In a join the planner, which expects few spots, would read the zone for each. */
 const inZone = (arg: Placeholders<Wanted & { zoneId: string }>): SQL => sql`
-  from spots join zones on zones.id = zone_id where zone_id = ${arg.zoneId} and hidden_by is null and ${matches(arg)}`
+  zone_id = ${arg.zoneId} and (select hidden_by is null from zones where id = ${arg.zoneId}) and ${matches(arg)}`
 
 export const spotsInZone = listByLabel<Wanted & { zoneId: string }, SpotInZone>(
   (arg) =>
-    sql`select ${selectList({ ...spotFields, openTime, closeTime, timeZone, free: isFree(arg.zoneId, arg) })} ${inZone(arg)}`,
+    sql`select ${selectList({ ...spotFields, openTime, closeTime, timeZone, free: isFree(arg.zoneId, arg) })}
+      from spots join zones on zones.id = zone_id where ${inZone(arg)}`,
 )
 
 /** Among equals the smallest, so that large bays stay for the cars that need them. */
 export const cheapestFree = lookup<Wanted & { zoneId: string; exceptId: string | null }, Spot>(
   (arg) => sql`
-    select ${selectList(spotFields)} ${inZone(arg)} and spots.id is distinct from ${arg.exceptId} and ${isFree(arg.zoneId, arg)}
+    select ${selectList(spotFields)} from spots
+    where ${inZone(arg)} and spots.id is distinct from ${arg.exceptId} and ${isFree(arg.zoneId, arg)}
     order by ${rate(arg)}, array_position(${arg.sizes}::text[], size), label_key limit 1`,
 )
 
