@@ -46,8 +46,9 @@ export const changeBooking = (
   call: BookingCall,
   decide: (tx: Transaction) => Promise<Change | null>,
 ): Promise<DetailReply> =>
-  transaction(call.db, async (tx) => {
+  transaction(call.db, async (tx, commit) => {
     const change = await decide(tx)
     await saveChanges(tx, change ? [change] : [], call.now)
-    return BookingDetail.readFor(tx, call.params.id, call.userId, call.now)
+    const [booking] = await Promise.all([BookingDetail.readFor(tx, call.params.id, call.userId, call.now), commit()])
+    return booking
   })

@@ -1,6 +1,7 @@
 import { HOUR, rateOf, subtractRanges, toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
+import * as Booking from '../../models/booking/Booking'
 import * as Claim from '../../models/booking/Claim'
 import * as Surroundings from '../../models/booking/Surroundings'
 import * as Search from '../../models/listing/Search'
@@ -17,16 +18,18 @@ export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
   changeBooking(call, async (tx) => {
     const { now } = call
     // Whoever goes through this driver's bookings by their spots must not lose one to a move.
-    await User.lock(tx, { id: call.userId })
-    await settleZone(tx, (await findOwnBooking(tx, call, 'driver')).zoneId, now)
-    const booking = await lockOwnBooking(tx, call, 'driver')
+    const [, keys] = await Promise.all([User.lock(tx, { id: call.userId }), findOwnBooking(tx, call, 'driver')])
+    await settleZone(tx, keys.zoneId, now)
+    const booking = found(await Booking.lock(tx, keys))
     requireEvent(booking, 'report_taken', now)
     if (booking.movedAt) {
       throw new Refusal('already_moved')
     }
 
-    const taken = found(await Spot.readTerms(tx, { id: booking.spotId }))
-    const [{ otherCarUntil }] = await Surroundings.list(tx, { ids: [booking.id] })
+    const [taken, [{ otherCarUntil }]] = await Promise.all([
+      Spot.readTerms(tx, { id: booking.spotId }).then(found),
+      Surroundings.list(tx, { ids: [booking.id] }),
+    ])
     // The driver's word alone earns neither a dearer spot nor a refund.
     const overdue = otherCarUntil !== null && Date.parse(otherCarUntil) <= now
     const rest = {
