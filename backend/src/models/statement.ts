@@ -49,6 +49,9 @@ const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value
 export const selectList = (fields: Fields): SQL =>
   listOf(fields, (key, field) => sql`${field} as ${sql.identifier(key)}`)
 
+/** The one row of a query, as a JSON value. */
+export const asJson = (query: SQL): SQL => sql`(select to_json(found) from (${query}) found)`
+
 const ISO_8601 = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 /** For wide rows, which come as one JSON value each: the driver takes longer over a column than `JSON.parse` does. */

@@ -9,7 +9,7 @@ import { Refusal } from '../refusal'
 
 const fingerprint = (value: unknown): string => hash('sha256', JSON.stringify(value), 'base64url')
 
-export interface Work {
+export interface Work<Reply = never> {
   /** What was made or changed. */
   resultIds: string[]
   /**
@@ -17,25 +17,29 @@ export interface Work {
    * may fail it, since nothing else would stop that commit.
    */
   writing?: Promise<unknown>
+  /** If it is known without reading the results. */
+  reply?: Reply
 }
 
 /**
- * Commits `work` unless a request with the same Idempotency-Key has succeeded. Either way the answer is `reply` of
- * its results as they are now, which is one statement.
+ * Commits `work` unless a request with the same Idempotency-Key has succeeded. Either way the answer is its results as
+ * they are now, which `read` gives in one statement.
  */
 export const atMostOnce = <Reply>(
   { db, request, userId, now, params, body }: SignedIn & { params: object; body: object },
-  work: (tx: Transaction) => Promise<Work>,
-  reply: (db: Db, resultIds: string[]) => Promise<Reply>,
+  work: (tx: Transaction) => Promise<Work<Reply>>,
+  read: (db: Db, resultIds: string[]) => Promise<Reply>,
 ): Promise<Reply> => {
   const given = request.headers['idempotency-key']
   const keyed = given && { userId, key: fingerprint([request.route.path, params, given]), bodyHash: fingerprint(body) }
 
   const attempt = async (tx: Transaction, commit: () => Promise<unknown>): Promise<Reply> => {
-    const [, { resultIds, writing }] = await Promise.all([User.lock(tx, { id: userId }), work(tx)])
+    const [, { resultIds, writing, reply }] = await Promise.all([User.lock(tx, { id: userId }), work(tx)])
     const storing = keyed && RequestKey.insert(tx, { resultIds, createdAt: toIso(now), ...keyed })
     // A write that fails takes the statements behind it along, and its error is the one to tell.
-    const [answer] = await Promise.all([reply(tx, resultIds), storing, writing, commit()]).finally(() => writing)
+    const [answer] = await Promise.all([reply ?? read(tx, resultIds), storing, writing, commit()]).finally(
+      () => writing,
+    )
     return answer
   }
 
@@ -48,6 +52,6 @@ export const atMostOnce = <Reply>(
     if (earlier.bodyHash !== keyed.bodyHash) {
       throw new Refusal('idempotency_mismatch')
     }
-    return reply(db, earlier.resultIds)
+    return read(db, earlier.resultIds)
   })
 }

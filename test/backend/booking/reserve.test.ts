@@ -32,6 +32,26 @@ describe('price', () => {
   })
 })
 
+describe('the reply is the booking as it is read afterwards', () => {
+  test.each(['cash', 'wallet'])('paid by %s, with notes, a make and a car still in the spot', async (paymentMethod) => {
+    await scene.editZone({ accessNotes: 'Gate 1234', noSignal: true })
+    const vehicle = await scene.driver.call('addVehicle', { body: { plate: 'NEW1', make: 'Fiat', colour: 'Red' } })
+    await scene.scan('checkIn', await scene.other.book(scene.spot, at('09:00'), { quantity: 1 }))
+    scene.jumpTo(at('10:05'))
+    const booking = await scene.book('10:05', { paymentMethod, vehicleId: vehicle.id })
+    expect(booking).toMatchObject({ vehicleMake: 'Fiat', previousCarPresent: paymentMethod === 'cash' })
+    expect(await scene.read(booking)).toStrictEqual(booking)
+  })
+
+  test('when booking it has ended the stay of the car before', async () => {
+    await scene.scan('checkIn', await scene.other.book(scene.spot, at('09:00'), { quantity: 1 }))
+    scene.jumpTo(at('10:31'))
+    const booking = await scene.book('10:31')
+    expect(booking.previousCarPresent).toBe(false)
+    expect(await scene.read(booking)).toStrictEqual(booking)
+  })
+})
+
 describe('limits', () => {
   test.each([
     ['hour', 24],

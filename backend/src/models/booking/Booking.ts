@@ -2,7 +2,7 @@ import { cashDueOf, deadlineOf, type Range, remindersAfter, toIso } from '@bayle
 import type { Clash } from '@baylet/types'
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm'
 import type { Transaction } from '../database'
-import { columnNames, givenRows, givenValues, lookup, selectList, statement } from '../statement'
+import { columnNames, givenRows, givenValues, lookup, type Placeholders, selectList, statement } from '../statement'
 import { bookings, LIVE } from '../tables/bookings'
 import { toPeriods } from '../tables/columns'
 
@@ -105,6 +105,13 @@ export const listDue = statement<{ now: string; holding: boolean; limit: number 
     order by due_at limit ${arg.limit}`,
 )
 
+export interface UnpaidScope {
+  driverId: string
+  now: string
+  startAt: string
+  endAt: string
+}
+
 export interface UnpaidTally {
   count: number
   /** Of those that touch the time asked about. */
@@ -112,13 +119,13 @@ export interface UnpaidTally {
 }
 
 /** Leaves out the holds that have run out, which on other spots may not have been settled yet. */
-export const tallyUnpaid = statement<{ driverId: string; now: string; startAt: string; endAt: string }, UnpaidTally>(
-  (arg) => sql`
+export const unpaidOf = (arg: Placeholders<UnpaidScope>): SQL => sql`
     select count(*), json_agg(json_build_object('startAt', start_at, 'endAt', end_at))
       filter (where start_at < ${arg.endAt} and end_at > ${arg.startAt}) as spans
     from bookings where driver_id = ${arg.driverId} and status in ${LIVE}
-      and (payment_status = 'cash_due' or payment_status = 'pending' and due_at > ${arg.now})`,
-)
+      and (payment_status = 'cash_due' or payment_status = 'pending' and due_at > ${arg.now})`
+
+export const tallyUnpaid = statement<UnpaidScope, UnpaidTally>(unpaidOf)
 
 type Place = { zoneId: string; spotId: string | null }
 

@@ -85,8 +85,10 @@ const WITH_ZONE = sql`spots join zones on zones.id = spots.zone_id`
 
 const ofZone = { zoneName, address, openTime, closeTime, timeZone, currency, listed }
 
+export const termFields = { id, zoneId, ownerId, label, type, size, pricePerHour, pricePerDay, ...ofZone }
+
 export const readTerms = wideLookup<{ id: string | null }, SpotTerms>(
-  { id, zoneId, ownerId, label, type, size, pricePerHour, pricePerDay, ...ofZone },
+  termFields,
   (arg) => sql`${WITH_ZONE} where spots.id = ${arg.id}`,
 )
 

@@ -1,13 +1,13 @@
 import { hullOf, priceOf, type Range, rateOf, spanOf, stayOf, stayRefusal, toIso } from '@baylet/rules'
-import type { Body } from '@baylet/types'
+import type { Body, BookingDetail as DetailReply } from '@baylet/types'
 import { v7 as timeOrderedId } from 'uuid'
 import type { Handler, SignedIn } from '../../call'
-import * as Vehicle from '../../models/account/Vehicle'
 import * as Booking from '../../models/booking/Booking'
 import * as BookingDetail from '../../models/booking/BookingDetail'
 import * as Notification from '../../models/booking/Notification'
+import * as OrderFacts from '../../models/booking/OrderFacts'
 import type { Transaction } from '../../models/database'
-import * as Spot from '../../models/listing/Spot'
+import type { SpotTerms } from '../../models/listing/Spot'
 import { found, Refusal } from '../../refusal'
 import { atMostOnce, type Work } from '../idempotency'
 import { NO_EXTENSION, toBoth } from './changes'
@@ -16,7 +16,7 @@ import { chargeStatus, checkUnpaid } from './unpaid'
 
 type Order = Body<'reserveSeries'>
 
-const checkTerms = ({ userId, now }: SignedIn, spot: Spot.SpotTerms, order: Order, stays: Range[]): void => {
+const checkTerms = ({ userId, now }: SignedIn, spot: SpotTerms, order: Order, stays: Range[]): void => {
   if (spot.ownerId === userId) {
     throw new Refusal('own_spot')
   }
@@ -56,20 +56,16 @@ export const placeOrder = async (
   call: SignedIn,
   order: Order,
   seriesId: string | null,
-): Promise<Work> => {
+): Promise<Work & { first: DetailReply }> => {
   const { userId, now } = call
   const { spotId, vehicleId, unit, quantity, paymentMethod } = order
   const stays = order.starts.map((start) => stayOf(Date.parse(start), unit, quantity))
 
-  const [, terms, vehicle, [unpaid]] = await Promise.all([
-    settleSpots(tx, [spotId], now),
-    Spot.readTerms(tx, { id: spotId }),
-    Vehicle.readOwn(tx, { id: vehicleId, userId }),
-    Booking.tallyUnpaid(tx, { driverId: userId, now: toIso(now), ...spanOf(hullOf(stays)) }),
-  ])
-  const spot = found(terms)
+  const scope = { spotId, vehicleId, driverId: userId, now: toIso(now), ...spanOf(hullOf(stays)) }
+  const [outdated, facts] = await Promise.all([settleSpots(tx, [spotId], now), OrderFacts.read(tx, scope)])
+  const { spot, plate, unpaid, setting } = found(outdated ? await OrderFacts.read(tx, scope) : facts)
   checkTerms(call, spot, order, stays)
-  if (!vehicle) {
+  if (!plate) {
     throw new Refusal('not_found', { field: 'vehicleId' })
   }
   const totalPrice = priceOf(spot, unit, quantity)
@@ -79,7 +75,7 @@ export const placeOrder = async (
   }
 
   const status = paymentStatus === 'pending' ? 'pending_payment' : 'confirmed'
-  const createdAt = toIso(now)
+  const createdAt = scope.now
   const bookings = stays.map((stay): Booking.BookingRow => ({
     // New ids land side by side in every index that has them, on pages that are in memory.
     id: timeOrderedId(),
@@ -101,7 +97,7 @@ export const placeOrder = async (
     zoneName: spot.zoneName,
     address: spot.address,
     spotLabel: spot.label,
-    plate: vehicle.plate,
+    plate,
     createdAt,
     remindedUntil: createdAt,
     ...spanOf(stay),
@@ -116,12 +112,24 @@ export const placeOrder = async (
       createdAt,
     ),
   ])
-  return { resultIds: bookings.map((booking) => booking.id), writing }
+  return {
+    resultIds: bookings.map((booking) => booking.id),
+    writing,
+    first: BookingDetail.ofNew(bookings[0], setting, now),
+  }
 }
 
 export const reserve: Handler<'reserve'> = (call) =>
   atMostOnce(
     call,
-    (tx) => placeOrder(tx, call, { starts: [call.body.startAt], ...call.body }, null),
+    async (tx) => {
+      const { resultIds, writing, first } = await placeOrder(
+        tx,
+        call,
+        { starts: [call.body.startAt], ...call.body },
+        null,
+      )
+      return { resultIds, writing, reply: first }
+    },
     (db, [id]) => BookingDetail.readFor(db, id, call.userId, call.now),
   )

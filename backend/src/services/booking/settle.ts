@@ -50,13 +50,17 @@ export const settle = async (tx: Transaction, bookings: { id: string }[], now: n
   }
 }
 
-/** Locks spots and does what is due on them. Every write starts here, so a deadline holds even if no job has run. */
-export const settleSpots = async (tx: Transaction, spotIds: (string | null)[], now: number): Promise<void> => {
+/**
+ * Locks spots and does what is due on them; true if anything was. Every write starts here, so a deadline holds even if
+ * no job has run.
+ */
+export const settleSpots = async (tx: Transaction, spotIds: (string | null)[], now: number): Promise<boolean> => {
   const [, due] = await Promise.all([
     Spot.lock(tx, { ids: spotIds }),
     Booking.listDueOnSpots(tx, { spotIds, now: toIso(now) }),
   ])
   await settle(tx, due, now)
+  return due.length > 0
 }
 
 export const settleZone = async (tx: Transaction, zoneId: string | null, now: number): Promise<void> => {
