@@ -10,7 +10,8 @@ import { formsOf, numberKeyOf, wordsOf } from './matching/words'
 import { describeSkipped, type ImportReport, type Tally } from './report'
 import { loadTimeZones, type TimeZones } from './timeZones'
 
-type Rows = Iterable<AddressRow> | AsyncIterable<AddressRow>
+/** A file's rows come several at a time, since awaiting each one costs as much as tidying it. */
+type Rows = Iterable<AddressRow> | AsyncIterable<AddressRow | AddressRow[]>
 
 const PATCHES_PER_DEGREE = 20
 
@@ -41,16 +42,16 @@ const streetOf = (row: CleanRow, timeZones: TimeZones): Import.Street => {
   }
 }
 
-const housesOf = async function* (rows: Rows, tally: Tally): AsyncGenerator<Import.StagedHouse> {
+const housesOf = async function* (rows: Rows, tally: Tally): AsyncGenerator<Import.StagedHouse[]> {
   const timeZones = await loadTimeZones()
   const streetIds = new LRUCache<string, string>({ max: 100_000 })
-  for await (const given of rows) {
+  const houseOf = (given: AddressRow): Import.StagedHouse | null => {
     tally.read++
     const row = given.fault ?? cleanRow(given)
     if (typeof row === 'string') {
       tally.skipped[row] ??= { count: 0, firstLine: given.line ?? tally.read }
       tally.skipped[row].count++
-      continue
+      return null
     }
     tally.usable++
     const { number, lat, lng } = row
@@ -62,7 +63,16 @@ const housesOf = async function* (rows: Rows, tally: Tally): AsyncGenerator<Impo
       streetId = street.id
       streetIds.set(spelling, streetId)
     }
-    yield { streetId, street, number, numberKey: numberKeyOf(number), lat, lng }
+    return { streetId, street, number, numberKey: numberKeyOf(number), lat, lng }
+  }
+  for await (const some of rows) {
+    yield [some]
+      .flat()
+      .map(houseOf)
+      .filter((house) => house !== null)
+  }
+  if (tally.usable === 0) {
+    throw new SetupError(['No row holds an address.', ...describeSkipped(tally)].join('\n'))
   }
 }
 
@@ -75,10 +85,7 @@ export const loadAddresses = async (
   const db = openDatabase(databaseUrl, { pipeline: false, max: 1 })
   return transaction(db, async (tx) => {
     const tally: Tally = { read: 0, usable: 0, skipped: {} }
-    await Import.stage(tx, housesOf(rows, tally))
-    if (tally.usable === 0) {
-      throw new SetupError(['No row holds an address.', ...describeSkipped(tally)].join('\n'))
-    }
-    return { ...tally, ...(await Import.merge(tx, replace)) }
+    const merged = await Import.merge(tx, housesOf(rows, tally), replace)
+    return { ...tally, ...merged }
   }).finally(() => db.$client.end())
 }

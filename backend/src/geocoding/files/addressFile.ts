@@ -39,7 +39,7 @@ export const readAddressFile = async function* (
   file: string,
   { encoding, ...names }: FileOptions,
   onRead: (bytes: number) => void = () => {},
-): AsyncGenerator<AddressRow> {
+): AsyncGenerator<AddressRow | AddressRow[]> {
   const chunks = textOf(file, encoding, onRead)
   try {
     const start: string = (await chunks.next()).value

@@ -15,6 +15,7 @@ interface Header {
 
 const DELIMITERS = [',', ';', '\t', '|']
 const MAX_ROWS_TO_HEADER = 20
+const BATCH = 500
 const OPTIONAL: AddressField[] = ['city', 'postcode']
 
 const DIALECT: Options = {
@@ -58,8 +59,9 @@ export const csvRows = async function* (
   start: string,
   text: AsyncIterable<string>,
   names: ColumnNames,
-): AsyncGenerator<AddressRow> {
+): AsyncGenerator<AddressRow[]> {
   const header = findHeader(start, names)
+  const rows: AddressRow[] = []
   let line = 0
   try {
     // An error of either stream reaches the loop through the parser.
@@ -71,9 +73,13 @@ export const csvRows = async function* (
     for await (const cells of records) {
       if (++line > header.line && cells.some((cell) => cell.trim())) {
         const shifted = cells.slice(header.cells.length).some((cell) => cell.trim())
-        yield shifted ? { line, fault: 'more cells than the header has' } : rowOf(cells, header.layout, line)
+        rows.push(shifted ? { line, fault: 'more cells than the header has' } : rowOf(cells, header.layout, line))
+      }
+      if (rows.length === BATCH) {
+        yield rows.splice(0)
       }
     }
+    yield rows
   } catch (error) {
     throw error instanceof CsvError ? new SetupError(`It is not valid CSV. ${error.message}.`) : error
   }

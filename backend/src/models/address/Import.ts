@@ -1,5 +1,6 @@
+import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
-import { sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import { from as copyFrom } from 'pg-copy-streams'
 import type { Transaction } from '../database'
 import type { LabelStyle } from '../tables/addresses'
@@ -22,58 +23,64 @@ export interface Street {
 /** At least one house of each street must carry the street itself. */
 export type StagedHouse = House & { streetId: string; street?: Street }
 
+type Batches = AsyncIterable<StagedHouse[]>
+
 export type Merged = { distinct: number; added: number; updated: number }
 
-const CHUNK_LENGTH = 65_536
+const PIECE_LENGTH = 2_000_000
 
 const escaped = (text: string): string => text.replace(/[\\\t\r\n]/g, '\\$&')
 
-const copyText = async function* (houses: AsyncIterable<StagedHouse>): AsyncGenerator<string> {
-  let chunk = ''
-  for await (const { streetId, numberKey, number, lat, lng, street } of houses) {
-    const json = street ? escaped(JSON.stringify(street)) : '\\N'
-    chunk += `${streetId}\t${escaped(numberKey)}\t${escaped(number)}\t${lat}\t${lng}\t${json}\n`
-    if (chunk.length > CHUNK_LENGTH) {
-      yield chunk
-      chunk = ''
+const copyLine = ({ streetId, numberKey, number, lat, lng, street }: StagedHouse): string =>
+  `${streetId}\t${numberKey}\t${escaped(number)}\t${lat}\t${lng}\t${street ? escaped(JSON.stringify(street)) : '\\N'}\n`
+
+const piecesOf = async function* (batches: Batches): AsyncGenerator<string> {
+  let piece = ''
+  for await (const houses of batches) {
+    piece += houses.map(copyLine).join('')
+    if (piece.length > PIECE_LENGTH) {
+      yield piece
+      piece = ''
     }
   }
-  yield chunk
+  yield piece
 }
 
-/** Copies the houses to a table that lasts as long as the transaction, whose connection must not be pipelined. */
-export const stage = async (tx: Transaction, houses: AsyncIterable<StagedHouse>): Promise<void> => {
+const firstOfEach = (houses: SQL): SQL => sql`
+  select distinct on (street_id, number_key) street_id, number_key, number, lat, lng
+  from ${houses} order by street_id, number_key, line`
+
+/** Adds the houses that are new, while the next ones are read, and counts them. All stay in `staged`. */
+const addHouses = async (tx: Transaction, houses: Batches): Promise<number> => {
   await tx.execute(sql`
-    create temporary table staged (
+    create temporary table piece (
       street_id uuid, number_key text, number text, lat float8, lng float8, street jsonb, line bigserial
-    ) on commit drop`)
-  await pipeline(
-    copyText(houses),
-    tx.$client.query(copyFrom('copy staged (street_id, number_key, number, lat, lng, street) from stdin')),
-  )
+    ) on commit drop;
+    create temporary table staged (like piece) on commit drop`)
+  let added = 0
+  for await (const piece of Readable.from(piecesOf(houses), { highWaterMark: 1 })) {
+    await pipeline(
+      [piece],
+      tx.$client.query(copyFrom('copy piece (street_id, number_key, number, lat, lng, street) from stdin')),
+    )
+    const { rowCount } = await tx.execute(sql`
+      insert into addresses (street_id, number_key, number, lat, lng) ${firstOfEach(sql`piece`)} on conflict do nothing`)
+    added += rowCount ?? 0
+    await tx.execute(sql`insert into staged table piece; truncate piece`)
+  }
+  return added
 }
 
-const mergeHouses = sql`
-  with given as (
-    select distinct on (street_id, number_key) street_id, number_key, number, lat, lng
-    from staged order by street_id, number_key, line
-  ),
+const updateHouses = (added: number): SQL => sql`
+  with given as (${firstOfEach(sql`staged`)}),
   updated as (
     update addresses old set number = given.number, lat = given.lat, lng = given.lng
     from given
-    where (old.street_id, old.number_key) = (given.street_id, given.number_key)
+    where (select count(*) from given) > ${added} and (old.street_id, old.number_key) = (given.street_id, given.number_key)
       and (old.number, old.lat, old.lng) <> (given.number, given.lat, given.lng)
     returning 1
-  ),
-  added as (
-    insert into addresses (street_id, number_key, number, lat, lng)
-    select * from given
-    where not exists (select from addresses where (street_id, number_key) = (given.street_id, given.number_key))
-    order by street_id, number_key
-    returning 1
   )
-  select (select count(*)::int from given) as distinct, (select count(*)::int from added) as added,
-    (select count(*)::int from updated) as updated`
+  select (select count(*)::int from given) as distinct, (select count(*)::int from updated) as updated`
 
 // A street is placed at its middle house: the mean of a bend would lie off the road.
 const mergeStreets = sql`
@@ -124,27 +131,28 @@ const addSpellings = sql`
   insert into spellings (stem, word)
   select stem, word
   from (
-    select distinct unnest(tsvector_to_array(words)) as word
+    select unnest(tsvector_to_array(words)) as word
     from streets where id in (select street_id from staged where street is not null)
+    except select word from spellings
   ) vocabulary, lateral (${stemsOf(sql`word`)}) stems
   where word ~ '^[^0-9]{3,}$'
-  order by stem, word
-  on conflict do nothing`
+  order by stem, word`
 
-/** Moves what was staged into the address tables. Imports that run together take turns here. */
-export const merge = async (tx: Transaction, replace: boolean): Promise<Merged> => {
+/** Puts the houses into the address tables. The connection must not be pipelined. Imports that run together take turns. */
+export const merge = async (tx: Transaction, houses: Batches, replace: boolean): Promise<Merged> => {
   await tx.execute(sql`
     select pg_advisory_xact_lock(hashtext('baylet addresses'));
     set local work_mem = '64MB';
-    analyze staged;
     delete from localities`)
   if (replace) {
     await tx.execute(sql`delete from addresses; delete from streets; delete from spellings`)
   }
-  const { rows } = await tx.execute<Merged>(mergeHouses)
+  const added = await addHouses(tx, houses)
+  await tx.execute(sql`analyze staged, addresses`)
+  const { rows } = await tx.execute<Omit<Merged, 'added'>>(updateHouses(added))
   for (const step of [mergeStreets, fillLocalities, addSpellings]) {
     await tx.execute(step)
   }
-  await tx.execute(sql`analyze addresses, streets, localities, spellings`)
-  return rows[0]
+  await tx.execute(sql`analyze streets, localities, spellings`)
+  return { added, ...rows[0] }
 }
