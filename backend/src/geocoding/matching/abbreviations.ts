@@ -76,6 +76,9 @@ const streetKinds = new Set(STREET_KINDS.flatMap((line) => line.split(' ')))
 
 export const isStreetKind = (word: string): boolean => streetKinds.has(word)
 
+export const startsStreetKind = (word: string): boolean =>
+  isStreetKind(word) || STREET_KINDS.some((line) => line.startsWith(word))
+
 /** The word, and all that it may be short for. */
 export const meaningsOf = (word: string): string[] => [
   word,

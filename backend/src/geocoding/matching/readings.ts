@@ -1,4 +1,4 @@
-import { meaningsOf } from './abbreviations'
+import { meaningsOf, startsStreetKind } from './abbreviations'
 import { numberKeyOf, wordsOf } from './words'
 
 export interface Term {
@@ -48,6 +48,9 @@ export const readingsOf = (terms: Term[]): Reading[] => {
 
 export const isInitial = ({ terms: [term, ...others] }: Reading): boolean =>
   others.length === 0 && term.unfinished && /^[a-z\d]$/.test(term.typed)
+
+export const isVague = ({ terms }: Reading): boolean =>
+  terms.every(({ typed, corrections }) => /^\D{1,3}$/.test(typed) || [typed, ...corrections].some(startsStreetKind))
 
 // Words hold only letters and digits, so none can be taken for an operator.
 const tsquery = (readings: Reading[], choices: (term: Term) => string[]): string =>

@@ -15,7 +15,8 @@ const SAME_STREET_METRES = 1500
 
 /**
  * For each street and number, the houses on either side of that number, its own included. `place` counts the pairs
- * from 0. Files often name the town for only a part of a street, so the rest of it is searched too.
+ * from 0. Files often name the town for only a part of a street, so the rest of it is searched too, if any
+ * street lacks its town.
  */
 export const around = statement<
   { streetIds: (string | null)[]; numberKeys: (string | null)[] },
@@ -28,7 +29,8 @@ export const around = statement<
         select wanted.id
         union all
         select rest.id from streets street join streets rest using (name_key)
-        where street.id = wanted.id and street.city <> '' and rest.city = ''
+        where (select min(name_key) from streets where city = '') is not null
+          and street.id = wanted.id and street.city <> '' and rest.city = ''
           and rest.lat between street.lat - 0.02 and street.lat + 0.02
           and rest.point <-> street.point < ${chordOf(SAME_STREET_METRES)}
       ) part,

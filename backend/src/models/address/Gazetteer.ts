@@ -25,6 +25,8 @@ interface Wanted {
   exact: string
   /** All that is asked of a name is the first letter of one word. */
   initial: boolean
+  /** No word tells one name from another yet, as in "Rue de l". */
+  vague: boolean
   lat: number | null
   lng: number | null
   limit: number
@@ -33,27 +35,33 @@ interface Wanted {
 // These two bound the work for a text, such as "st", that a large part of the table matches.
 const MAX_MATCHES = 600
 const MAX_NEIGHBOURS = 1000
+/** As many as a search shows by default. */
+const ENOUGH = 8
 
 const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL => {
   const located = sql`${arg.lat}::float8 is not null`
   const here = sql`(select ${spherePoint(sql`${arg.lat}::float8`, sql`${arg.lng}::float8`)} where ${located})`
   const columns = sql`${identity}, city, postcode, style, houses, lat, lng, words, point <-> ${here} as chord`
-  // The index lists every match before it gives the first, so an initial is looked for among the neighbours instead.
-  const sought = sql`case when ${arg.initial} then ${arg.exact}::tsquery else ${arg.loose}::tsquery end`
   const shown = sql`id, street, city, postcode, style, houses, lat, lng, chord`
+  // The index lists every match before it gives the first, so it is asked for no prefix that the neighbours can supply.
+  const suppliedNearby = sql`${arg.initial} or ${arg.vague} and ${located} and (select count(*) from nearby) >= ${ENOUGH}`
+  const sought = sql`(select case when ${suppliedNearby} then ${arg.exact}::tsquery else ${arg.loose}::tsquery end)`
+  const tooMany = sql`(select count(*) from matches) = ${MAX_MATCHES}`
+  // Any 600 of thousands are nowhere near.
+  const useful = sql`not ((${suppliedNearby}) and ${tooMany})`
   // The matches are listed in a subquery of their own, lest the limit tempt the planner to scan the table.
   return sql`(
-    with indexed as materialized (select ${columns} from ${table} where words @@ ${sought}),
+    with nearby as materialized (
+      select ${shown} from (select ${columns} from ${table} order by chord limit ${MAX_NEIGHBOURS}) neighbours
+      where words @@ ${arg.loose}::tsquery limit ${arg.limit}
+    ), indexed as materialized (select ${columns} from ${table} where words @@ ${sought}),
     matches as (select * from indexed limit ${MAX_MATCHES})
-    (select ${shown} from matches order by chord, houses desc limit ${arg.limit})
+    (select ${shown} from matches where ${useful} order by chord, houses desc limit ${arg.limit})
     union
-    (select ${shown} from matches where words @@ ${arg.exact}::tsquery
+    (select ${shown} from matches where ${useful} and words @@ ${arg.exact}::tsquery
       order by length(words), chord, houses desc limit ${arg.limit})
     union
-    (select ${shown} from (select ${columns} from ${table} order by chord limit ${MAX_NEIGHBOURS}) neighbours
-      where (${arg.initial} or ${located} and (select count(*) from matches) = ${MAX_MATCHES})
-        and words @@ ${arg.loose}::tsquery
-      limit ${arg.limit}))`
+    (select * from nearby where ${suppliedNearby} or ${located} and ${tooMany}))`
 }
 
 const listStreets = statement<Wanted, Entry>((arg) => shortlist(sql`streets`, sql`id, name as street`, arg))
@@ -64,4 +72,4 @@ const listLocalities = statement<Wanted, Entry>((arg) =>
 /** The nearest or largest matches, and those with the least left untyped, in no order. */
 export const matching = async (db: Database, wanted: Wanted): Promise<Entry[]> =>
   // Towns are few enough to be found by their initial wherever they are.
-  (await Promise.all([listStreets(db, wanted), listLocalities(db, { ...wanted, initial: false })])).flat()
+  (await Promise.all([listStreets(db, wanted), listLocalities(db, { ...wanted, initial: false, vague: false })])).flat()
