@@ -13,7 +13,8 @@ import { emptyOnArrival, wishOf } from '../services/listing/wanted'
 
 const nearbyCursor = z.tuple([z.number(), fields.id])
 
-export const findZones: Handler<'findZones'> = async ({ db, query, now }) => {
+export const findZones: Handler<'findZones'> = async (call) => {
+  const { db, query, now } = call
   const { lat, lng, radius, limit, unit, covered = false, stepFree = false } = query
   const wish = wishOf(query, now)
   const [afterChord, afterId] = readCursor(query.cursor, nearbyCursor, [-1, LOWEST_ID])
@@ -33,18 +34,19 @@ export const findZones: Handler<'findZones'> = async ({ db, query, now }) => {
 
   const page = toPage(rows, limit, ([id, _version, chord]) => [chord, id])
   const cards = await ZoneCard.readAll(db, page.items)
+  if (!cards) {
+    // The claims are of a moment ago, and may not cover the spots that a zone has now.
+    return findZones(call)
+  }
   const items = page.items.map(([_id, _version, chord, takenIds, matching], at) => {
     const card = cards[at]
-    if (!card) {
-      return null
-    }
     const closed = wish.stay ? isClosedFor(card, unit, wish.stay) : !isOpenAt(card, now)
     const distance = Math.round(metresOf(chord))
     const { total, free, lowestRate } = vacancyOf(matching ?? card.offer, takenIds, wish.byDay)
     const price = lowestRate === null ? null : lowestRate * wish.quantity
     return `{${card.members},"distance":${distance},"closed":${closed},"totalSpots":${total},"freeSpots":${closed && wish.stay ? 0 : free},"lowestPrice":${price}}`
   })
-  return `{"items":[${items.filter(Boolean).join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`
 }
 
 export const listZoneSpots: Handler<'listZoneSpots'> = async ({ db, params, query, now }) => {

@@ -31,8 +31,8 @@ const listByIds = statement<{ ids: string[] }, Zone & Pick<ZoneCard, 'version' |
     select ${selectList({ ...zoneFields, offer: offerOf(sql`active`) })}, ${VERSION} from zones where id = any(${arg.ids})`,
 )
 
-/** A card for each zone, from memory if that version has been read before. Undefined for a zone that has just gone. */
-export const readAll = async (db: Database, wanted: Versioned[]): Promise<(ZoneCard | undefined)[]> => {
+/** A card for each zone, from memory if that version has been read before. Null if any has just changed or gone. */
+export const readAll = async (db: Database, wanted: Versioned[]): Promise<ZoneCard[] | null> => {
   const found = wanted.map(([id, version]) => {
     const card = cards.get(id)
     return card?.version === version ? card : undefined
@@ -44,5 +44,5 @@ export const readAll = async (db: Database, wanted: Versioned[]): Promise<(ZoneC
     cards.set(id, card)
     found[wanted.findIndex(([each]) => each === id)] = card
   }
-  return found
+  return wanted.every(([_id, version], at) => found[at]?.version === version) ? (found as ZoneCard[]) : null
 }
