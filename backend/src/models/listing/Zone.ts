@@ -59,6 +59,7 @@ export const lockAllOf = statement<{ ownerId: string }, { id: string }>(
 
 /** Leaves alone the zones that the operator hid for their own sake. */
 export const setSuspended = async (tx: Transaction, ownerId: string, suspended: boolean): Promise<void> => {
+  await lockAllOf(tx, { ownerId })
   await tx
     .update(zones)
     .set({ hiddenBy: suspended ? 'suspension' : null })

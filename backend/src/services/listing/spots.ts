@@ -86,7 +86,7 @@ export const editSpot: Handler<'editSpot'> = (call) =>
     async (tx, { id, zoneId, label }) => {
       const { body, now } = call
       if (body.zoneId && body.zoneId !== zoneId) {
-        const { timeZone } = owned(await Zone.lock(tx, { id: body.zoneId }), call.userId)
+        const { timeZone } = owned(await Zone.readOwner(tx, { id: body.zoneId }), call.userId)
         if ((await liveOnSpots(tx, [id], now)).length > 0) {
           throw new Refusal('cannot_move_booked', { field: 'zoneId' })
         }
