@@ -10,7 +10,7 @@ import { formsOf, numberKeyOf, wordsOf } from './matching/words'
 import { describeSkipped, type ImportReport, type Tally } from './report'
 import { loadTimeZones, type TimeZones } from './timeZones'
 
-/** A file's rows come several at a time, since awaiting each one costs as much as tidying it. */
+/** A CSV file's rows come several at a time, since awaiting each one costs as much as tidying it. */
 type Rows = Iterable<AddressRow> | AsyncIterable<AddressRow | AddressRow[]>
 
 const PATCHES_PER_DEGREE = 20

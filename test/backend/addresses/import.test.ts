@@ -103,6 +103,16 @@ test('a rerun adds nothing, and moves an address whose position was corrected', 
   expect(await stored()).toBe(1)
 })
 
+test('in a file that is stored piece by piece the first row wins, and a late fault undoes it all', async () => {
+  const rows = Array.from({ length: 45_000 }, (_row, at) => `-87.6,41.8,${at + 1},Long Rd,,,`)
+  const file = [HEADER, ROW, ...rows, ROW.replace('45.44', '45.46')].join('\n')
+  await expect(importFile(`${file}\n"unclosed`)).rejects.toThrow('not valid CSV')
+  expect(await stored()).toBe(0)
+  expect(await importFile(file, {}, { replace: true })).toMatchObject({ read: 45_002, added: 45_001, updated: 0 })
+  expect(await stored()).toBe(45_001)
+  expect(await find('4 bis choeur')).toEqual([PLACE])
+})
+
 test('two imports at once store each address once', async () => {
   const rows = [{ number: 1, street: 'Elm St', lat: 41.8, lng: -87.6 }]
   const reports = await Promise.all([loadAddresses(DATABASE_URL, rows), loadAddresses(DATABASE_URL, rows)])

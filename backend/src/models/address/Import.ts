@@ -51,7 +51,7 @@ const firstOfEach = (houses: SQL): SQL => sql`
   from ${houses} order by street_id, number_key, line`
 
 /** Adds the houses that are new, while the next ones are read, and counts them. All stay in `staged`. */
-const addHouses = async (tx: Transaction, houses: Batches): Promise<number> => {
+const addHouses = async (tx: Transaction, houses: Batches, replace: boolean): Promise<number> => {
   await tx.execute(sql`
     create temporary table piece (
       street_id uuid, number_key text, number text, lat float8, lng float8, street jsonb, line bigserial
@@ -59,6 +59,10 @@ const addHouses = async (tx: Transaction, houses: Batches): Promise<number> => {
     create temporary table staged (like piece) on commit drop`)
   let added = 0
   for await (const piece of Readable.from(piecesOf(houses), { highWaterMark: 1 })) {
+    // Only now, so that a file that cannot be read is refused at once.
+    if (replace && added === 0) {
+      await tx.execute(sql`delete from addresses; delete from streets; delete from spellings`)
+    }
     await pipeline(
       [piece],
       tx.$client.query(copyFrom('copy piece (street_id, number_key, number, lat, lng, street) from stdin')),
@@ -144,10 +148,7 @@ export const merge = async (tx: Transaction, houses: Batches, replace: boolean):
     select pg_advisory_xact_lock(hashtext('baylet addresses'));
     set local work_mem = '64MB';
     delete from localities`)
-  if (replace) {
-    await tx.execute(sql`delete from addresses; delete from streets; delete from spellings`)
-  }
-  const added = await addHouses(tx, houses)
+  const added = await addHouses(tx, houses, replace)
   await tx.execute(sql`analyze staged, addresses`)
   const { rows } = await tx.execute<Omit<Merged, 'added'>>(updateHouses(added))
   for (const step of [mergeStreets, fillLocalities, addSpellings]) {
