@@ -153,7 +153,12 @@ test.each([
 })
 
 describe('behind more avenues than a search takes for neighbours', () => {
-  const streets = [...Array.from({ length: 1100 }, (_row, at) => `Avenue Alder${at}`), 'Avenue A', 'Avenue Zephyr']
+  const streets = [
+    ...Array.from({ length: 1100 }, (_row, at) => `Avenue Alder${at}`),
+    'Avenue A',
+    'K Avenue',
+    'Avenue Zephyr',
+  ]
   const rows = streets.map((street, at) => ({ number: 4, street, city: 'Gridtown', lat: -30 + at / 1e5, lng: 140 }))
   beforeAll(() => loadAddresses(world.runtime.settings.DATABASE_URL, rows))
 
@@ -163,6 +168,7 @@ describe('behind more avenues than a search takes for neighbours', () => {
     ['4 avenue al', 'Avenue Alder0'],
     ['4 avenue a', 'Avenue A'],
     ['4 avenue z', 'Avenue Zephyr'],
+    ['4 k avenue', 'K Avenue'],
     ['4 ze', 'Avenue Zephyr'],
   ])('"%s" finds %s', async (q, street) => {
     expect((await labels({ q, lat: -30, lng: 140 }))[0]).toBe(`4 ${street}, Gridtown`)

@@ -1,4 +1,4 @@
-import { meaningsOf, startsStreetKind } from './abbreviations'
+import { isStreetKind, meaningsOf, startsStreetKind } from './abbreviations'
 import { numberKeyOf, wordsOf } from './words'
 
 export interface Term {
@@ -49,14 +49,25 @@ export const readingsOf = (terms: Term[]): Reading[] => {
 export const isInitial = ({ terms: [term, ...others] }: Reading): boolean =>
   others.length === 0 && term.unfinished && /^[a-z\d]$/.test(term.typed)
 
-export const isVague = ({ terms }: Reading): boolean =>
-  terms.every(({ typed, corrections }) => /^\D{1,3}$/.test(typed) || [typed, ...corrections].some(startsStreetKind))
+const tellsLittle = ({ typed, corrections, unfinished }: Term): boolean =>
+  /^\D{1,3}$/.test(typed) ||
+  (corrections.length > 0 ? corrections : [typed]).every(unfinished ? startsStreetKind : isStreetKind)
+
+export const isVague = ({ terms }: Reading): boolean => terms.every(tellsLittle)
 
 // Words hold only letters and digits, so none can be taken for an operator.
 const tsquery = (readings: Reading[], choices: (term: Term) => string[]): string =>
   readings.map(({ terms }) => terms.map((term) => `(${choices(term).join('|')})`).join('&')).join('|')
 
-export const exactQuery = (readings: Reading[]): string => tsquery(readings, (term) => term.meanings)
+/** "100 K St" may be house 100 K on any street, but those would crowd K Street out. */
+const namesNoStreet = (reading: Reading): boolean =>
+  reading.numberKey !== null && reading.terms.every(({ typed }) => isStreetKind(typed))
+
+export const exactQuery = (readings: Reading[]): string =>
+  tsquery(
+    readings.filter((reading) => !namesNoStreet(reading)),
+    (term) => term.meanings,
+  )
 
 const asksMoreThan = (reading: Reading, other: Reading): boolean =>
   reading !== other && other.terms.every((term) => reading.terms.includes(term))

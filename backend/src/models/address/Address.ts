@@ -16,7 +16,7 @@ const SAME_STREET_METRES = 1500
 /**
  * For each street and number, the houses on either side of that number, its own included. `place` counts the pairs
  * from 0. Files often name the town for only a part of a street, so the rest of it is searched too, if any
- * street lacks its town.
+ * street lacks its town; `min` asks the index that, where `exists` might scan the table.
  */
 export const around = statement<
   { streetIds: (string | null)[]; numberKeys: (string | null)[] },

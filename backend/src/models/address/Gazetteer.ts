@@ -44,7 +44,7 @@ const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL =>
   const columns = sql`${identity}, city, postcode, style, houses, lat, lng, words, point <-> ${here} as chord`
   const shown = sql`id, street, city, postcode, style, houses, lat, lng, chord`
   // The index lists every match before it gives the first, so it is asked for no prefix that the neighbours can supply.
-  const suppliedNearby = sql`${arg.initial} or ${arg.vague} and ${located} and (select count(*) from nearby) >= ${ENOUGH}`
+  const suppliedNearby = sql`${arg.initial} or ${arg.vague} and (select count(*) from nearby) >= ${ENOUGH}`
   const sought = sql`(select case when ${suppliedNearby} then ${arg.exact}::tsquery else ${arg.loose}::tsquery end)`
   const tooMany = sql`(select count(*) from matches) = ${MAX_MATCHES}`
   // Any 600 of thousands are nowhere near.
