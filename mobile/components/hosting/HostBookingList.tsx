@@ -1,5 +1,5 @@
-import { HOST_FILTERS } from '@baylet/types'
-import type { ReactNode } from 'react'
+import { type Booking, HOST_FILTERS } from '@baylet/types'
+import { type ReactNode, useCallback } from 'react'
 import { ScrollView } from 'react-native'
 import BookingCard from '@/components/booking/BookingCard'
 import ChipChoice from '@/components/choice/ChipChoice'
@@ -12,6 +12,10 @@ import { t } from '@/lang/i18n'
 
 const HostBookingList = ({ bookings, narrowed, text, filter, setText, setFilter }: HostBookings): ReactNode => {
   const now = useNow()
+  const renderRow = useCallback(
+    ({ item }: { item: Booking }) => <BookingCard forHost booking={item} now={now} />,
+    [now],
+  )
   const filters = [undefined, ...HOST_FILTERS].map((value) => ({ value, label: t(`hostFilter.${value ?? 'all'}`) }))
 
   const showAll = (): void => {
@@ -29,7 +33,7 @@ const HostBookingList = ({ bookings, narrowed, text, filter, setText, setFilter 
       </Toolbar>
       <PagedList
         source={bookings}
-        renderItem={({ item }) => <BookingCard forHost booking={item} now={now} />}
+        renderItem={renderRow}
         empty={
           narrowed
             ? {

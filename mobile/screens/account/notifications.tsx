@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react'
+import type { Notification } from '@baylet/types'
+import { type ReactNode, useCallback } from 'react'
 import NotificationRow from '@/components/inbox/NotificationRow'
 import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
@@ -14,6 +15,10 @@ const NotificationsScreen = (): ReactNode => {
   const notifications = useInbox({ limit: 50 })
   const readAll = useAction(() => call('readNotifications', { body: {} }))
   const unread = Boolean(notifications.firstPage?.unreadCount)
+  const renderRow = useCallback(
+    ({ item }: { item: Notification }) => <NotificationRow notification={item} now={now} />,
+    [now],
+  )
   return (
     <Screen
       title={t('inbox.title')}
@@ -33,7 +38,7 @@ const NotificationsScreen = (): ReactNode => {
     >
       <PagedList
         source={notifications}
-        renderItem={({ item }) => <NotificationRow notification={item} now={now} />}
+        renderItem={renderRow}
         empty={{ icon: 'notifications-none', title: t('inbox.none'), body: t('inbox.noneBody') }}
       />
     </Screen>

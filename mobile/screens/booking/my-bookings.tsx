@@ -1,5 +1,5 @@
-import { BOOKING_TABS } from '@baylet/types'
-import { type ReactNode, useState } from 'react'
+import { type Booking, BOOKING_TABS } from '@baylet/types'
+import { type ReactNode, useCallback, useState } from 'react'
 import BookingCard from '@/components/booking/BookingCard'
 import Segments from '@/components/choice/Segments'
 import PagedList from '@/components/layout/PagedList'
@@ -15,6 +15,7 @@ const MyBookingsScreen = ({ navigation, route }: ScreenProps<'MyBookings'>): Rea
   const active = useBookingTab('active').data
   const [tab, setTab] = useState(route.params?.tab ?? (active?.length ? 'active' : 'upcoming'))
   const bookings = useBookingTab(tab)
+  const renderRow = useCallback(({ item }: { item: Booking }) => <BookingCard booking={item} now={now} />, [now])
   return (
     <Screen title={t('bookings.title')} updatedAt={bookings.updatedAt}>
       <Toolbar>
@@ -29,7 +30,7 @@ const MyBookingsScreen = ({ navigation, route }: ScreenProps<'MyBookings'>): Rea
       <PagedList
         key={tab}
         source={bookings}
-        renderItem={({ item }) => <BookingCard booking={item} now={now} />}
+        renderItem={renderRow}
         empty={{
           icon: 'event-note',
           title: t('bookings.none'),
