@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { type StyleProp, StyleSheet, TextInput, type TextInputProps, type ViewStyle } from 'react-native'
 import Icon from '@/components/ui/Icon'
 import IconButton from '@/components/ui/IconButton'
@@ -7,7 +7,7 @@ import { FONTS, RADII } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import { t } from '@/lang/i18n'
 
-interface SearchBoxProps extends Pick<TextInputProps, 'onFocus' | 'onSubmitEditing' | 'maxLength'> {
+interface SearchBoxProps extends Pick<TextInputProps, 'onSubmitEditing' | 'maxLength'> {
   label: string
   value: string
   style?: StyleProp<ViewStyle>
@@ -15,9 +15,11 @@ interface SearchBoxProps extends Pick<TextInputProps, 'onFocus' | 'onSubmitEditi
 }
 
 const SearchBox = ({ label, value, style, onChange, ...input }: SearchBoxProps): ReactNode => {
-  const { card, border, text, muted } = usePalette()
+  const { card, border, accent, text, muted } = usePalette()
+  const [focused, setFocused] = useState(false)
+  const edge = focused ? { borderColor: accent, boxShadow: `0 0 0 1px ${accent}` } : { borderColor: border }
   return (
-    <Row gap={2} style={[styles.box, { backgroundColor: card, borderColor: border }, style]}>
+    <Row gap={2} style={[styles.box, { backgroundColor: card }, style, edge]}>
       <Icon name="search" size={22} />
       <TextInput
         aria-label={label}
@@ -25,6 +27,8 @@ const SearchBox = ({ label, value, style, onChange, ...input }: SearchBoxProps):
         placeholderTextColor={muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={2}
@@ -38,12 +42,14 @@ const SearchBox = ({ label, value, style, onChange, ...input }: SearchBoxProps):
 
 const styles = StyleSheet.create({
   box: { paddingLeft: 12, borderWidth: 1, borderRadius: RADII.control },
+  // The box shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 46,
     paddingHorizontal: 6,
-    borderRadius: RADII.control,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: FONTS.regular,
     fontSize: 16,
   },
