@@ -66,10 +66,13 @@ const housesOf = async function* (rows: Rows, tally: Tally): AsyncGenerator<Impo
     return { streetId, street, number, numberKey: numberKeyOf(number), lat, lng }
   }
   for await (const some of rows) {
-    yield [some]
+    const houses = [some]
       .flat()
       .map(houseOf)
       .filter((house) => house !== null)
+    if (houses.length > 0) {
+      yield houses
+    }
   }
   if (tally.usable === 0) {
     throw new SetupError(['No row holds an address.', ...describeSkipped(tally)].join('\n'))

@@ -15,7 +15,7 @@ interface Header {
 
 const DELIMITERS = [',', ';', '\t', '|']
 const MAX_ROWS_TO_HEADER = 20
-const BATCH = 500
+const BATCH = 50
 const OPTIONAL: AddressField[] = ['city', 'postcode']
 
 const DIALECT: Options = {

@@ -27,20 +27,23 @@ type Batches = AsyncIterable<StagedHouse[]>
 
 export type Merged = { distinct: number; added: number; updated: number }
 
-const PIECE_LENGTH = 2_000_000
+const HOUSES_PER_PIECE = 20_000
 
 const escaped = (text: string): string => text.replace(/[\\\t\r\n]/g, '\\$&')
 
 const copyLine = ({ streetId, numberKey, number, lat, lng, street }: StagedHouse): string =>
   `${streetId}\t${numberKey}\t${escaped(number)}\t${lat}\t${lng}\t${street ? escaped(JSON.stringify(street)) : '\\N'}\n`
 
-const piecesOf = async function* (batches: Batches): AsyncGenerator<string> {
-  let piece = ''
+/** As bytes, since text that waits for its turn would pile up in V8's old heap. */
+const piecesOf = async function* (batches: Batches): AsyncGenerator<Buffer[]> {
+  const piece: Buffer[] = []
+  let count = 0
   for await (const houses of batches) {
-    piece += houses.map(copyLine).join('')
-    if (piece.length > PIECE_LENGTH) {
-      yield piece
-      piece = ''
+    piece.push(Buffer.from(houses.map(copyLine).join('')))
+    count += houses.length
+    if (count >= HOUSES_PER_PIECE) {
+      yield piece.splice(0)
+      count = 0
     }
   }
   yield piece
@@ -64,7 +67,7 @@ const addHouses = async (tx: Transaction, houses: Batches, replace: boolean): Pr
       await tx.execute(sql`delete from addresses; delete from streets; delete from spellings`)
     }
     await pipeline(
-      [piece],
+      piece,
       tx.$client.query(copyFrom('copy piece (street_id, number_key, number, lat, lng, street) from stdin')),
     )
     const { rowCount } = await tx.execute(sql`
