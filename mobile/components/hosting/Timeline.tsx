@@ -1,7 +1,7 @@
 import { localDate, rangeOf, shiftDate } from '@baylet/rules'
 import type { OwnZone, TimelineRow } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactNode, useCallback, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import SelectField from '@/components/choice/SelectField'
 import Stepper from '@/components/choice/Stepper'
@@ -31,12 +31,6 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
   const today = localDate(now, timeZone)
   const date = shiftDate(today, daysAhead)
   const rows = useList('readTimeline', { id: zoneId, query: { date, limit: 100 } }, { pollMs })
-  const renderRow = useCallback(
-    ({ item }: { item: TimelineRow }) => (
-      <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
-    ),
-    [date, timeZone, now],
-  )
 
   return (
     <>
@@ -54,7 +48,9 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
         rowHeight={44}
         source={rows}
         keyOf={(row) => row.spotId}
-        renderItem={renderRow}
+        renderItem={({ item }) => (
+          <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
+        )}
         empty={{
           icon: 'local-parking',
           title: t('map.noSpots'),
