@@ -1,5 +1,5 @@
 import { hullOf, priceOf, type Range, rateOf, spanOf, stayOf, stayRefusal, toIso } from '@baylet/rules'
-import type { Body, BookingDetail as DetailReply } from '@baylet/types'
+import type { Body } from '@baylet/types'
 import { v7 as timeOrderedId } from 'uuid'
 import type { Handler, SignedIn } from '../../call'
 import * as Booking from '../../models/booking/Booking'
@@ -56,7 +56,7 @@ export const placeOrder = async (
   call: SignedIn,
   order: Order,
   seriesId: string | null,
-): Promise<Work & { first: DetailReply }> => {
+): Promise<Work & { first: Booking.BookingRow; setting: BookingDetail.Setting }> => {
   const { userId, now } = call
   const { spotId, vehicleId, unit, quantity, paymentMethod } = order
   const stays = order.starts.map((start) => stayOf(Date.parse(start), unit, quantity))
@@ -112,24 +112,16 @@ export const placeOrder = async (
       createdAt,
     ),
   ])
-  return {
-    resultIds: bookings.map((booking) => booking.id),
-    writing,
-    first: BookingDetail.ofNew(bookings[0], setting, now),
-  }
+  return { resultIds: bookings.map((booking) => booking.id), writing, first: bookings[0], setting }
 }
 
 export const reserve: Handler<'reserve'> = (call) =>
   atMostOnce(
     call,
     async (tx) => {
-      const { resultIds, writing, first } = await placeOrder(
-        tx,
-        call,
-        { starts: [call.body.startAt], ...call.body },
-        null,
-      )
-      return { resultIds, writing, reply: first }
+      const order = { starts: [call.body.startAt], ...call.body }
+      const { resultIds, writing, first, setting } = await placeOrder(tx, call, order, null)
+      return { resultIds, writing, reply: BookingDetail.ofNew(first, setting, call.now) }
     },
     (db, [id]) => BookingDetail.readFor(db, id, call.userId, call.now),
   )
