@@ -49,8 +49,8 @@ const listOf = <Value>(entries: Record<string, Value>, each: (key: string, value
 export const selectList = (fields: Fields): SQL =>
   listOf(fields, (key, field) => sql`${field} as ${sql.identifier(key)}`)
 
-/** The one row of a query, as a JSON value. */
-export const asJson = (query: SQL): SQL => sql`(select to_json(found) from (${query}) found)`
+/** Each row of a query as one JSON value. */
+export const asJson = (query: SQL): SQL => sql`(select to_json(found) as whole from (${query}) found)`
 
 const ISO_8601 = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
@@ -60,9 +60,7 @@ export const wideStatement = <Args extends object, Row>(fields: Fields, from: Bu
     const isInstant = field instanceof Column && field.getSQLType().startsWith('timestamp')
     return sql`${isInstant ? sql`to_char(${field} at time zone interval '0', ${ISO_8601})` : field} as ${sql.identifier(key)}`
   })
-  const run = statement<Args, { whole: Row }>(
-    (arg) => sql`select to_json(found) as whole from (select ${list} from ${from(arg)}) found`,
-  )
+  const run = statement<Args, { whole: Row }>((arg) => asJson(sql`select ${list} from ${from(arg)}`))
   return async (db, args) => (await run(db, args)).map(({ whole }) => whole)
 }
 
