@@ -7,7 +7,7 @@ import type { Geocoder, Position } from './Geocoder'
 import { labelOf } from './labels'
 import { isStreetKind } from './matching/abbreviations'
 import { type Match, matchesOf, withHouse } from './matching/ranking'
-import { exactQuery, isInitial, isVague, looseQuery, readingsOf, type Term, termsOf } from './matching/readings'
+import { enoughNearby, exactQuery, looseQuery, readingsOf, type Term, termsOf } from './matching/readings'
 import { withCorrections } from './matching/typos'
 
 const CLOSE_METRES = 150
@@ -19,8 +19,7 @@ const findMatches = async (db: Database, terms: Term[], near: Position | null, l
   const entries = await Gazetteer.matching(db, {
     loose: looseQuery(readings),
     exact: exactQuery(readings),
-    initial: readings.some(isInitial),
-    vague: readings.some(isVague),
+    enoughNearby: enoughNearby(readings),
     lat: near?.lat ?? null,
     lng: near?.lng ?? null,
     limit: Math.max(limit, MIN_SHORTLIST),

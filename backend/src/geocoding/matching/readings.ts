@@ -17,6 +17,7 @@ export interface Reading {
 
 const MAX_TERMS = 14
 const MAX_NUMBERS = 3
+const SHOWN_BY_DEFAULT = 8
 const HOUSE_NUMBER = /^\d+([a-z]|bis|ter)?$/
 const NUMBER_SUFFIX = /^([a-z]|bis|ter|quater|\d{1,3})$/
 
@@ -46,14 +47,24 @@ export const readingsOf = (terms: Term[]): Reading[] => {
   return [{ numberKey: null, terms }, ...withNumber].filter((reading) => reading.terms.length > 0)
 }
 
-export const isInitial = ({ terms: [term, ...others] }: Reading): boolean =>
+/** All that is asked of a name is the first letter of one word. */
+const isInitial = ({ terms: [term, ...others] }: Reading): boolean =>
   others.length === 0 && term.unfinished && /^[a-z\d]$/.test(term.typed)
 
 const tellsLittle = ({ typed, corrections, unfinished }: Term): boolean =>
   /^\D{1,3}$/.test(typed) ||
   (corrections.length > 0 ? corrections : [typed]).every(unfinished ? startsStreetKind : isStreetKind)
 
-export const isVague = ({ terms }: Reading): boolean => terms.every(tellsLittle)
+/** No word tells one name from another yet, as in "Rue de l". */
+const isVague = ({ terms }: Reading): boolean => terms.every(tellsLittle)
+
+/** How many streets nearby are answer enough, if any number is. */
+export const enoughNearby = (readings: Reading[]): number | null => {
+  if (readings.some(isInitial)) {
+    return 0
+  }
+  return readings.some(isVague) ? SHOWN_BY_DEFAULT : null
+}
 
 // Words hold only letters and digits, so none can be taken for an operator.
 const tsquery = (readings: Reading[], choices: (term: Term) => string[]): string =>

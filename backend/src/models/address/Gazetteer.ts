@@ -23,10 +23,8 @@ interface Wanted {
   loose: string
   /** The same without prefixes and corrections. */
   exact: string
-  /** All that is asked of a name is the first letter of one word. */
-  initial: boolean
-  /** No word tells one name from another yet, as in "Rue de l". */
-  vague: boolean
+  /** With this many matches nearby, only `exact` is sought elsewhere. Null if no number is enough. */
+  enoughNearby: number | null
   lat: number | null
   lng: number | null
   limit: number
@@ -35,8 +33,6 @@ interface Wanted {
 // These two bound the work for a text, such as "st", that a large part of the table matches.
 const MAX_MATCHES = 600
 const MAX_NEIGHBOURS = 1000
-/** As many as a search shows by default. */
-const ENOUGH = 8
 
 const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL => {
   const located = sql`${arg.lat}::float8 is not null`
@@ -44,7 +40,7 @@ const shortlist = (table: SQL, identity: SQL, arg: Placeholders<Wanted>): SQL =>
   const columns = sql`${identity}, city, postcode, style, houses, lat, lng, words, point <-> ${here} as chord`
   const shown = sql`id, street, city, postcode, style, houses, lat, lng, chord`
   // The index lists every match before it gives the first, so it is asked for no prefix that the neighbours can supply.
-  const suppliedNearby = sql`${arg.initial} or ${arg.vague} and (select count(*) from nearby) >= ${ENOUGH}`
+  const suppliedNearby = sql`${arg.enoughNearby}::int is not null and (select count(*) from nearby) >= ${arg.enoughNearby}`
   const sought = sql`(select case when ${suppliedNearby} then ${arg.exact}::tsquery else ${arg.loose}::tsquery end)`
   const tooMany = sql`(select count(*) from matches) = ${MAX_MATCHES}`
   // Any 600 of thousands are nowhere near.
@@ -72,4 +68,4 @@ const listLocalities = statement<Wanted, Entry>((arg) =>
 /** The nearest or largest matches, and those with the least left untyped, in no order. */
 export const matching = async (db: Database, wanted: Wanted): Promise<Entry[]> =>
   // Towns are few enough to be found by their initial wherever they are.
-  (await Promise.all([listStreets(db, wanted), listLocalities(db, { ...wanted, initial: false, vague: false })])).flat()
+  (await Promise.all([listStreets(db, wanted), listLocalities(db, { ...wanted, enoughNearby: null })])).flat()
