@@ -86,5 +86,9 @@ export const RADII = { card: 8, control: 10, pill: 18, sheet: 20 }
 
 export const FLOATING = { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)' }
 
+/** The box around an input shows the focus with this ring, in place of the input's own outline. */
+export const ringOf = (color: string): { boxShadow: string } => ({ boxShadow: `0 0 0 1px ${color}` })
+export const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 } as const
+
 /** The centred column that a screen's content stands in. */
 export const COLUMN = { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', padding: SIZES.gutter } as const

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
-import { type Ink, RADII, SIZES } from '@/config/theme.config'
+import { type Ink, RADII, ringOf, SIZES } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 
 const LOOKS = {
@@ -25,10 +25,7 @@ const Outline = ({
   const palette = usePalette()
   const edge = palette[LOOKS[state].edge]
   return (
-    <Row
-      gap={2}
-      style={[styles.outline, { borderColor: edge }, state === 'focused' && { boxShadow: `0 0 0 1px ${edge}` }]}
-    >
+    <Row gap={2} style={[styles.outline, { borderColor: edge }, state === 'focused' && ringOf(edge)]}>
       {children}
       <Text
         aria-hidden

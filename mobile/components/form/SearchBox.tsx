@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, TextInput, type TextInputProps, type ViewSt
 import Icon from '@/components/ui/Icon'
 import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
-import { FONTS, RADII } from '@/config/theme.config'
+import { FONTS, NO_OUTLINE, RADII, ringOf } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import { t } from '@/lang/i18n'
 
@@ -17,7 +17,7 @@ interface SearchBoxProps extends Pick<TextInputProps, 'onSubmitEditing' | 'maxLe
 const SearchBox = ({ label, value, style, onChange, ...input }: SearchBoxProps): ReactNode => {
   const { card, border, accent, text, muted } = usePalette()
   const [focused, setFocused] = useState(false)
-  const edge = focused ? { borderColor: accent, boxShadow: `0 0 0 1px ${accent}` } : { borderColor: border }
+  const edge = focused ? { borderColor: accent, ...ringOf(accent) } : { borderColor: border }
   return (
     <Row gap={2} style={[styles.box, { backgroundColor: card }, style, edge]}>
       <Icon name="search" size={22} />
@@ -42,14 +42,12 @@ const SearchBox = ({ label, value, style, onChange, ...input }: SearchBoxProps):
 
 const styles = StyleSheet.create({
   box: { paddingLeft: 12, borderWidth: 1, borderRadius: RADII.control },
-  // The box shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: 46,
     paddingHorizontal: 6,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
     fontFamily: FONTS.regular,
     fontSize: 16,
   },

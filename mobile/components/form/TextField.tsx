@@ -2,7 +2,7 @@ import { type ReactNode, use, useState } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import Stack from '@/components/ui/Stack'
-import { FONTS, TYPE } from '@/config/theme.config'
+import { FONTS, NO_OUTLINE, TYPE } from '@/config/theme.config'
 import { LockContext } from '@/context/LockContext'
 import { usePalette } from '@/context/PaletteContext'
 import FieldNote from './FieldNote'
@@ -66,7 +66,6 @@ const TextField = <Values extends FieldValues, Parsed>({
 }
 
 const styles = StyleSheet.create({
-  // The outline shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
@@ -74,8 +73,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     fontFamily: FONTS.regular,
     fontSize: TYPE.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
   },
   tall: { minHeight: 96, verticalAlign: 'top' },
 })
