@@ -27,6 +27,12 @@ export interface PagedListProps<Item> {
   keyOf?(item: Item): string
 }
 
+/**
+ * How many points are drawn ahead. It grows by a step for each frame of scrolling, so that near rows do not wait for far
+ * ones. Reused rows are cheap to keep, and enough of them last through a hard fling.
+ */
+const AHEAD = { first: 100, step: 200, most: 700, recycled: 1500 }
+
 const NO_ROWS: never[] = []
 
 /** In a browser the list would put this on its element. */
@@ -45,9 +51,8 @@ const PagedList = <Item,>({
   renderItem,
   keyOf = idOf,
 }: PagedListProps<Item>): ReactNode => {
-  const [scrolled, setScrolled] = useState(false)
-  // Reused rows are cheap to keep, and enough of them last through a hard fling.
-  const pointsAhead = recycled ? 1500 : 700
+  const [ahead, setAhead] = useState(AHEAD.first)
+  const reachFurther = (): void => setAhead(Math.min(ahead + AHEAD.step, recycled ? AHEAD.recycled : AHEAD.most))
   return (
     <LegendList
       showImmediately
@@ -59,9 +64,10 @@ const PagedList = <Item,>({
       recycleItems={recycled}
       estimatedItemSize={rowHeight}
       onEndReached={source.loadMore}
-      onEndReachedThreshold={3}
-      drawDistance={scrolled ? pointsAhead : 100}
-      onScroll={() => setScrolled(true)}
+      // In screens. A hard fling crosses twenty in a second, and would stop dead at the end of a page.
+      onEndReachedThreshold={ahead === AHEAD.recycled ? 25 : 3}
+      drawDistance={ahead}
+      onScroll={reachFurther}
       {...WITH_KEYBOARD}
       refreshControl={<PullToRefresh reload={source.reload} />}
       ListHeaderComponent={header}
