@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { Text } from 'react-native'
 import { inked, registered } from '@/config/paint.config'
 import type { Ink } from '@/config/theme.config'
@@ -36,4 +36,4 @@ const Icon = ({ name, size = 24, ink = 'muted', color }: IconProps): ReactNode =
   )
 }
 
-export default Icon
+export default memo(Icon)

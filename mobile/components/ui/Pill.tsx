@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { filled, inked } from '@/config/paint.config'
 import { RADII, type Tone } from '@/config/theme.config'
@@ -20,4 +20,4 @@ const styles = StyleSheet.create({
   pill: { minHeight: 28, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 11, borderRadius: RADII.pill },
 })
 
-export default Pill
+export default memo(Pill)

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { inked } from '@/config/paint.config'
 import { type Ink, TYPE } from '@/config/theme.config'
@@ -25,4 +25,4 @@ const Text = ({ kind = 'body', ink = 'text', level, centred, grow, style, ...res
 
 const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' }, grow: { flex: 1, minWidth: 0 } })
 
-export default Text
+export default memo(Text)
