@@ -1,5 +1,6 @@
 import { type Layer, type LeafletMouseEvent, Map } from 'leaflet'
 import { type ReactElement, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { createPortal } from 'react-dom'
 import { FocusContext } from '@/context/FocusContext'
 import type { MapViewProps, Region } from '@/types/map'
 import { Marker } from './Marker'
@@ -88,7 +89,13 @@ export const MapView = ({
       <div className="map-scroller">
         <div ref={canvas} role="group" aria-label={label} />
       </div>
-      {pins && markers.map((marker) => <Marker key={marker.key} layer={pins} marker={marker} />)}
+      {/* One portal for all, since React adds over a hundred listeners to each. */}
+      {map &&
+        pins &&
+        createPortal(
+          markers.map((marker) => <Marker key={marker.key} layer={pins} marker={marker} />),
+          map.getPanes().markerPane,
+        )}
       <small style={{ bottom: insets.bottom }}>
         {inTown ? '© OpenStreetMap contributors © Mapbox' : 'The preview has streets for Chicago only'}
       </small>

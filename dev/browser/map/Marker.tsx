@@ -1,37 +1,37 @@
 import { latLng } from 'leaflet'
-import { memo, type ReactElement, useEffect, useState } from 'react'
-import { createPortal } from 'react-dom'
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react'
 import type { MapMarker } from '@/types/map'
 import type { PinLayer } from './pinLayer'
 
 export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer; marker: MapMarker }): ReactElement {
   const { lat, lng, view, label, raised, onPress } = marker
-  const [element] = useState(() => Object.assign(document.createElement('div'), { className: 'map-marker' }))
+  const element = useRef<HTMLDivElement>(null)
   const [seen, setSeen] = useState(raised)
 
   useEffect(
-    () => layer({ element, point: latLng(lat, lng), raised, onSeen: () => setSeen(true) }),
-    [layer, element, lat, lng, raised],
+    () => layer({ element: element.current!, point: latLng(lat, lng), raised, onSeen: () => setSeen(true) }),
+    [layer, lat, lng, raised],
   )
 
-  return createPortal(
-    onPress ? (
-      <button
-        type="button"
-        aria-label={label}
-        aria-current={raised}
-        onClick={(event) => {
-          event.stopPropagation()
-          onPress()
-        }}
-      >
-        {seen && view}
-      </button>
-    ) : (
-      <div role="img" aria-label={label}>
-        {seen && view}
-      </div>
-    ),
-    element,
+  return (
+    <div ref={element} hidden className="map-marker">
+      {onPress ? (
+        <button
+          type="button"
+          aria-label={label}
+          aria-current={raised}
+          onClick={(event) => {
+            event.stopPropagation()
+            onPress()
+          }}
+        >
+          {seen && view}
+        </button>
+      ) : (
+        <div role="img" aria-label={label}>
+          {seen && view}
+        </div>
+      )}
+    </div>
   )
 })

@@ -52,7 +52,7 @@
   z-index: -20000;
 }
 
-.map-marker {
+.map-marker:not([hidden]) {
   position: absolute;
   display: flex;
   align-items: end;

@@ -7,7 +7,7 @@ interface Pin {
   onSeen(): void
 }
 
-/** Adds a pin, and returns what removes it. */
+/** Takes charge of a hidden pin, and returns what lets go of it. */
 export type PinLayer = (pin: Pin) => () => void
 
 /** In pixels, sideways and upwards. A pin reaches into view before its point does. */
@@ -35,13 +35,13 @@ export const createPinLayer = (map: Map): PinLayer => {
     if (!drawn.has(pin) && view?.contains(pin.point)) {
       drawn.add(pin)
       place(pin)
-      map.getPanes().markerPane.append(pin.element)
+      pin.element.hidden = false
       pin.onSeen()
     }
   }
   const erase = (pin: Pin): void => {
     drawn.delete(pin)
-    pin.element.remove()
+    pin.element.hidden = true
   }
   const look = (): void => {
     const farCorner = map.getSize().add([REACH, REACH])
