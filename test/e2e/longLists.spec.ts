@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures'
+import { atRest } from './support/scenes'
 import { button, comeBack, longList, select, smallTown, tap } from './support/steps'
 
 const A_SPOT = /^[AB]\d+ /
@@ -81,6 +82,22 @@ test('a tick stays with its spot while the rows are reused, and a filter shows i
     await select(page, 'Type', 'All types')
     await expect(button(page, /^A1 /)).toBeInViewport()
   }
+})
+
+test('a list of spots loads no second page until it is scrolled, and then stays pages ahead', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { zone } = await garage(world)
+  const cursors = new Set()
+  page.on('request', (request) => cursors.add(new URL(request.url()).searchParams.get('cursor')))
+  await device.open({ path: `/zones/${zone.id}` })
+  await atRest(page)
+  expect([...cursors]).toEqual([null])
+
+  await scrollTo(page, button(page, /^A30 /), 100)
+  await expect.poll(() => cursors.size).toBe(3)
 })
 
 test('a page that fails is asked for again by a tap, and not over and over', async ({ world, device, page }) => {
