@@ -1,7 +1,4 @@
-import { localDate } from '@baylet/rules'
-import type { SeriesPreview, SpotDetail } from '@baylet/types'
 import { memo, type ReactNode } from 'react'
-import type { Control } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import Column from '@/components/layout/Column'
 import Card from '@/components/ui/Card'
@@ -11,21 +8,14 @@ import { useField } from '@/hooks/form/useSchemaForm'
 import type { Loadable } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import type { ItemOf } from '@/services/queryClient'
-import * as StayService from '@/services/StayService'
-import type { Order, Repeat, Stay } from '@/types/stay'
 import MethodPicker from './MethodPicker'
-import RepeatFields from './RepeatFields'
 import SpotCard from './SpotCard'
-import WhenCard from './WhenCard'
+import WhenCard, { type WhenCardProps } from './WhenCard'
 
-interface OrderFieldsProps {
-  control: Control<Order>
-  spot: SpotDetail
+interface OrderFieldsProps extends WhenCardProps {
   vehicles: Loadable<ItemOf<'listVehicles'>[]>
   /** The one that would be booked, whether or not the driver chose it. */
   vehicleId: string | null
-  preview: Loadable<SeriesPreview> | null
-  now: number
   onAddVehicle(): void
 }
 
@@ -38,42 +28,20 @@ const OrderFields = ({
   now,
   onAddVehicle,
 }: OrderFieldsProps): ReactNode => {
-  const { timeZone, noSignal } = spot.zone
-  const stay = useField(control, 'stay')
-  const repeat = useField(control, 'repeat')
   const vehicle = useField(control, 'vehicleId')
   const method = useField(control, 'paymentMethod')
-  const range = StayService.toRange(stay.value, now)
-
-  // A repeated stay needs a time of day, so "Now" and repeating each end the other.
-  const changeStay = (value: Stay): void => {
-    stay.onChange(value)
-    repeat.onChange(value.startAt ? repeat.value : null)
-  }
-  const changeRepeat = (value: Repeat | null): void => {
-    repeat.onChange(value)
-    stay.onChange({ ...stay.value, startAt: stay.value.startAt ?? StayService.nextFullHour(now) })
-  }
 
   return (
     <Column>
       <SpotCard spot={spot} />
-      <WhenCard spot={spot} stay={stay.value} range={range} onChange={changeStay}>
-        <RepeatFields
-          value={repeat.value}
-          firstDate={localDate(range.start, timeZone)}
-          timeZone={timeZone}
-          preview={preview}
-          onChange={changeRepeat}
-        />
-      </WhenCard>
+      <WhenCard control={control} spot={spot} preview={preview} now={now} />
       <Card style={styles.choices}>
         <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={vehicle.onChange} onAdd={onAddVehicle} />
       </Card>
       <Card style={styles.choices}>
         <MethodPicker {...method} />
       </Card>
-      {noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
+      {spot.zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
     </Column>
   )
 }
