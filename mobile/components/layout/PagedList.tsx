@@ -31,7 +31,7 @@ export interface PagedListProps<Item> {
  * How many points are drawn ahead. It grows by a step for each frame of scrolling, so that near rows do not wait for far
  * ones. Reused rows are cheap to keep, and enough of them last through a hard fling.
  */
-const AHEAD = { first: 200, step: 200, most: 700, recycled: 1500 }
+const AHEAD = { first: 100, step: 200, most: 700, recycled: 1500 }
 
 const NO_ROWS: never[] = []
 
