@@ -75,4 +75,4 @@ const WhenCard = ({ control, spot, preview, now }: WhenCardProps): ReactNode => 
   )
 }
 
-export default WhenCard
+export default memo(WhenCard)
