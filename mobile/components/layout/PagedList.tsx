@@ -22,16 +22,18 @@ export interface PagedListProps<Item> {
   tight?: boolean
   /** A row that scrolls away is drawn again as another. Only for rows that hold no state, which would go with them. */
   recycled?: boolean
+  /** Once scrolled it loads 25 screens ahead, or a hard fling would stop dead at a page's end. Not for a polled list. */
+  eager?: boolean
   /** A new one has every row drawn and measured again. */
   renderItem(row: { item: Item }): ReactElement
   keyOf?(item: Item): string
 }
 
 /**
- * How many points are drawn ahead. It grows by a step for each frame of scrolling, so that near rows do not wait for far
- * ones. Reused rows are cheap to keep, and enough of them last through a hard fling.
+ * In points. The list draws half as much again ahead, and half of it behind. It grows by a step for each frame of
+ * scrolling, so that near rows do not wait for far ones. Reused rows are cheap to keep.
  */
-const AHEAD = { first: 100, step: 200, most: 700, recycled: 1500 }
+const REACH = { first: 100, step: 200, plain: 700, recycled: 1500 }
 
 const NO_ROWS: never[] = []
 
@@ -48,11 +50,12 @@ const PagedList = <Item,>({
   rowHeight = 100,
   tight,
   recycled = false,
+  eager,
   renderItem,
   keyOf = idOf,
 }: PagedListProps<Item>): ReactNode => {
-  const [ahead, setAhead] = useState(AHEAD.first)
-  const reachFurther = (): void => setAhead(Math.min(ahead + AHEAD.step, recycled ? AHEAD.recycled : AHEAD.most))
+  const [reach, setReach] = useState(REACH.first)
+  const fullReach = recycled ? REACH.recycled : REACH.plain
   return (
     <LegendList
       showImmediately
@@ -64,10 +67,9 @@ const PagedList = <Item,>({
       recycleItems={recycled}
       estimatedItemSize={rowHeight}
       onEndReached={source.loadMore}
-      // In screens. A hard fling crosses twenty in a second, and would stop dead at the end of a page.
-      onEndReachedThreshold={ahead === AHEAD.recycled ? 25 : 3}
-      drawDistance={ahead}
-      onScroll={reachFurther}
+      onEndReachedThreshold={eager && reach === fullReach ? 25 : 3}
+      drawDistance={reach}
+      onScroll={() => setReach(Math.min(reach + REACH.step, fullReach))}
       {...WITH_KEYBOARD}
       refreshControl={<PullToRefresh reload={source.reload} />}
       ListHeaderComponent={header}

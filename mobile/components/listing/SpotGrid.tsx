@@ -40,6 +40,7 @@ const SpotGrid = ({ source, currency, takenLabel, onOpen, ...list }: SpotGridPro
     <PagedList
       {...list}
       recycled
+      eager
       rowHeight={154}
       source={{ ...source, data: rows }}
       keyOf={keyOf}
