@@ -64,7 +64,7 @@ const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPres
       onPoiClick={press}
     >
       {markers.map((marker) => (
-        <GoogleMarker key={`${marker.key} ${dark}`} marker={marker} />
+        <GoogleMarker key={`${marker.key} ${marker.raised} ${dark}`} marker={marker} />
       ))}
     </MapView>
   )

@@ -12,7 +12,7 @@ export interface Region extends Position {
 }
 
 export interface MapMarker extends Position {
-  /** Changes whenever `view` would look different, so that a map may draw each key once. */
+  /** This or `raised` changes whenever `view` would look different, so that a map may draw each look once. */
   key: string
   /** Its bottom centre stands on the position. */
   view: ReactElement

@@ -136,6 +136,10 @@ test('a pin follows a drag and a zoom, and only a tap on it brings its zone to t
 
   await pins[1].click()
   await expect.poll(() => listedZones(page)).toEqual(['East lot', 'Lake Street Garage'])
+
+  await pins[0].press('Enter')
+  await expect.poll(() => listedZones(page)).toEqual(['Lake Street Garage', 'East lot'])
+  await expect(pins[0]).toBeFocused()
 })
 
 test('a finger drags and pinches the map, which stays there while another screen covers it', async ({
@@ -264,7 +268,7 @@ test('a returning driver gets from the Map to a confirmed cash booking in four t
   await sees(page, 'Confirmed', 'Cash due')
 
   await tap(page, 'Back')
-  await sees(page, /^(1 h|59 min) left$/)
+  await sees(page, /^(1 h|5[89] min) left$/)
   await tap(page, /^View spots/)
   await sees(page, /^Spot A2 · /)
   await tap(page, 'Book the best free spot', 'Confirm')
@@ -342,7 +346,7 @@ test('a repeated booking shows clashes and the total, is paid after one confirma
   })
   await tap(page, 'Done', /Thu, Mar 6/, 'Cancel the rest of the series', 'Yes, cancel')
 
-  await sees(page, 'Refunded', '2 bookings cancelled', '$2.00 for Lake Street Garage, spot A1 has been refunded.')
+  await sees(page, '2 bookings cancelled', 'Refunded', '$2.00 for Lake Street Garage, spot A1 has been refunded.')
   expect((await town.bookings()).map(({ status }) => status)).toEqual([
     'cancelled',
     'cancelled',

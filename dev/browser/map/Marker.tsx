@@ -13,25 +13,26 @@ export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer;
     [layer, lat, lng, raised],
   )
 
+  const content = onPress ? (
+    <button
+      type="button"
+      aria-label={label}
+      aria-current={raised}
+      onClick={(event) => {
+        event.stopPropagation()
+        onPress()
+      }}
+    >
+      {view}
+    </button>
+  ) : (
+    <div role="img" aria-label={label}>
+      {view}
+    </div>
+  )
   return (
     <div ref={element} hidden className="map-marker">
-      {onPress ? (
-        <button
-          type="button"
-          aria-label={label}
-          aria-current={raised}
-          onClick={(event) => {
-            event.stopPropagation()
-            onPress()
-          }}
-        >
-          {seen && view}
-        </button>
-      ) : (
-        <div role="img" aria-label={label}>
-          {seen && view}
-        </div>
-      )}
+      {seen && content}
     </div>
   )
 })

@@ -98,9 +98,7 @@ const ZoneMap = ({
   const markers = useMemo(
     (): MapMarker[] => [
       ...pins.map((pin) =>
-        pin.zoneId === selectedId
-          ? { ...pin, key: `${pin.key},selected`, raised: true, view: <Pin selected text={pin.text} /> }
-          : pin,
+        pin.zoneId === selectedId ? { ...pin, raised: true, view: <Pin selected text={pin.text} /> } : pin,
       ),
       ...(position ? [{ ...position, key: 'position', raised: true, label: t('map.you'), view: <PositionDot /> }] : []),
     ],
