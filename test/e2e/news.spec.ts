@@ -17,7 +17,11 @@ test('a host who is booking elsewhere still hears of a booking on their own spot
   const { host, driver, spot } = await smallTown(world)
   const other = await world.newHost('Another host')
   const elsewhere = await other.addSpot(await other.addZone({ name: 'Elsewhere' }))
+  const inbox = page.waitForResponse(
+    (reply) => reply.request().method() === 'GET' && reply.url().includes('/notifications'),
+  )
   await device.open({ path: `/spots/${elsewhere.id}/book`, user: host })
+  await inbox
   await sees(page, /^Free: now/)
 
   await driver.book(spot, at('12:00'))
