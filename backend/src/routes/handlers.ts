@@ -29,7 +29,7 @@ import { markCash } from '../services/money/cash'
 import { readEarnings } from '../services/money/earnings'
 import { reportPayment } from '../services/money/reconcile'
 
-/** By route name. A route that is one transaction goes straight to its service. */
+/** By route name. A route that one service answers whole has no controller. */
 export const handlers: { [Name in RouteName]: Handler<Name> } = {
   ...accountController,
   ...authController,
