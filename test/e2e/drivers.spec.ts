@@ -1,6 +1,6 @@
 import { LOOP } from '../support/world'
-import { expect, test } from './support/fixtures'
 import { slide } from './support/fingers'
+import { expect, test } from './support/fixtures'
 import {
   at,
   button,
