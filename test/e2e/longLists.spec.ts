@@ -88,7 +88,7 @@ test('a tick stays with its spot while the rows are reused, and a filter shows i
   }
 })
 
-test('a list of spots loads no second page until it is scrolled, and then stays pages ahead', async ({
+test('a list of spots loads no second page until it is scrolled, and then stays as far ahead as it has come', async ({
   world,
   device,
   page,
@@ -100,7 +100,9 @@ test('a list of spots loads no second page until it is scrolled, and then stays 
   await atRest(page)
   expect([...cursors]).toEqual([null])
 
-  await scrollTo(page, button(page, /^A30 /), 100)
+  await scrollTo(page, button(page, /^A56 /))
+  await expect.poll(() => cursors.size).toBe(2)
+  await scrollTo(page, button(page, /^A112 /))
   await expect.poll(() => cursors.size).toBe(3)
 })
 

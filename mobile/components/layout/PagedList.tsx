@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native'
 import { type ReactElement, type ReactNode, useState } from 'react'
-import { Platform } from 'react-native'
+import { type NativeScrollEvent, type NativeSyntheticEvent, Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/ui/Button'
 import Spinner from '@/components/ui/Spinner'
@@ -22,8 +22,6 @@ export interface PagedListProps<Item> {
   tight?: boolean
   /** A row that scrolls away is drawn again as another. Only for rows that hold no state, which would go with them. */
   recycled?: boolean
-  /** Once scrolled it loads 25 screens ahead, or a hard fling would stop dead at a page's end. Not for a polled list. */
-  eager?: boolean
   /** A new one has every row drawn and measured again. */
   renderItem(row: { item: Item }): ReactElement
   keyOf?(item: Item): string
@@ -34,6 +32,9 @@ export interface PagedListProps<Item> {
  * scrolling, so that near rows do not wait for far ones. Reused rows are cheap to keep.
  */
 const REACH = { first: 100, step: 200, plain: 700, recycled: 1500 }
+
+/** About as many as lie behind, five at a time. Flings gather speed, and would stop dead at the end of a page. */
+const screensToLoad = (scrolled: number): number => 3 + 5 * Math.trunc(scrolled / 2500)
 
 const NO_ROWS: never[] = []
 
@@ -50,12 +51,15 @@ const PagedList = <Item,>({
   rowHeight = 100,
   tight,
   recycled = false,
-  eager,
   renderItem,
   keyOf = idOf,
 }: PagedListProps<Item>): ReactNode => {
   const [reach, setReach] = useState(REACH.first)
-  const fullReach = recycled ? REACH.recycled : REACH.plain
+  const [screensAhead, setScreensAhead] = useState(screensToLoad(0))
+  const keepAhead = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    setReach(Math.min(reach + REACH.step, recycled ? REACH.recycled : REACH.plain))
+    setScreensAhead(screensToLoad(nativeEvent.contentOffset.y))
+  }
   return (
     <LegendList
       showImmediately
@@ -67,9 +71,9 @@ const PagedList = <Item,>({
       recycleItems={recycled}
       estimatedItemSize={rowHeight}
       onEndReached={source.loadMore}
-      onEndReachedThreshold={eager && reach === fullReach ? 25 : 3}
+      onEndReachedThreshold={screensAhead}
       drawDistance={reach}
-      onScroll={() => setReach(Math.min(reach + REACH.step, fullReach))}
+      onScroll={keepAhead}
       {...WITH_KEYBOARD}
       refreshControl={<PullToRefresh reload={source.reload} />}
       ListHeaderComponent={header}

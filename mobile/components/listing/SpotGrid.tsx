@@ -40,7 +40,6 @@ const SpotGrid = ({ source, currency, takenLabel, onOpen, ...list }: SpotGridPro
     <PagedList
       {...list}
       recycled
-      eager
       rowHeight={154}
       source={{ ...source, data: rows }}
       keyOf={keyOf}

@@ -91,7 +91,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
   return (
     <Screen place="tab" title={t('tabs.Spots')} updatedAt={spots.updatedAt} actions={actions}>
       <SpotFilters zoneId={zoneId} type={type} onZone={setZone} onType={setType} />
-      <PagedList recycled eager source={spots} empty={{ icon: 'local-parking', ...empty }} renderItem={renderRow} />
+      <PagedList recycled source={spots} empty={{ icon: 'local-parking', ...empty }} renderItem={renderRow} />
       {selecting && (
         <Footer inTab>
           <Row wrap gap={8}>
