@@ -1,6 +1,6 @@
 import { LOOP } from '../support/world'
 import { expect, test } from './support/fixtures'
-import { at, button, choose, dismiss, fill, openTab, pick, sees, select, smallTown, tap, text } from './support/steps'
+import { at, button, choose, fill, openTab, pick, sees, select, smallTown, tap, text } from './support/steps'
 
 /** Opens Spot QR on the host's phone, and holds it in front of the camera. */
 const holdUpQr = async (hostPhone, camera, host, label) => {
@@ -73,8 +73,7 @@ test('4. Create and filter spots', async ({ world, device, page }) => {
     await select(page, 'Zone', zone)
     await select(page, 'Type', type)
     await fill(page, { Label: label, 'Per hour': '2,50', 'Per day': ' 12 ' })
-    await tap(page, 'Create')
-    await dismiss(page, 'Saved')
+    await tap(page, 'Create', 'Saved')
   }
 
   const listed = button(page, /^[NS]\d /)
@@ -167,7 +166,7 @@ test('9. QR check-out', async ({ world, device, page, newDevice, camera }) => {
   await tap(page, /^Lake Street Garage/, 'Check-out')
   await sees(page, /the unused time is not refunded/)
   await tap(page.getByRole('dialog'), 'Check-out')
-  await dismiss(page, /^You are checked out/)
+  await tap(page, /^You are checked out/)
   await sees(page, 'Completed')
 
   await tap(page, 'Back')

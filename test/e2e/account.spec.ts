@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { at, button, choose, dismiss, fill, openTab, sees, smallTown, tap } from './support/steps'
+import { at, button, choose, fill, openTab, sees, smallTown, tap } from './support/steps'
 
 const mailedCode = async (world) => {
   await expect.poll(() => world.outbox).toHaveLength(1)
@@ -43,12 +43,9 @@ test('name, address, mail switch, password and data are all in Profile', async (
 
   await tap(page, 'Edit name')
   await fill(page, { Name: '  Renamed   driver ' })
-  await tap(page, 'Save')
-  await dismiss(page, 'Saved')
-  await tap(page, /^Confirm your email/)
+  await tap(page, 'Save', 'Saved', /^Confirm your email/)
   await fill(page, { '8-digit code': await mailedCode(world) })
-  await tap(page, 'Confirm')
-  await dismiss(page, 'Email confirmed')
+  await tap(page, 'Confirm', 'Email confirmed')
   await page.getByRole('switch', { name: /^Email updates/ }).click()
 
   await tap(page, 'Change password')
@@ -56,8 +53,7 @@ test('name, address, mail switch, password and data are all in Profile', async (
   await tap(page, 'Save')
   await sees(page.getByRole('dialog'), 'That is not your current password')
   await fill(page, { 'Current password': user.password })
-  await tap(page, 'Save')
-  await dismiss(page, /^Password changed/)
+  await tap(page, 'Save', /^Password changed/)
 
   const { text } = await device.downloaded(() => tap(page, 'Download my data'))
   expect(JSON.parse(text)).toMatchObject({

@@ -2,21 +2,7 @@ import { loadAddresses } from '@baylet/backend/src/geocoding/loadAddresses'
 import sharp from 'sharp'
 import { LOOP } from '../support/world'
 import { expect, test } from './support/fixtures'
-import {
-  at,
-  button,
-  choose,
-  dismiss,
-  field,
-  fill,
-  MORNING,
-  openTab,
-  pick,
-  sees,
-  smallTown,
-  tap,
-  text,
-} from './support/steps'
+import { at, button, choose, field, fill, MORNING, openTab, pick, sees, smallTown, tap, text } from './support/steps'
 
 test('a homeowner blocks Thursday evenings: a driver is refused then, and accepted on Friday', async ({
   world,
@@ -132,8 +118,7 @@ test('a hotel gets 80 bays and their signs from two forms and one print, finds a
   await choose(page, 'All')
   await fill(page, { 'Search by plate or name': 'mn 48' })
   await expect(cars).toHaveText([/KLMN482.*Spot B12/])
-  await tap(page, 'Mark $12.00 received', 'Yes, received')
-  await dismiss(page, 'Marked as received')
+  await tap(page, 'Mark $12.00 received', 'Yes, received', 'Marked as received')
   await sees(page, 'Cash received')
 
   await openTab(page, 'Timeline')
@@ -202,8 +187,7 @@ test('a photo is picked, resized, replaced and removed', async ({ world, device,
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^A1 /, label)])
     await chooser.setFiles({ name: 'spot.png', mimeType: 'image/png', buffer })
     await expect(button(page, 'Replace')).toHaveAttribute('aria-busy', 'false')
-    await tap(page, 'Save')
-    await dismiss(page, 'Saved')
+    await tap(page, 'Save', 'Saved')
   }
   await device.open({ path: '/my-spots', user: host })
 
@@ -211,8 +195,7 @@ test('a photo is picked, resized, replaced and removed', async ({ world, device,
   expect(await storedSize()).toEqual([1280, 960])
   await pickPhoto('Replace', 600, 800)
   expect(await storedSize()).toEqual([600, 800])
-  await tap(page, /^A1 /, 'Remove', 'Save')
-  await dismiss(page, 'Saved')
+  await tap(page, /^A1 /, 'Remove', 'Save', 'Saved')
   expect(await storedSize()).toBeNull()
 })
 
@@ -246,16 +229,14 @@ test('a spot is deleted from its form, and a zone is edited and deleted by a swi
     await page.mouse.up()
   }
   await device.open({ path: '/my-spots', user: host })
-  await tap(page, /^A1 /, 'Delete spot', 'Delete')
-  await dismiss(page, 'Spot deleted')
+  await tap(page, /^A1 /, 'Delete spot', 'Delete', 'Spot deleted')
   await sees(page, 'Create your first spot')
 
   await openTab(page, 'Zones')
   await swipe('Lake Street Garage')
   await tap(page, 'Edit')
   await fill(page, { Name: 'Lakeside Garage' })
-  await tap(page, 'Save')
-  await dismiss(page, 'Saved')
+  await tap(page, 'Save', 'Saved')
   expect((await host.call('listOwnZones')).items).toMatchObject([
     { name: 'Lakeside Garage', accessNotes: 'Gate code 4821' },
   ])
@@ -278,8 +259,7 @@ test('an edit leaves alone what was changed elsewhere meanwhile, and a moved pin
   await page.getByLabel('Map for the zone’s pin').click({ position: { x: 60, y: 60 } })
 
   await host.call('editZone', { id: zone.id, body: { accessNotes: 'Gate code 2222' } })
-  await tap(page, 'Save')
-  await dismiss(page, 'Saved')
+  await tap(page, 'Save', 'Saved')
 
   const saved = await host.call('readZone', zone)
   expect(saved).toMatchObject({ name: 'Lakeside Garage', address: zone.address, accessNotes: 'Gate code 2222' })

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { at, button, dismiss, fill, repeatThisWeek, sees, smallTown, tap } from './support/steps'
+import { at, button, fill, repeatThisWeek, sees, smallTown, tap } from './support/steps'
 
 /** The server gets the next such request, and the app never hears back. */
 const loseOneReply = (page, path) =>
@@ -105,7 +105,6 @@ test('creating a zone again after a lost reply makes one zone', async ({ world, 
   await fill(page, { Name: 'Dearborn driveway', Address: '180 N Dearborn St' })
 
   await loseOneReply(page, `${world.url}/zones`)
-  await tap(page, 'Pin the centre', 'Create', /^Baylet did not answer/, 'Create')
-  await dismiss(page, /^Zone created/)
+  await tap(page, 'Pin the centre', 'Create', /^Baylet did not answer/, 'Create', /^Zone created/)
   expect((await host.call('listOwnZones')).items).toHaveLength(1)
 })

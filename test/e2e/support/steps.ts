@@ -21,9 +21,6 @@ export const tap = async (scope, ...names) => {
   }
 }
 
-/** A toast is gone in 2.5 seconds, so this does not wait for it to finish sliding in. */
-export const dismiss = (page, toast) => button(page.getByRole('alert'), toast).dispatchEvent('click')
-
 export const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).click()
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click()
