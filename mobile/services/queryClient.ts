@@ -1,4 +1,4 @@
-import type { Page, Reply, RouteName } from '@baylet/types'
+import type { Page, Reply, RouteName, SpotDetail } from '@baylet/types'
 import { type InfiniteData, QueryClient } from '@tanstack/react-query'
 import type { Stay } from '@/types/stay'
 import { call, type Request } from './apiClient'
@@ -67,10 +67,13 @@ export const cachedLists = <Name extends ListName>(name: Name): CachedList<Name>
     )
     .sort((a, b) => b.updatedAt - a.updatedAt)
 
+/** Only some lists say whether a spot is free at the moment. */
+export type KnownSpot = Omit<SpotDetail, 'status'> & Partial<SpotDetail>
+
 /** Lets the next screen draw at once with what this one knows, which is as old as the list it is `from`. */
 export const remember = <Name extends 'readZone' | 'readSpot' | 'readBooking'>(
   name: Name,
-  thing: Reply<Name> & { id: string },
+  thing: (Name extends 'readSpot' ? KnownSpot : Reply<Name>) & { id: string },
   from?: 'findZones' | 'listSavedZones' | 'listOwnZones' | 'listZoneSpots' | 'listOwnSpots',
 ): void => {
   const queryKey = [name, { id: thing.id }]

@@ -63,7 +63,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   }
 
   const switchSpot = (other: Spot): void => {
-    remember('readSpot', { ...other, status: 'free', zone })
+    remember('readSpot', { ...other, zone })
     navigation.setParams({ spotId: other.id })
   }
 

@@ -19,9 +19,10 @@ import { useAuth } from '@/context/AuthContext'
 import { useSearch } from '@/context/SearchContext'
 import { useTakenTimes } from '@/hooks/booking/useTakenTimes'
 import { useNow } from '@/hooks/useNow'
-import { useRead } from '@/hooks/useRead'
+import { type Loadable, useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
+import type { KnownSpot } from '@/services/queryClient'
 import * as StayService from '@/services/StayService'
 import type { ScreenProps } from '@/types/navigation'
 
@@ -30,7 +31,7 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
   const { user, requireUser } = useAuth()
   const [{ stay }] = useSearch()
   const now = useNow()
-  const source = useRead('readSpot', { id })
+  const source: Loadable<KnownSpot> = useRead('readSpot', { id })
   const [chosenDate, setChosenDate] = useState<string>()
   const timeZone = source.data?.zone.timeZone ?? 'UTC'
   const dateOf = (time: number): string => localDate(time, timeZone)
@@ -58,7 +59,7 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
                       <Text kind="detail" ink="muted" grow>
                         {zone.address}
                       </Text>
-                      {!stay && (
+                      {!stay && spot.status && (
                         <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
                       )}
                     </Row>

@@ -39,14 +39,14 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const open = useCallback(
     (spot: ListedSpot) => {
       if (known) {
-        remember('readSpot', { ...spot, zone: known }, 'listZoneSpots')
+        remember('readSpot', { ...spot, status: stay ? undefined : spot.status, zone: known }, 'listZoneSpots')
         navigation.navigate('Spot', { id: spot.id })
       }
     },
-    [known, navigation],
+    [known, stay, navigation],
   )
   const book = (spot: Spot, zone: Zone): void => {
-    remember('readSpot', { ...spot, status: 'free', zone })
+    remember('readSpot', { ...spot, zone })
     requireUser(() => navigation.navigate('BookingForm', { spotId: spot.id }))
   }
 

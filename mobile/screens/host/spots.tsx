@@ -42,7 +42,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
     (spot: OwnSpot) => {
       const zone = zones?.find(({ id }) => id === spot.zoneId)
       if (zone) {
-        remember('readSpot', { ...spot, status: 'free', zone }, 'listOwnSpots')
+        remember('readSpot', { ...spot, zone }, 'listOwnSpots')
       }
       navigation.navigate('SpotForm', { id: spot.id })
     },
