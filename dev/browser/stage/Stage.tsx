@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { settings } from '../settings'
 import { PANEL_ID } from './PanelPortal'
 import { useThemeVariables } from './useThemeVariables'
-import './coveredScreens.css'
+import './likeAPhone.css'
 import './stage.css'
 
 const FRAME_NAME = 'baylet-phone'

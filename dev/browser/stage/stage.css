@@ -75,6 +75,7 @@
 .preview {
   color: var(--text);
   font: 14px/20px var(--regular);
+  user-select: text;
 }
 .preview,
 .preview * {

@@ -6,3 +6,11 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/*
+ * On a phone only fields and `selectable` text can be selected. In a browser any click leaves a caret, which it then
+ * looks for through every covered screen, twice a frame.
+ */
+#root {
+  user-select: none;
+}
