@@ -1,6 +1,6 @@
 import type { OwnSpot } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import { memo, type ReactNode } from 'react'
+import { memo, type ReactNode, use } from 'react'
 import { StyleSheet } from 'react-native'
 import { kindOf, ratesOf } from '@/components/listing/spotKinds'
 import SpotPhoto from '@/components/listing/SpotPhoto'
@@ -12,15 +12,20 @@ import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
+import { SelectionContext } from '@/context/SelectionContext'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
 
 interface OwnSpotRowProps {
   spot: OwnSpot
-  /** Undefined unless spots are being selected. */
-  selected: boolean | undefined
-  onPress(spot: OwnSpot): void
+  onEdit(spot: OwnSpot): void
+}
+
+interface SpotCardProps extends OwnSpotRowProps {
+  /** Both are undefined unless spots are being selected. */
+  selected?: boolean
+  toggle?(id: string): void
 }
 
 const Summary = ({ spot }: { spot: OwnSpot }): ReactNode => (
@@ -45,23 +50,22 @@ const Summary = ({ spot }: { spot: OwnSpot }): ReactNode => (
 /** Ticking every row draws only their boxes again. */
 const KeptSummary = memo(Summary)
 
-const OwnSpotRow = ({ spot, selected, onPress }: OwnSpotRowProps): ReactNode => {
+const SpotCard = memo(function SpotCard({ spot, selected, toggle, onEdit }: SpotCardProps): ReactNode {
   const navigation = useNavigation<Navigation>()
-  const selecting = selected !== undefined
   return (
     <Card flush selected={selected} style={styles.card}>
       <Touchable
-        role={selecting ? 'checkbox' : 'button'}
+        role={toggle ? 'checkbox' : 'button'}
         aria-checked={selected}
         style={styles.body}
-        onPress={() => onPress(spot)}
+        onPress={() => (toggle ? toggle(spot.id) : onEdit(spot))}
       >
         <KeptSummary spot={spot} />
-        {selecting && (
+        {toggle && (
           <Icon name={selected ? 'check-box' : 'check-box-outline-blank'} ink={selected ? 'accent' : 'muted'} />
         )}
       </Touchable>
-      {!selecting && (
+      {!toggle && (
         <IconButton
           icon="qr-code-2"
           ink="accent"
@@ -72,6 +76,11 @@ const OwnSpotRow = ({ spot, selected, onPress }: OwnSpotRowProps): ReactNode => 
       )}
     </Card>
   )
+})
+
+const OwnSpotRow = (props: OwnSpotRowProps): ReactNode => {
+  const selection = use(SelectionContext)
+  return <SpotCard {...props} selected={selection?.ids.has(props.spot.id)} toggle={selection?.toggle} />
 }
 
 const styles = StyleSheet.create({
@@ -81,4 +90,4 @@ const styles = StyleSheet.create({
   qr: { marginRight: 4 },
 })
 
-export default memo(OwnSpotRow)
+export default OwnSpotRow
