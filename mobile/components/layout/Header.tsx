@@ -19,7 +19,8 @@ export interface HeaderProps {
   actions?: ReactNode
 }
 
-const Header = ({ title, place = 'stack', actions }: HeaderProps): ReactNode => {
+/** While `bare`, it has only its title and the way back. */
+const Header = ({ title, place = 'stack', actions, bare }: HeaderProps & { bare: boolean }): ReactNode => {
   const palette = usePalette()
   const navigation = useNavigation()
   const { top } = useSafeAreaInsets()
@@ -43,8 +44,8 @@ const Header = ({ title, place = 'stack', actions }: HeaderProps): ReactNode => 
             <Wordmark height={26} color={palette.onBrand} />
           )}
         </View>
-        {actions}
-        {place === 'tab' && <Bell />}
+        {!bare && actions}
+        {!bare && place === 'tab' && <Bell />}
       </Row>
     </View>
   )

@@ -13,12 +13,12 @@ interface ScreenProps extends HeaderProps {
 }
 
 /** Its title bar is drawn first, so that it starts to slide in while the rest is laid out. */
-const Screen = ({ updatedAt, actions, children, ...header }: ScreenProps): ReactNode => {
+const Screen = ({ updatedAt, children, ...header }: ScreenProps): ReactNode => {
   const online = useOnline()
   const arrived = useAfterFrame(true, false)
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: usePalette().page }]}>
-      <Header {...header} actions={arrived && actions} />
+      <Header {...header} bare={!arrived} />
       {!online && <OfflineBanner updatedAt={updatedAt} />}
       <View role="main" style={styles.fill}>
         {arrived && children}

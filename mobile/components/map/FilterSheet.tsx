@@ -2,6 +2,7 @@ import { memoize, plainMoney } from '@baylet/rules'
 import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
 import * as z from '@baylet/zod'
 import type { ReactNode } from 'react'
+import type { Control } from 'react-hook-form'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SwitchRow from '@/components/choice/SwitchRow'
 import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'
@@ -24,6 +25,36 @@ const schemaIn = memoize((currency: string) =>
     stepFree: z.boolean(),
   }),
 )
+
+type Schema = ReturnType<typeof schemaIn>
+
+interface FieldsProps {
+  control: Control<z.input<Schema>, unknown, z.output<Schema>>
+  priceLabel: string
+  onClear(): void
+}
+
+const Fields = ({ control, priceLabel, onClear }: FieldsProps): ReactNode => {
+  const any = { value: null, label: t('filter.any') }
+  return (
+    <>
+      <Text kind="label" ink="muted">
+        {t('spot.type')}
+      </Text>
+      <ChipChoice label={t('spot.type')} options={[any, ...typeOptions()]} {...useField(control, 'type')} />
+      <Text kind="label" ink="muted">
+        {t('spot.size')}
+      </Text>
+      <ChipChoice label={t('spot.size')} options={[any, ...sizeOptions()]} {...useField(control, 'size')} />
+      <TextField control={control} name="maxPrice" label={priceLabel} {...MONEY_INPUT} />
+      <Stack gap={0}>
+        <SwitchRow icon="roofing" label={t('zone.covered')} {...useField(control, 'covered')} />
+        <SwitchRow icon="accessible-forward" label={t('zone.stepFree')} {...useField(control, 'stepFree')} />
+        <Button small look="link" label={t('filter.clear')} onPress={onClear} />
+      </Stack>
+    </>
+  )
+}
 
 const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void }): ReactNode => {
   const [search, setSearch] = useSearch()
@@ -48,28 +79,13 @@ const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void 
     }),
   )
 
-  const any = { value: null, label: t('filter.any') }
   return (
     <FormSheet title={t('filter.title')} submit={{ label: t('filter.apply'), onPress: apply }} onClose={onClose}>
-      <Text kind="label" ink="muted">
-        {t('spot.type')}
-      </Text>
-      <ChipChoice label={t('spot.type')} options={[any, ...typeOptions()]} {...useField(control, 'type')} />
-      <Text kind="label" ink="muted">
-        {t('spot.size')}
-      </Text>
-      <ChipChoice label={t('spot.size')} options={[any, ...sizeOptions()]} {...useField(control, 'size')} />
-      <TextField
+      <Fields
         control={control}
-        name="maxPrice"
-        label={t(stay ? 'filter.topTotal' : 'filter.topHourly', { currency })}
-        {...MONEY_INPUT}
+        priceLabel={t(stay ? 'filter.topTotal' : 'filter.topHourly', { currency })}
+        onClear={() => show(withoutFilters(search))}
       />
-      <Stack gap={0}>
-        <SwitchRow icon="roofing" label={t('zone.covered')} {...useField(control, 'covered')} />
-        <SwitchRow icon="accessible-forward" label={t('zone.stepFree')} {...useField(control, 'stepFree')} />
-        <Button small look="link" label={t('filter.clear')} onPress={() => show(withoutFilters(search))} />
-      </Stack>
     </FormSheet>
   )
 }
