@@ -1,7 +1,7 @@
 import type { Handler } from '../call'
 import { wordNotification } from '../documents/notificationText'
 import { voiceOf } from '../http/caller'
-import * as Notification from '../models/booking/Notification'
+import * as Notification from '../models/inbox/Notification'
 
 export const listNotifications: Handler<'listNotifications'> = async ({ db, userId, query, request, now }) => {
   const voice = voiceOf(request)

@@ -12,7 +12,7 @@ import {
 } from '@baylet/rules'
 import type { Booking, Language, Notification } from '@baylet/types'
 import { type TextKey, translate, type Voice } from '../lang/i18n'
-import type { NotificationFacts } from '../models/booking/Notification'
+import type { NotificationFacts } from '../models/inbox/Notification'
 
 export const placeName = (
   { zoneName, spotLabel }: Pick<Booking, 'zoneName' | 'spotLabel'>,

@@ -1,8 +1,8 @@
 import { END_HORIZON, START_GRACE, toIso } from '@baylet/rules'
 import * as RateLimit from '../models/account/RateLimit'
 import * as Session from '../models/account/Session'
-import * as Block from '../models/booking/Block'
 import * as Claim from '../models/booking/Claim'
+import * as Block from '../models/hosting/Block'
 import * as RequestKey from '../models/RequestKey'
 import type { Runtime } from '../runtime'
 

@@ -1,8 +1,8 @@
 import { localeFor } from '@baylet/rules'
 import { wordNotification } from '../documents/notificationText'
 import { type TextKey, translate } from '../lang/i18n'
-import * as Notification from '../models/booking/Notification'
-import * as Outbox from '../models/booking/Outbox'
+import * as Notification from '../models/inbox/Notification'
+import * as Outbox from '../models/inbox/Outbox'
 import type { Runtime } from '../runtime'
 
 const BATCH = 1000

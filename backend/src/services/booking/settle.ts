@@ -1,8 +1,8 @@
 import { addedStay, deadlineOf, extensionRefusal, type ReminderKind, remindersAfter, toIso } from '@baylet/rules'
 import * as Booking from '../../models/booking/Booking'
-import type { Notice } from '../../models/booking/Notification'
 import * as Surroundings from '../../models/booking/Surroundings'
 import type { Transaction } from '../../models/database'
+import type { Notice } from '../../models/inbox/Notification'
 import * as Spot from '../../models/listing/Spot'
 import { type Change, NO_EXTENSION, saveChanges, toBoth, transition } from './changes'
 

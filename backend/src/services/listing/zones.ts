@@ -10,9 +10,9 @@ import * as Zone from '../../models/listing/Zone'
 import { transaction } from '../../models/transaction'
 import { found, owned, Refusal } from '../../refusal'
 import type { Runtime } from '../../runtime'
-import { keepBlocksLocal } from '../booking/blocks'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
+import { keepBlocksLocal } from '../hosting/blockClaims'
 import { atMostOnce } from '../idempotency'
 
 const liveInZone = async (tx: Transaction, zoneId: string, now: number): Promise<BookingRow[]> =>

@@ -1,7 +1,7 @@
 import { toIso } from '@baylet/rules'
 import * as Booking from '../../models/booking/Booking'
 import * as Extension from '../../models/booking/Extension'
-import * as Notification from '../../models/booking/Notification'
+import * as Notification from '../../models/inbox/Notification'
 import * as Payment from '../../models/money/Payment'
 import { transaction } from '../../models/transaction'
 import type { Runtime } from '../../runtime'
