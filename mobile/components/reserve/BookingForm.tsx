@@ -80,7 +80,6 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
           vehicles={vehicles}
           vehicleId={vehicleId}
           preview={preview}
-          now={now}
           onAddVehicle={addVehicle}
         />
         <Footer>

@@ -19,22 +19,14 @@ interface OrderFieldsProps extends WhenCardProps {
   onAddVehicle(): void
 }
 
-const OrderFields = ({
-  control,
-  spot,
-  vehicles,
-  vehicleId,
-  preview,
-  now,
-  onAddVehicle,
-}: OrderFieldsProps): ReactNode => {
+const OrderFields = ({ control, spot, vehicles, vehicleId, preview, onAddVehicle }: OrderFieldsProps): ReactNode => {
   const vehicle = useField(control, 'vehicleId')
   const method = useField(control, 'paymentMethod')
 
   return (
     <Column>
       <SpotCard spot={spot} />
-      <WhenCard control={control} spot={spot} preview={preview} now={now} />
+      <WhenCard control={control} spot={spot} preview={preview} />
       <Card style={styles.choices}>
         <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={vehicle.onChange} onAdd={onAddVehicle} />
       </Card>

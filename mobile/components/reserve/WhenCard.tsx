@@ -8,6 +8,7 @@ import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
 import { useTakenTimes } from '@/hooks/booking/useTakenTimes'
 import { useField } from '@/hooks/form/useSchemaForm'
+import { useNow } from '@/hooks/useNow'
 import type { Loadable } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -20,11 +21,11 @@ export interface WhenCardProps {
   control: Control<Order>
   spot: SpotDetail
   preview: Loadable<SeriesPreview> | null
-  now: number
 }
 
-const WhenCard = ({ control, spot, preview, now }: WhenCardProps): ReactNode => {
+const WhenCard = ({ control, spot, preview }: WhenCardProps): ReactNode => {
   const { zone } = spot
+  const now = useNow()
   const stay = useField(control, 'stay')
   const repeat = useField(control, 'repeat')
   const { unit, quantity } = stay.value
