@@ -1,9 +1,10 @@
 import { MAX_PAGE_SIZE, type Page, type Reply, type RouteName, routes } from '@baylet/types'
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { use, useEffect, useMemo } from 'react'
 import { useAuth } from '@/context/AuthContext'
 import { FocusContext } from '@/context/FocusContext'
 import { type ItemOf, itemsOf, type ListName, type Read, read } from '@/services/queryClient'
+import { type Doubt, LIVE_POLL_MS, useDoubt } from './useDoubt'
 import { useOnline } from './useOnline'
 
 export interface Loadable<Data> {
@@ -15,6 +16,8 @@ export interface Loadable<Data> {
   needsUser: boolean
   /** The data is that of the request before. */
   outdated: boolean
+  /** Only for a `live` read. While it is set, nothing in the data may be shown as free. */
+  doubt: Doubt | null
   reload(): Promise<unknown>
 }
 
@@ -27,6 +30,8 @@ export interface Listing<Item, FirstPage = unknown> extends Loadable<Item[]> {
 interface Options {
   enabled?: boolean
   pollMs?: number
+  /** The reply says what is free, so it is polled and may be in `doubt`. */
+  live?: boolean
   /** Goes on showing the last reply while a changed request loads. */
   keepPrevious?: boolean
 }
@@ -43,7 +48,11 @@ interface Shared {
 }
 
 /** A screen that is out of sight asks for nothing, and catches up when it is back. */
-const useShared = (name: RouteName, request: object, { enabled = true, pollMs, keepPrevious }: Options): Shared => {
+const useShared = (
+  name: RouteName,
+  request: object,
+  { enabled = true, pollMs, live, keepPrevious }: Options,
+): Shared => {
   const needsUser = useAuth().user === null && routes[name].access !== 'guest'
   return {
     needsUser,
@@ -51,7 +60,7 @@ const useShared = (name: RouteName, request: object, { enabled = true, pollMs, k
       queryKey: [name, request],
       enabled: enabled && !needsUser,
       subscribed: use(FocusContext),
-      refetchInterval: pollMs,
+      refetchInterval: live ? LIVE_POLL_MS : pollMs,
       placeholderData: useOnline() && keepPrevious && !needsUser ? keepPreviousData : undefined,
     },
   }
@@ -65,7 +74,8 @@ export const useRead = <Name extends RouteName>(
   const { needsUser, options } = useShared(name, request, settings)
   const query = useQuery<unknown>({ ...options, queryFn: () => read(name, request) })
   const { error, dataUpdatedAt: updatedAt, isPlaceholderData: outdated, refetch: reload } = query
-  return { data: query.data as Reply<Name> | undefined, error, updatedAt, outdated, needsUser, reload }
+  const doubt = useDoubt(query, settings.live)
+  return { data: query.data as Reply<Name> | undefined, error, updatedAt, outdated, doubt, needsUser, reload }
 }
 
 /** A list, a page at a time; or with `whole`, every page without being asked. */
@@ -99,6 +109,10 @@ export const useList = <Name extends ListName>(
   }, [wantsRest, updatedAt, fetchNextPage])
 
   const loadMore = async (): Promise<void> => {
+    if (!onlineManager.isOnline()) {
+      // A next page that came first after the wait would pass the old ones off as new.
+      await reload({ cancelRefetch: false })
+    }
     const after = await fetchNextPage({ cancelRefetch: false })
     // It has only waited for a reload that was under way.
     if (!after.error && after.data?.pages.length === data?.pages.length) {
@@ -112,6 +126,7 @@ export const useList = <Name extends ListName>(
     error,
     updatedAt,
     outdated,
+    doubt: useDoubt(query, settings.live),
     needsUser,
     reload,
     hasMore,

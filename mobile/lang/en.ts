@@ -164,6 +164,7 @@ export const en = {
     book: 'Book',
     editOwn: 'Edit your spot',
   },
+  doubt: { checking: 'Checking…', unknown: 'Not known' },
   day: {
     free: 'Free: %{times}',
     taken: 'Taken: %{times}',

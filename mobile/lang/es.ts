@@ -166,6 +166,7 @@ export const es: typeof en = {
     book: 'Reservar',
     editOwn: 'Editar tu plaza',
   },
+  doubt: { checking: 'Comprobando…', unknown: 'Sin datos' },
   day: {
     free: 'Libre: %{times}',
     taken: 'Ocupada: %{times}',

@@ -166,6 +166,7 @@ export const fr: typeof en = {
     book: 'Réserver',
     editOwn: 'Modifier votre place',
   },
+  doubt: { checking: 'Vérification…', unknown: 'État inconnu' },
   day: {
     free: 'Libre : %{times}',
     taken: 'Occupé : %{times}',

@@ -67,7 +67,7 @@ export const cachedLists = <Name extends ListName>(name: Name): CachedList<Name>
     )
     .sort((a, b) => b.updatedAt - a.updatedAt)
 
-/** Only some lists say whether a spot is free at the moment. */
+/** Only its own reply says whether a spot is free at the moment. */
 export type KnownSpot = Omit<SpotDetail, 'status'> & Partial<SpotDetail>
 
 /** Lets the next screen draw at once with what this one knows, which is as old as the list it is `from`. */

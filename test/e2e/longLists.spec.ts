@@ -1,16 +1,17 @@
 import { expect, test } from './support/fixtures'
 import { atRest } from './support/scenes'
-import { button, comeBack, longList, select, smallTown, tap } from './support/steps'
+import { at, button, comeBack, longList, sees, select, smallTown, tap } from './support/steps'
 
 const A_SPOT = /^[AB]\d+ /
 
 /** The spots A1 to A450, and B1 for a truck. */
 const garage = async (world) => {
-  const { host, zone } = await smallTown(world)
+  const town = await smallTown(world)
+  const { host, zone } = town
   const rates = { type: 'car', size: 'medium', pricePerHour: 200, pricePerDay: 1500 }
   await host.call('addSpots', { body: { zoneId: zone.id, firstLabel: 'A2', lastLabel: 'A450', ...rates } })
   await host.addSpot(zone, { label: 'B1', type: 'truck' })
-  return { host, zone }
+  return town
 }
 
 const scrollTo = (page, target, step = 400) =>
@@ -137,4 +138,24 @@ test('the next page comes even if the end is reached while the list reloads', as
   await scrollTo(page, button(page, /^A100 /), 5000)
   await reload.continue()
   await expect(button(page, /^A101 /)).toBeVisible()
+})
+
+test('a list whose end was reached offline is read from its start once the server is back', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { zone, spot, driver } = await garage(world)
+  await device.open({ path: `/zones/${zone.id}` })
+  await expect(button(page, /^A1 .*Free/)).toBeVisible()
+  await device.disconnect()
+  await comeBack(page)
+  await sees(page, 'Offline')
+  await scrollTo(page, button(page, /^A100 /), 5000)
+
+  await driver.book(spot, at('10:00'))
+  await device.reconnect()
+  await expect(button(page, /^A101 /)).toBeVisible()
+  await scrollTo(page, button(page, /^A1 /), -5000)
+  await expect(button(page, /^A1 /)).toContainText('Booked now')
 })

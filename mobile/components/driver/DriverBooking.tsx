@@ -31,10 +31,9 @@ interface DriverBookingProps {
   booking: KnownBooking
   /** The sheet that is open. */
   open: StackParams['Booking']['open']
-  reload(): Promise<unknown>
 }
 
-const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode => {
+const DriverBooking = ({ booking, open }: DriverBookingProps): ReactNode => {
   const { id, lat, lng, spotId, unit, quantity, paymentMethod, status, takenOutcome } = booking
   const navigation = useNavigation<Navigation>()
   const { wallet, outlets } = useAdapters()
@@ -69,7 +68,7 @@ const DriverBooking = ({ booking, open, reload }: DriverBookingProps): ReactNode
 
   return (
     <>
-      <Column ref={column} reload={reload}>
+      <Column ref={column} refreshes>
         <CancelNotice booking={booking} toDriver />
         <BookingNotices booking={booking} now={now} onPay={() => show('payment')} onTaken={askTaken}>
           <Pass booking={booking} now={now}>

@@ -18,7 +18,7 @@ import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 
-const HostBooking = ({ booking, reload }: { booking: KnownBooking; reload(): Promise<unknown> }): ReactNode => {
+const HostBooking = ({ booking }: { booking: KnownBooking }): ReactNode => {
   const now = useNow()
   const [cancelling, setCancelling] = useState(false)
   const form = useSchemaForm(hostCancelSchema, { reason: '' })
@@ -29,7 +29,7 @@ const HostBooking = ({ booking, reload }: { booking: KnownBooking; reload(): Pro
   const cancel = useBookingAction((body: Body<'cancelAsHost'>) => call('cancelAsHost', { id: booking.id, body }), close)
   return (
     <>
-      <Column reload={reload}>
+      <Column refreshes>
         <CancelNotice booking={booking} />
         <Pass forHost booking={booking} now={now} />
         <PaymentCard forHost booking={booking} />

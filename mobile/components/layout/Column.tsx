@@ -7,16 +7,17 @@ import PullToRefresh from './PullToRefresh'
 interface ColumnProps {
   ref?: Ref<ScrollView>
   children: ReactNode
-  reload?(): Promise<unknown>
+  /** It can be pulled down to read the screen again. */
+  refreshes?: boolean
 }
 
 /** A screen's scrolling content. */
-const Column = ({ ref, children, reload }: ColumnProps): ReactNode => (
+const Column = ({ ref, children, refreshes }: ColumnProps): ReactNode => (
   <ScrollView
     ref={ref}
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
-    refreshControl={reload && <PullToRefresh reload={reload} />}
+    refreshControl={refreshes ? <PullToRefresh /> : undefined}
     contentContainerStyle={[styles.content, { paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }]}
   >
     {children}

@@ -75,7 +75,7 @@ const PagedList = <Item,>({
       drawDistance={reach}
       onScroll={keepAhead}
       {...WITH_KEYBOARD}
-      refreshControl={<PullToRefresh reload={source.reload} />}
+      refreshControl={<PullToRefresh />}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={

@@ -5,7 +5,7 @@ import PagedList, { type PagedListProps } from '@/components/layout/PagedList'
 import SpotTile, { type SpotTileProps } from './SpotTile'
 
 type SpotGridProps = Pick<PagedListProps<ListedSpot>, 'source' | 'empty' | 'header'> &
-  Omit<SpotTileProps, 'spot' | 'half'>
+  Omit<SpotTileProps, 'spot' | 'doubt' | 'half'>
 
 /** Above this text size, two tiles no longer fit side by side. */
 const LARGE_TEXT = 1.3
@@ -28,13 +28,14 @@ const SpotGrid = ({ source, currency, takenLabel, onOpen, ...list }: SpotGridPro
             spot={spot}
             currency={currency}
             takenLabel={takenLabel}
+            doubt={source.doubt}
             half={columns > 1}
             onOpen={onOpen}
           />
         ))}
       </View>
     ),
-    [columns, currency, takenLabel, onOpen],
+    [columns, currency, takenLabel, source.doubt, onOpen],
   )
   return (
     <PagedList

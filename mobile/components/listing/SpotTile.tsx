@@ -6,28 +6,30 @@ import Icon from '@/components/ui/Icon'
 import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
-import { t } from '@/lang/i18n'
+import type { Doubt } from '@/hooks/useDoubt'
 import { kindOf, ratesOf, TYPE_ICONS } from './spotKinds'
+import { vacancyOfSpot } from './vacancy'
 
 export interface SpotTileProps {
   spot: ListedSpot
   currency: string
   /** What to call a spot that is not free. */
   takenLabel: string
+  doubt: Doubt | null
   half: boolean
   onOpen(spot: ListedSpot): void
 }
 
-const SpotTile = ({ spot, currency, takenLabel, half, onOpen }: SpotTileProps): ReactNode => {
+const SpotTile = ({ spot, currency, takenLabel, doubt, half, onOpen }: SpotTileProps): ReactNode => {
   const [hourly, daily] = ratesOf(spot, currency)
-  const free = spot.status === 'free'
+  const vacancy = vacancyOfSpot(spot.status, takenLabel, doubt)
   return (
     <Card style={[styles.tile, half && styles.half]} onPress={() => onOpen(spot)}>
       <Row top>
         <Text kind="name" grow>
           {spot.label}
         </Text>
-        <Icon name={TYPE_ICONS[spot.type]} ink={free ? 'accent' : 'muted'} />
+        <Icon name={TYPE_ICONS[spot.type]} ink={vacancy.tone === 'free' ? 'accent' : 'muted'} />
       </Row>
       <Text kind="detail" ink="muted" style={styles.detail}>
         {kindOf(spot)}
@@ -37,7 +39,7 @@ const SpotTile = ({ spot, currency, takenLabel, half, onOpen }: SpotTileProps): 
         {daily}
       </Text>
       <Row style={styles.status}>
-        <Pill tone={free ? 'free' : 'expired'} label={free ? t('spot.free') : takenLabel} />
+        <Pill {...vacancy} />
       </Row>
     </Card>
   )

@@ -50,6 +50,7 @@ const MapArea = ({ view, insets, onSelect }: MapAreaProps): ReactNode => {
       <ZoneMap
         zones={nearby.data ?? NO_ZONES}
         forStay={nearby.stay !== null}
+        doubt={nearby.doubt}
         focus={focus}
         zoom={zoomOf(shown, width)}
         position={position}

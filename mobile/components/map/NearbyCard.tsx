@@ -1,27 +1,29 @@
 import type { NearbyZone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactNode } from 'react'
+import { vacancyOfZone } from '@/components/listing/vacancy'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
+import type { Doubt } from '@/hooks/useDoubt'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { remember } from '@/services/queryClient'
 import type { Navigation } from '@/types/navigation'
 import type { Stay } from '@/types/stay'
-import { vacancyOf } from './vacancy'
 
 interface NearbyCardProps {
   zone: NearbyZone
   /** What the price and the free spots are for. */
   stay: Stay | null
+  doubt: Doubt | null
   selected: boolean
 }
 
-const NearbyCard = ({ zone, stay, selected }: NearbyCardProps): ReactNode => {
+const NearbyCard = ({ zone, stay, doubt, selected }: NearbyCardProps): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const open = (): void => {
     remember('readZone', zone, 'findZones')
@@ -48,7 +50,7 @@ const NearbyCard = ({ zone, stay, selected }: NearbyCardProps): ReactNode => {
         )}
       </Row>
       <Row spread wrap>
-        <Pill {...vacancyOf(zone, stay !== null)} />
+        <Pill {...vacancyOfZone(zone, stay !== null, doubt)} />
         <Button
           small
           look={selected ? 'main' : 'second'}

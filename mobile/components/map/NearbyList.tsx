@@ -31,7 +31,7 @@ const Gap = memo(function Gap(): ReactNode {
 const priceRank = (zone: NearbyZone): number => (zone.freeSpots > 0 ? Number(zone.lowestPrice) : Number.MAX_VALUE)
 
 const NearbyList = ({
-  nearby: { data, stay, outdated },
+  nearby: { data, stay, outdated, doubt },
   selectedId,
   whenEmpty,
   action,
@@ -63,8 +63,10 @@ const NearbyList = ({
   }
 
   const renderCard = useCallback(
-    ({ item }: { item: NearbyZone }) => <NearbyCard zone={item} stay={stay} selected={item.id === selectedId} />,
-    [stay, selectedId],
+    ({ item }: { item: NearbyZone }) => (
+      <NearbyCard zone={item} stay={stay} doubt={doubt} selected={item.id === selectedId} />
+    ),
+    [stay, doubt, selectedId],
   )
 
   return (

@@ -2,17 +2,19 @@ import type { NearbyZone } from '@baylet/types'
 import { memo, type ReactNode, useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import Supercluster from 'supercluster'
+import { vacancyOfZone } from '@/components/listing/vacancy'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useIsDark } from '@/context/PaletteContext'
+import type { Doubt } from '@/hooks/useDoubt'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { MapMarker, MapViewProps, Position, Region } from '@/types/map'
 import { Pin, PositionDot } from './Pins'
-import { vacancyOf } from './vacancy'
 
 interface ZoneMapProps extends Pick<MapViewProps, 'focus' | 'insets' | 'onRegionChange'> {
   zones: NearbyZone[]
   forStay: boolean
+  doubt: Doubt | null
   /** Of what the map shows now. */
   zoom: number
   position: Position | null
@@ -37,6 +39,7 @@ const priceOf = (zones: NearbyZone[]): string | undefined => {
 const ZoneMap = ({
   zones,
   forStay,
+  doubt,
   zoom,
   position,
   selectedId,
@@ -70,7 +73,8 @@ const ZoneMap = ({
               ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.zone)
               : [properties.zone]
           const text = priceOf(members)
-          const full = members.every((zone) => zone.closed || zone.freeSpots === 0)
+          // They keep their colour for the moment of a check, or the whole map would blink.
+          const full = doubt === 'unknown' || members.every((zone) => zone.closed || zone.freeSpots === 0)
           const base = { lat, lng, key: [members[0].id, members.length, text, full].join() }
           if ('cluster' in properties) {
             const delta = (360 * tilesAcross) / 2 ** index.getClusterExpansionZoom(properties.cluster_id)
@@ -82,7 +86,7 @@ const ZoneMap = ({
             }
           }
           const [zone] = members
-          const label = [zone.name, text, vacancyOf(zone, forStay).label].filter(Boolean).join(', ')
+          const label = [zone.name, text, vacancyOfZone(zone, forStay, doubt).label].filter(Boolean).join(', ')
           return {
             ...base,
             label,
@@ -92,7 +96,7 @@ const ZoneMap = ({
             onPress: () => onSelect(zone.id),
           }
         }),
-    [index, zoom, tilesAcross, forStay, onFocus, onSelect],
+    [index, zoom, tilesAcross, forStay, doubt, onFocus, onSelect],
   )
 
   const markers = useMemo(

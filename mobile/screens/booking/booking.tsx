@@ -16,9 +16,9 @@ const BookingScreen = ({ route: { params } }: ScreenProps<'Booking'>): ReactNode
       <Loaded key={params.id} source={source}>
         {(booking) =>
           booking.driverId === user?.id ? (
-            <DriverBooking booking={booking} open={params.open} reload={source.reload} />
+            <DriverBooking booking={booking} open={params.open} />
           ) : (
-            <HostBooking booking={booking} reload={source.reload} />
+            <HostBooking booking={booking} />
           )
         }
       </Loaded>

@@ -7,6 +7,7 @@ import Loaded from '@/components/layout/Loaded'
 import Screen from '@/components/layout/Screen'
 import DayStrip from '@/components/listing/DayStrip'
 import SpotPhoto from '@/components/listing/SpotPhoto'
+import { vacancyOfSpot } from '@/components/listing/vacancy'
 import ZoneFacts from '@/components/listing/ZoneFacts'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
@@ -31,7 +32,7 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
   const { user, requireUser } = useAuth()
   const [{ stay }] = useSearch()
   const now = useNow()
-  const source: Loadable<KnownSpot> = useRead('readSpot', { id })
+  const source: Loadable<KnownSpot> = useRead('readSpot', { id }, { live: true })
   const [chosenDate, setChosenDate] = useState<string>()
   const timeZone = source.data?.zone.timeZone ?? 'UTC'
   const dateOf = (time: number): string => localDate(time, timeZone)
@@ -44,64 +45,59 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
       updatedAt={source.updatedAt}
     >
       <Loaded source={source}>
-        {({ zone, ...spot }) => {
-          const free = spot.status === 'free'
-          return (
-            <>
-              <Column reload={source.reload}>
-                <SpotPhoto spot={spot} />
-                <Card>
-                  <Stack gap={2}>
-                    <Text kind="name" level={2}>
-                      {zone.name}
+        {({ zone, ...spot }) => (
+          <>
+            <Column refreshes>
+              <SpotPhoto spot={spot} />
+              <Card>
+                <Stack gap={2}>
+                  <Text kind="name" level={2}>
+                    {zone.name}
+                  </Text>
+                  <Row>
+                    <Text kind="detail" ink="muted" grow>
+                      {zone.address}
                     </Text>
-                    <Row>
-                      <Text kind="detail" ink="muted" grow>
-                        {zone.address}
-                      </Text>
-                      {!stay && spot.status && (
-                        <Pill tone={free ? 'free' : 'expired'} label={t(free ? 'spot.free' : 'spot.bookedNow')} />
-                      )}
-                    </Row>
-                  </Stack>
-                  <Row wrap top>
-                    <Fact label={t('spot.hourly')} value={format.money(spot.pricePerHour, zone.currency)} />
-                    <Fact label={t('spot.daily')} value={format.money(spot.pricePerDay, zone.currency)} />
-                    <Fact label={t('spot.type')} value={t(`type.${spot.type}`)} />
-                    <Fact label={t('spot.size')} value={t(`size.${spot.size}`)} />
+                    {!stay && <Pill {...vacancyOfSpot(spot.status, t('spot.bookedNow'), source.doubt)} />}
                   </Row>
-                  <ZoneFacts zone={zone} />
-                </Card>
-                <Card title={t('spot.availability')}>
-                  <Stepper
-                    kind="day"
-                    text={format.date(date, dateOf(now))}
-                    atStart={date <= dateOf(now)}
-                    atEnd={date >= dateOf(now + START_HORIZON)}
-                    onStep={(step) => setChosenDate(shiftDate(date, step))}
-                  />
-                  <DayStrip taken={taken} hours={zone} date={date} />
-                </Card>
-              </Column>
-              <Footer>
-                {spot.ownerId === user?.id ? (
-                  <Button
-                    look="second"
-                    icon="edit"
-                    label={t('spot.editOwn')}
-                    onPress={() => navigation.navigate('SpotForm', { id })}
-                  />
-                ) : (
-                  <Button
-                    needsServer
-                    label={t('spot.book')}
-                    onPress={() => requireUser(() => navigation.navigate('BookingForm', { spotId: id }))}
-                  />
-                )}
-              </Footer>
-            </>
-          )
-        }}
+                </Stack>
+                <Row wrap top>
+                  <Fact label={t('spot.hourly')} value={format.money(spot.pricePerHour, zone.currency)} />
+                  <Fact label={t('spot.daily')} value={format.money(spot.pricePerDay, zone.currency)} />
+                  <Fact label={t('spot.type')} value={t(`type.${spot.type}`)} />
+                  <Fact label={t('spot.size')} value={t(`size.${spot.size}`)} />
+                </Row>
+                <ZoneFacts zone={zone} />
+              </Card>
+              <Card title={t('spot.availability')}>
+                <Stepper
+                  kind="day"
+                  text={format.date(date, dateOf(now))}
+                  atStart={date <= dateOf(now)}
+                  atEnd={date >= dateOf(now + START_HORIZON)}
+                  onStep={(step) => setChosenDate(shiftDate(date, step))}
+                />
+                <DayStrip taken={taken} hours={zone} date={date} />
+              </Card>
+            </Column>
+            <Footer>
+              {spot.ownerId === user?.id ? (
+                <Button
+                  look="second"
+                  icon="edit"
+                  label={t('spot.editOwn')}
+                  onPress={() => navigation.navigate('SpotForm', { id })}
+                />
+              ) : (
+                <Button
+                  needsServer
+                  label={t('spot.book')}
+                  onPress={() => requireUser(() => navigation.navigate('BookingForm', { spotId: id }))}
+                />
+              )}
+            </Footer>
+          </>
+        )}
       </Loaded>
     </Screen>
   )

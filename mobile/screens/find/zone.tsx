@@ -31,19 +31,20 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const now = useNow()
 
   const source = useRead('readZone', { id })
-  const spots = useList('listZoneSpots', { id, query: { ...search.spot, limit: 100 }, stay })
+  const spots = useList('listZoneSpots', { id, query: { ...search.spot, limit: 100 }, stay }, { live: true })
   const wanted = stay ?? StayService.NEXT_HOUR
-  const best = useRead('findBestSpot', { id, query: search.spot, stay: wanted }).data?.spot
+  const offer = useRead('findBestSpot', { id, query: search.spot, stay: wanted }, { live: true })
+  const best = !offer.doubt && offer.data?.spot
   const known = source.data
 
   const open = useCallback(
     (spot: ListedSpot) => {
       if (known) {
-        remember('readSpot', { ...spot, status: stay ? undefined : spot.status, zone: known }, 'listZoneSpots')
+        remember('readSpot', { ...spot, status: undefined, zone: known }, 'listZoneSpots')
         navigation.navigate('Spot', { id: spot.id })
       }
     },
-    [known, stay, navigation],
+    [known, navigation],
   )
   const book = (spot: Spot, zone: Zone): void => {
     remember('readSpot', { ...spot, zone })

@@ -46,7 +46,7 @@ const EarningsScreen = (): ReactNode => {
       <Loaded source={source}>
         {(earnings) => (
           <>
-            <Column reload={source.reload}>
+            <Column refreshes>
               <Card>
                 <Stack gap={0}>
                   <Stepper

@@ -69,6 +69,9 @@ export const smallTown = async (world, zoneValues?) => {
   return { host, driver, zone, spot, checkIn, bookAndPay, bookings }
 }
 
+/** What the phone has kept of the server's replies. */
+export const saved = (page) => page.evaluate(() => localStorage['baylet.cache'] ?? '')
+
 /** As when the user returns to the app, which then looks at its connection and its data at once. */
 export const comeBack = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
 

@@ -5,7 +5,7 @@ import NetInfo from '@react-native-community/netinfo'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { CameraView } from 'expo-camera'
 import { printAsync } from 'expo-print'
-import { Linking, Platform } from 'react-native'
+import { Linking, Platform, RefreshControl } from 'react-native'
 import { t } from '@/lang/i18n'
 import { createNotifeeChannel } from '../../../dev/phone/notifeeChannel'
 import { ReminderFeed } from '../../../dev/phone/ReminderFeed'
@@ -64,6 +64,19 @@ describe('a guest', () => {
     await press(t('zone.covered'), 'switch')
     await press(t('filter.apply'))
     await seen(t('map.none'))
+  })
+
+  test("pulls a spot's page down, and its status and its hours are both read again", async () => {
+    const own = await newSpot()
+    await openApp()
+    goTo('Spot', { id: own.id })
+    await seen(t('spot.free'))
+    await seen(/^Free: now/)
+    await (await world.newDriver()).book(own, Date.now())
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')
+    await seen(t('spot.bookedNow'))
+    await seen(/^Taken: now/)
   })
 
   test("opens a zone from a link, in the phone's language and formats", async () => {

@@ -1,0 +1,113 @@
+import { MINUTE } from '@baylet/rules'
+import { expect, test } from './support/fixtures'
+import { at, button, choose, pick, saved, sees, smallTown, tap, text } from './support/steps'
+
+const ZONE_SPOTS = /\/zones\/[\w-]+\/spots\?/
+
+const tile = (page) => button(page, /^A1 /)
+
+/** Keeps such requests waiting, until the function that it gives is called. */
+const hold = async (page, url) => {
+  const held = []
+  await page.route(url, (route) => held.push(route))
+  return async () => {
+    await Promise.all(held.map((route) => route.continue()))
+    await page.unroute(url)
+  }
+}
+
+/** On both clocks, since the app reads everything again if they part. */
+const passMinutes = async (world, page, minutes) => {
+  await world.setClock(world.runtime.clock() + minutes * MINUTE)
+  await page.clock.fastForward(minutes * MINUTE)
+}
+
+for (const [screen, pathOf, whileFree] of [
+  ['zone', ({ zone }) => `/zones/${zone.id}`, 'Book the best free spot'],
+  ['spot', ({ spot }) => `/spots/${spot.id}`, /^Free: now/],
+]) {
+  test(`an open ${screen} follows what others book`, async ({ world, device, page }) => {
+    const town = await smallTown(world)
+    await page.clock.install()
+    await device.open({ path: pathOf(town) })
+    await sees(page, 'Free', whileFree)
+    await page.waitForLoadState('networkidle')
+
+    await town.driver.book(town.spot, at('10:00'))
+    await passMinutes(world, page, 1)
+    await sees(page, 'Booked now')
+    await expect(text(page, whileFree)).toBeHidden()
+  })
+}
+
+test('a saved "Free" is not shown while the server is asked again, or after it has failed', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { driver, zone, spot } = await smallTown(world)
+  await device.open({ path: `/zones/${zone.id}` })
+  await expect.poll(() => saved(page)).toContain('listZoneSpots')
+  await driver.book(spot, at('10:00'))
+
+  await page.route(ZONE_SPOTS, (route) =>
+    route.fulfill({ status: 429, headers: { 'access-control-allow-origin': '*' } }),
+  )
+  await page.reload()
+  await expect(tile(page)).toContainText('Not known')
+  await page.unroute(ZONE_SPOTS)
+
+  const release = await hold(page, ZONE_SPOTS)
+  await page.reload()
+  await expect(tile(page)).toContainText('Checking…')
+  await release()
+  await expect(tile(page)).toContainText('Booked now')
+})
+
+test('"Free" goes from an open screen once it has missed a poll', async ({ world, device, page }) => {
+  const { zone } = await smallTown(world)
+  await page.clock.install()
+  await device.open({ path: `/zones/${zone.id}` })
+  await expect(tile(page)).toContainText('Free')
+
+  const release = await hold(page, ZONE_SPOTS)
+  await passMinutes(world, page, 2)
+  await expect(tile(page)).toContainText('Checking…')
+  await release()
+  await expect(tile(page)).toContainText('Free')
+})
+
+test('offline, the count for another time is not given as the count for now', async ({ world, device, page }) => {
+  const { driver, spot } = await smallTown(world)
+  await driver.book(spot, at('10:00'))
+  await device.open()
+  await sees(page, 'Full')
+  await tap(page, 'Now')
+  await choose(page, 'Later')
+  await pick(page, 'Start date', '2031-03-04')
+  await tap(page, 'Show zones')
+  await sees(page, '1 free')
+  await expect.poll(() => saved(page)).toContain('"freeSpots":1')
+
+  await device.disconnect()
+  await page.reload()
+  await sees(page, 'Offline', 'Lake Street Garage', 'Not known')
+  await expect(text(page, '1 free')).toBeHidden()
+})
+
+test('a spot that was saved from a list has no status until the server gives one', async ({ world, device, page }) => {
+  const { host, driver, spot } = await smallTown(world)
+  await driver.book(spot, at('10:00'))
+  await device.open({ path: '/my-spots', user: host })
+  await sees(page, /^A1/)
+
+  await device.disconnect()
+  await tap(page, /^A1 /)
+  await expect.poll(() => saved(page)).toContain('readSpot')
+  await page.goto(new URL(`/spots/${spot.id}`, page.url()).href)
+  await sees(page, 'Offline', 'Spot A1', 'Not known')
+  await expect(text(page, 'Free')).toBeHidden()
+
+  await device.reconnect()
+  await sees(page, 'Booked now')
+})
