@@ -1,9 +1,16 @@
 import { MAX_PAGE_SIZE, type Page, type Reply, type RouteName, routes } from '@baylet/types'
-import { keepPreviousData, onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import {
+  hashKey,
+  type InfiniteData,
+  keepPreviousData,
+  onlineManager,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query'
 import { use, useEffect, useMemo } from 'react'
 import { useAuth } from '@/context/AuthContext'
 import { FocusContext } from '@/context/FocusContext'
-import { type ItemOf, itemsOf, type ListName, type Read, read } from '@/services/queryClient'
+import { firstPages, type ItemOf, itemsOf, type ListName, queryClient, type Read, read } from '@/services/queryClient'
 import { type Doubt, LIVE_POLL_MS, useDoubt } from './useDoubt'
 import { useOnline } from './useOnline'
 
@@ -78,6 +85,17 @@ export const useRead = <Name extends RouteName>(
   return { data: query.data as Reply<Name> | undefined, error, updatedAt, outdated, doubt, needsUser, reload }
 }
 
+/** Pages are read again one after another, so a list that opens in doubt would wait for all of an earlier visit's. */
+const useFromFirstPage = (queryKey: unknown[], wanted: boolean): void => {
+  const hash = hashKey(queryKey)
+  useEffect(() => {
+    const query = queryClient.getQueryCache().get<InfiniteData<unknown>>(hash)
+    if (wanted && onlineManager.isOnline() && query?.state.data) {
+      query.setState({ data: firstPages(query.state.data, 1) })
+    }
+  }, [hash, wanted])
+}
+
 /** A list, a page at a time; or with `whole`, every page without being asked. */
 export const useList = <Name extends ListName>(
   name: Name,
@@ -85,6 +103,7 @@ export const useList = <Name extends ListName>(
   settings: Options & { whole?: boolean } = {},
 ): Listing<ItemOf<Name>, Reply<Name>> => {
   const { needsUser, options } = useShared(name, request, settings)
+  useFromFirstPage(options.queryKey, Boolean(settings.live && !settings.whole))
   const query = useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam }) => read(name, request, pageParam) as Promise<Page<ItemOf<Name>>>,

@@ -3,6 +3,8 @@ import { atRest } from './support/scenes'
 import { at, button, comeBack, longList, sees, select, smallTown, tap } from './support/steps'
 
 const A_SPOT = /^[AB]\d+ /
+/** A younger reply is not asked for again. */
+const STALE_MS = 5000
 
 /** The spots A1 to A450, and B1 for a truck. */
 const garage = async (world) => {
@@ -158,4 +160,25 @@ test('a list whose end was reached offline is read from its start once the serve
   await expect(button(page, /^A101 /)).toBeVisible()
   await scrollTo(page, button(page, /^A1 /), -5000)
   await expect(button(page, /^A1 /)).toContainText('Booked now')
+})
+
+test('a zone that was scrolled far shows what is free after one request when it is opened again', async ({
+  world,
+  device,
+  page,
+}) => {
+  await garage(world)
+  await device.open()
+  await tap(page, 'View spots: Lake Street Garage')
+  await scrollTo(page, button(page, /^B1 /), 5000)
+  await atRest(page)
+  await tap(page, 'Back')
+
+  await page.route(
+    ({ searchParams }) => searchParams.has('cursor'),
+    () => {},
+  )
+  await page.waitForTimeout(STALE_MS)
+  await tap(page, 'View spots: Lake Street Garage')
+  await expect(button(page, /^A1 .*Free/)).toBeVisible()
 })
