@@ -1,5 +1,7 @@
-import type { QueryObserverBaseResult } from '@tanstack/react-query'
-import { useCallback, useSyncExternalStore } from 'react'
+import { focusManager, type QueryObserverBaseResult } from '@tanstack/react-query'
+import { use, useCallback, useMemo, useSyncExternalStore } from 'react'
+import { FocusContext } from '@/context/FocusContext'
+import { queryClient } from '@/services/queryClient'
 import { useOnline } from './useOnline'
 
 /** Why a reply no longer says what is free: a new one is on its way, or none can be had. */
@@ -9,31 +11,43 @@ export type Doubt = 'checking' | 'unknown'
 export const LIVE_POLL_MS = 60_000
 const TRUSTED_MS = 1.5 * LIVE_POLL_MS
 
-/** Draws again once, when that time comes. */
+/** Draws again once, when that time has come. */
 const useIsPast = (time: number | null): boolean =>
   useSyncExternalStore(
     useCallback(
       (notify) => {
         const timer = time === null ? undefined : setTimeout(notify, time - Date.now() + 10)
-        return () => clearTimeout(timer)
+        // Timers stand still while a phone sleeps.
+        const unsubscribe = focusManager.subscribe(notify)
+        return () => {
+          clearTimeout(timer)
+          unsubscribe()
+        }
       },
       [time],
     ),
     () => time !== null && Date.now() >= time,
   )
 
-/**
- * Online, a reply is in doubt once it has missed a poll, and while a screen that opened with it asks again.
- * Offline, the banner gives its age instead.
- */
-export const useDoubt = (query: QueryObserverBaseResult, live = false): Doubt | null => {
-  const watched = useOnline() && live && query.data !== undefined
+/** The time of the reply with which the screen came into sight, if an action or a restart had put it out of date. */
+const useOvertakenAt = (hash: string | null): number | null => {
+  const inSight = use(FocusContext)
+  return useMemo(() => {
+    const state = inSight && hash ? queryClient.getQueryCache().get(hash)?.state : undefined
+    return state?.isInvalidated ? state.dataUpdatedAt : null
+  }, [inSight, hash])
+}
+
+/** Watches the query with that hash, or none. Offline there is no doubt, since the banner gives the reply's age. */
+export const useDoubt = (query: QueryObserverBaseResult, hash: string | null): Doubt | null => {
+  const watched = useOnline() && hash !== null && query.data !== undefined
   const old = useIsPast(watched ? query.dataUpdatedAt + TRUSTED_MS : null)
+  const overtaken = useOvertakenAt(hash) === query.dataUpdatedAt
   if (!watched) {
     return null
   }
   if (query.isRefetchError) {
     return query.isFetching ? 'checking' : 'unknown'
   }
-  return old || (!query.isFetchedAfterMount && query.isFetching) ? 'checking' : null
+  return old || overtaken ? 'checking' : null
 }

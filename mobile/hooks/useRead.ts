@@ -1,16 +1,9 @@
 import { MAX_PAGE_SIZE, type Page, type Reply, type RouteName, routes } from '@baylet/types'
-import {
-  hashKey,
-  type InfiniteData,
-  keepPreviousData,
-  onlineManager,
-  useInfiniteQuery,
-  useQuery,
-} from '@tanstack/react-query'
-import { use, useEffect, useMemo } from 'react'
+import { hashKey, keepPreviousData, onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { use, useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react'
 import { useAuth } from '@/context/AuthContext'
 import { FocusContext } from '@/context/FocusContext'
-import { firstPages, type ItemOf, itemsOf, type ListName, queryClient, type Read, read } from '@/services/queryClient'
+import { type ItemOf, itemsOf, type ListName, queryClient, type Read, read } from '@/services/queryClient'
 import { type Doubt, LIVE_POLL_MS, useDoubt } from './useDoubt'
 import { useOnline } from './useOnline'
 
@@ -45,6 +38,8 @@ interface Options {
 
 interface Shared {
   needsUser: boolean
+  /** Null unless the read is live. */
+  liveHash: string | null
   options: {
     queryKey: unknown[]
     enabled: boolean
@@ -61,10 +56,12 @@ const useShared = (
   { enabled = true, pollMs, live, keepPrevious }: Options,
 ): Shared => {
   const needsUser = useAuth().user === null && routes[name].access !== 'guest'
+  const queryKey = [name, request]
   return {
     needsUser,
+    liveHash: live ? hashKey(queryKey) : null,
     options: {
-      queryKey: [name, request],
+      queryKey,
       enabled: enabled && !needsUser,
       subscribed: use(FocusContext),
       refetchInterval: live ? LIVE_POLL_MS : pollMs,
@@ -78,22 +75,11 @@ export const useRead = <Name extends RouteName>(
   request: Read<Name>,
   settings: Options = {},
 ): Loadable<Reply<Name>> => {
-  const { needsUser, options } = useShared(name, request, settings)
+  const { needsUser, liveHash, options } = useShared(name, request, settings)
   const query = useQuery<unknown>({ ...options, queryFn: () => read(name, request) })
   const { error, dataUpdatedAt: updatedAt, isPlaceholderData: outdated, refetch: reload } = query
-  const doubt = useDoubt(query, settings.live)
+  const doubt = useDoubt(query, liveHash)
   return { data: query.data as Reply<Name> | undefined, error, updatedAt, outdated, doubt, needsUser, reload }
-}
-
-/** Pages are read again one after another, so a list that opens in doubt would wait for all of an earlier visit's. */
-const useFromFirstPage = (queryKey: unknown[], wanted: boolean): void => {
-  const hash = hashKey(queryKey)
-  useEffect(() => {
-    const query = queryClient.getQueryCache().get<InfiniteData<unknown>>(hash)
-    if (wanted && onlineManager.isOnline() && query?.state.data) {
-      query.setState({ data: firstPages(query.state.data, 1) })
-    }
-  }, [hash, wanted])
 }
 
 /** A list, a page at a time; or with `whole`, every page without being asked. */
@@ -102,14 +88,16 @@ export const useList = <Name extends ListName>(
   request: Read<Name>,
   settings: Options & { whole?: boolean } = {},
 ): Listing<ItemOf<Name>, Reply<Name>> => {
-  const { needsUser, options } = useShared(name, request, settings)
-  useFromFirstPage(options.queryKey, Boolean(settings.live && !settings.whole))
-  const query = useInfiniteQuery({
-    ...options,
-    queryFn: ({ pageParam }) => read(name, request, pageParam) as Promise<Page<ItemOf<Name>>>,
+  const { needsUser, liveHash, options } = useShared(name, request, settings)
+  const paging = {
+    queryKey: options.queryKey,
+    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
+      read(name, request, pageParam) as Promise<Page<ItemOf<Name>>>,
     initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-  })
+    getNextPageParam: (page: Page<ItemOf<Name>>) => page.nextCursor,
+  }
+  const query = useInfiniteQuery({ ...options, ...paging })
+  const doubt = useDoubt(query, liveHash)
   const {
     data,
     error,
@@ -120,7 +108,15 @@ export const useList = <Name extends ListName>(
     fetchNextPage,
   } = query
 
-  const wantsRest = settings.whole && hasMore && !error
+  // Pages are read again one after another, so a list that opens in doubt would wait for all of an earlier visit's.
+  const startAfresh = useEffectEvent(() => {
+    if (liveHash && !settings.whole && data && data.pages.length > 1) {
+      queryClient.infiniteQuery({ ...paging, pages: 1 }).catch(() => {})
+    }
+  })
+  useLayoutEffect(() => startAfresh(), [liveHash])
+
+  const wantsRest = settings.whole && options.subscribed && hasMore && !error
   useEffect(() => {
     if (wantsRest) {
       void fetchNextPage({ cancelRefetch: false })
@@ -128,9 +124,9 @@ export const useList = <Name extends ListName>(
   }, [wantsRest, updatedAt, fetchNextPage])
 
   const loadMore = async (): Promise<void> => {
-    if (!onlineManager.isOnline()) {
-      // A next page that came first after the wait would pass the old ones off as new.
-      await reload({ cancelRefetch: false })
+    // A next page would pass the old ones off as new.
+    if ((doubt || !onlineManager.isOnline()) && (await reload({ cancelRefetch: false })).error) {
+      return
     }
     const after = await fetchNextPage({ cancelRefetch: false })
     // It has only waited for a reload that was under way.
@@ -145,7 +141,7 @@ export const useList = <Name extends ListName>(
     error,
     updatedAt,
     outdated,
-    doubt: useDoubt(query, settings.live),
+    doubt,
     needsUser,
     reload,
     hasMore,

@@ -8,7 +8,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client'
-import { firstPages, queryClient } from './queryClient'
+import { queryClient } from './queryClient'
 
 const KEEP_MS = 14 * DAY
 /** Saving writes the whole cache, so it waits until what has changed is drawn. */
@@ -40,8 +40,10 @@ const trimmed = (client: PersistedClient): PersistedClient => {
     .filter(({ queryKey }) => room[String(queryKey[0])]-- > 0)
     .map((query) => {
       // Android reads no stored value over 2 MB.
-      const whole = Object(query.state.data)
-      const data = whole.pages ? firstPages(whole, MAX_SAVED_PAGES) : query.state.data
+      const { pages, pageParams } = Object(query.state.data)
+      const data = pages
+        ? { pages: pages.slice(0, MAX_SAVED_PAGES), pageParams: pageParams.slice(0, MAX_SAVED_PAGES) }
+        : query.state.data
       // A failed refetch leaves the data good, and its error holds the request's token.
       return {
         ...query,

@@ -50,11 +50,6 @@ export const readAll = async <Name extends ListName>(
 export const itemsOf = <Item>(data: InfiniteData<Page<Item>> | undefined): Item[] | undefined =>
   data?.pages.flatMap((page) => page.items)
 
-export const firstPages = ({ pages, pageParams }: InfiniteData<unknown>, count: number): InfiniteData<unknown> => ({
-  pages: pages.slice(0, count),
-  pageParams: pageParams.slice(0, count),
-})
-
 export interface CachedList<Name extends ListName> {
   request: Read<Name>
   data: InfiniteData<Page<ItemOf<Name>>>

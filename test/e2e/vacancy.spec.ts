@@ -77,6 +77,22 @@ test('"Free" goes from an open screen once it has missed a poll', async ({ world
   await expect(tile(page)).toContainText('Free')
 })
 
+test('back on the map, a driver who took the last spot does not see it as free', async ({ world, device, page }) => {
+  const { driver } = await smallTown(world)
+  await device.open({ user: driver })
+  await sees(page, '1 free')
+  await tap(page, 'View spots: Lake Street Garage', 'Book the best free spot')
+  await choose(page, /cash/)
+  const release = await hold(page, /\/zones\?/)
+  await tap(page, 'Confirm')
+  await sees(page, 'Directions')
+
+  await tap(page, 'Back')
+  await sees(page, 'Checking…')
+  await release()
+  await sees(page, 'Full')
+})
+
 test('offline, the count for another time is not given as the count for now', async ({ world, device, page }) => {
   const { driver, spot } = await smallTown(world)
   await driver.book(spot, at('10:00'))
