@@ -5,6 +5,7 @@ import type { Adapters } from '@/types/adapters'
 import { MapView } from './map/MapView'
 import { DevPanel } from './panel/DevPanel'
 import { settings } from './settings'
+import { dropStrayCaret } from './stage/dropStrayCaret'
 import { Stage } from './stage/Stage'
 import { DatePicker } from './standIns/DatePicker'
 import { locator } from './standIns/locator'
@@ -33,4 +34,5 @@ const Preview = (): ReactElement => (
 )
 
 installQrDecoder()
+addEventListener('pointerdown', dropStrayCaret, { capture: true })
 registerRootComponent(Preview)
