@@ -1,11 +1,9 @@
-import { dayRange, localDate, shiftDate, START_HORIZON } from '@baylet/rules'
-import { type ReactNode, useState } from 'react'
-import Stepper from '@/components/choice/Stepper'
+import type { ReactNode } from 'react'
 import Column from '@/components/layout/Column'
 import Footer from '@/components/layout/Footer'
 import Loaded from '@/components/layout/Loaded'
 import Screen from '@/components/layout/Screen'
-import DayStrip from '@/components/listing/DayStrip'
+import AvailabilityCard from '@/components/listing/AvailabilityCard'
 import SpotPhoto from '@/components/listing/SpotPhoto'
 import { vacancyOfSpot } from '@/components/listing/vacancy'
 import ZoneFacts from '@/components/listing/ZoneFacts'
@@ -18,26 +16,17 @@ import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { useAuth } from '@/context/AuthContext'
 import { useSearch } from '@/context/SearchContext'
-import { useTakenTimes } from '@/hooks/booking/useTakenTimes'
-import { useNow } from '@/hooks/useNow'
 import { type Loadable, useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { KnownSpot } from '@/services/queryClient'
-import * as StayService from '@/services/StayService'
 import type { ScreenProps } from '@/types/navigation'
 
 const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
   const { id } = route.params
   const { user, requireUser } = useAuth()
   const [{ stay }] = useSearch()
-  const now = useNow()
   const source: Loadable<KnownSpot> = useRead('readSpot', { id }, { live: true })
-  const [chosenDate, setChosenDate] = useState<string>()
-  const timeZone = source.data?.zone.timeZone ?? 'UTC'
-  const dateOf = (time: number): string => localDate(time, timeZone)
-  const date = chosenDate ?? dateOf(Math.max(now, StayService.toRange(stay ?? StayService.NEXT_HOUR, now).start))
-  const taken = useTakenTimes(id, source.data && dayRange(date, timeZone))
 
   return (
     <Screen
@@ -69,16 +58,7 @@ const SpotScreen = ({ navigation, route }: ScreenProps<'Spot'>): ReactNode => {
                 </Row>
                 <ZoneFacts zone={zone} />
               </Card>
-              <Card title={t('spot.availability')}>
-                <Stepper
-                  kind="day"
-                  text={format.date(date, dateOf(now))}
-                  atStart={date <= dateOf(now)}
-                  atEnd={date >= dateOf(now + START_HORIZON)}
-                  onStep={(step) => setChosenDate(shiftDate(date, step))}
-                />
-                <DayStrip taken={taken} hours={zone} date={date} />
-              </Card>
+              <AvailabilityCard spotId={id} hours={zone} />
             </Column>
             <Footer>
               {spot.ownerId === user?.id ? (
