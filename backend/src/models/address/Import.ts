@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { type SQL, sql } from 'drizzle-orm'
 import { from as copyFrom } from 'pg-copy-streams'
@@ -53,6 +52,14 @@ const firstOfEach = (houses: SQL): SQL => sql`
   select distinct on (street_id, number_key) street_id, number_key, number, lat, lng
   from ${houses} order by street_id, number_key, line`
 
+/** Gives how many of its houses were new. */
+const storePiece = async (tx: Transaction): Promise<number> => {
+  const { rowCount } = await tx.execute(sql`
+    with kept as (insert into staged table piece)
+    insert into addresses (street_id, number_key, number, lat, lng) ${firstOfEach(sql`piece`)} on conflict do nothing`)
+  return rowCount ?? 0
+}
+
 /** Adds the houses that are new, while the next ones are read, and counts them. All stay in `staged`. */
 const addHouses = async (tx: Transaction, houses: Batches, replace: boolean): Promise<number> => {
   await tx.execute(sql`
@@ -61,21 +68,24 @@ const addHouses = async (tx: Transaction, houses: Batches, replace: boolean): Pr
     ) on commit drop;
     create temporary table staged (like piece) on commit drop`)
   let added = 0
-  for await (const piece of Readable.from(piecesOf(houses), { highWaterMark: 1 })) {
+  let storing = Promise.resolve(0)
+  for await (const piece of piecesOf(houses)) {
+    added += await storing
     // Only now, so that a file that cannot be read is refused at once.
     if (replace && added === 0) {
       await tx.execute(sql`delete from addresses; delete from streets; delete from spellings`)
     }
+    // Nothing is read meanwhile, since each step of a copy would wait its turn behind the reading.
+    await tx.execute(sql`truncate piece`)
     await pipeline(
       piece,
       tx.$client.query(copyFrom('copy piece (street_id, number_key, number, lat, lng, street) from stdin')),
     )
-    const { rowCount } = await tx.execute(sql`
-      insert into addresses (street_id, number_key, number, lat, lng) ${firstOfEach(sql`piece`)} on conflict do nothing`)
-    added += rowCount ?? 0
-    await tx.execute(sql`insert into staged table piece; truncate piece`)
+    storing = storePiece(tx)
+    // Its failure is thrown where it is awaited.
+    storing.catch(() => {})
   }
-  return added
+  return added + (await storing)
 }
 
 const updateHouses = (added: number): SQL => sql`
