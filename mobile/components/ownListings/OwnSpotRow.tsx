@@ -22,7 +22,7 @@ interface OwnSpotRowProps {
   onEdit(spot: OwnSpot): void
 }
 
-interface SpotCardProps extends OwnSpotRowProps {
+interface TickableRowProps extends OwnSpotRowProps {
   /** Both are undefined unless spots are being selected. */
   selected?: boolean
   toggle?(id: string): void
@@ -50,7 +50,7 @@ const Summary = ({ spot }: { spot: OwnSpot }): ReactNode => (
 /** Ticking every row draws only their boxes again. */
 const KeptSummary = memo(Summary)
 
-const SpotCard = memo(function SpotCard({ spot, selected, toggle, onEdit }: SpotCardProps): ReactNode {
+const TickableRow = memo(function TickableRow({ spot, selected, toggle, onEdit }: TickableRowProps): ReactNode {
   const navigation = useNavigation<Navigation>()
   return (
     <Card flush selected={selected} style={styles.card}>
@@ -80,7 +80,7 @@ const SpotCard = memo(function SpotCard({ spot, selected, toggle, onEdit }: Spot
 
 const OwnSpotRow = (props: OwnSpotRowProps): ReactNode => {
   const selection = use(SelectionContext)
-  return <SpotCard {...props} selected={selection?.ids.has(props.spot.id)} toggle={selection?.toggle} />
+  return <TickableRow {...props} selected={selection?.ids.has(props.spot.id)} toggle={selection?.toggle} />
 }
 
 const styles = StyleSheet.create({
