@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE, type Page, type Reply, type RouteName, routes } from '@baylet/types'
 import { hashKey, keepPreviousData, onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { use, useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react'
+import { use, useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef } from 'react'
 import { useAuth } from '@/context/AuthContext'
 import { FocusContext } from '@/context/FocusContext'
 import { type ItemOf, itemsOf, type ListName, queryClient, type Read, read } from '@/services/queryClient'
@@ -89,10 +89,15 @@ export const useList = <Name extends ListName>(
   settings: Options & { whole?: boolean } = {},
 ): Listing<ItemOf<Name>, Reply<Name>> => {
   const { needsUser, liveHash, options } = useShared(name, request, settings)
+  const firstPageAt = useRef<number>(undefined)
   const paging = {
     queryKey: options.queryKey,
-    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
-      read(name, request, pageParam) as Promise<Page<ItemOf<Name>>>,
+    queryFn: ({ pageParam }: { pageParam: string | undefined }) => {
+      if (!pageParam) {
+        firstPageAt.current = Date.now()
+      }
+      return read(name, request, pageParam) as Promise<Page<ItemOf<Name>>>
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Page<ItemOf<Name>>) => page.nextCursor,
   }
@@ -124,8 +129,10 @@ export const useList = <Name extends ListName>(
   }, [wantsRest, updatedAt, fetchNextPage])
 
   const loadMore = async (): Promise<void> => {
-    // A next page would pass the old ones off as new.
-    if ((doubt || !onlineManager.isOnline()) && (await reload({ cancelRefetch: false })).error) {
+    // A next page would pass the old ones off as new, and put off their poll.
+    firstPageAt.current ??= updatedAt
+    const ageing = liveHash && Date.now() - firstPageAt.current > LIVE_POLL_MS / 2
+    if ((doubt || ageing || !onlineManager.isOnline()) && (await reload({ cancelRefetch: false })).error) {
       return
     }
     const after = await fetchNextPage({ cancelRefetch: false })

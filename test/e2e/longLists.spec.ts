@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures'
 import { atRest } from './support/scenes'
-import { at, button, comeBack, longList, saved, sees, select, smallTown, tap } from './support/steps'
+import { at, button, comeBack, longList, passSeconds, saved, sees, select, smallTown, tap } from './support/steps'
 
 const A_SPOT = /^[AB]\d+ /
 
@@ -204,5 +204,19 @@ test('a next page does not pass off as new the saved ones that could not be read
   await tap(page, 'Try again')
   await expect(button(page, /^A101 /)).toBeVisible()
   await scrollTo(page, button(page, /^A1 /), -5000)
+  await expect(button(page, /^A1 /)).toContainText('Booked now')
+})
+
+test('scrolling on does not keep the first spots from being read again', async ({ world, device, page }) => {
+  const town = await garage(world)
+  await page.clock.install()
+  await device.open({ path: `/zones/${town.zone.id}` })
+  await expect(button(page, /^A1 .*Free/)).toBeVisible()
+  await page.waitForLoadState('networkidle')
+  await town.driver.book(town.spot, at('10:00'))
+
+  await passSeconds(world, page, 35)
+  await scrollTo(page, button(page, /^B1 /), 5000)
+  await scrollTo(page, button(page, /^A1 /), -50_000)
   await expect(button(page, /^A1 /)).toContainText('Booked now')
 })

@@ -1,6 +1,5 @@
-import { MINUTE } from '@baylet/rules'
 import { expect, test } from './support/fixtures'
-import { at, button, choose, pick, saved, sees, smallTown, tap, text } from './support/steps'
+import { at, button, choose, passSeconds, pick, saved, sees, smallTown, tap, text } from './support/steps'
 
 const ZONE_SPOTS = /\/zones\/[\w-]+\/spots\?/
 
@@ -16,12 +15,6 @@ const hold = async (page, url) => {
   }
 }
 
-/** On both clocks, since the app reads everything again if they part. */
-const passMinutes = async (world, page, minutes) => {
-  await world.setClock(world.runtime.clock() + minutes * MINUTE)
-  await page.clock.fastForward(minutes * MINUTE)
-}
-
 for (const [screen, pathOf, whileFree] of [
   ['zone', ({ zone }) => `/zones/${zone.id}`, 'Book the best free spot'],
   ['spot', ({ spot }) => `/spots/${spot.id}`, /^Free: now/],
@@ -34,7 +27,7 @@ for (const [screen, pathOf, whileFree] of [
     await page.waitForLoadState('networkidle')
 
     await town.driver.book(town.spot, at('10:00'))
-    await passMinutes(world, page, 1)
+    await passSeconds(world, page, 60)
     await sees(page, 'Booked now')
     await expect(text(page, whileFree)).toBeHidden()
   })
@@ -71,7 +64,7 @@ test('"Free" goes from an open screen once it has missed a poll', async ({ world
   await expect(tile(page)).toContainText('Free')
 
   const release = await hold(page, ZONE_SPOTS)
-  await passMinutes(world, page, 2)
+  await passSeconds(world, page, 120)
   await expect(tile(page)).toContainText('Checking…')
   await release()
   await expect(tile(page)).toContainText('Free')

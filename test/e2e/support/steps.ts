@@ -69,6 +69,12 @@ export const smallTown = async (world, zoneValues?) => {
   return { host, driver, zone, spot, checkIn, bookAndPay, bookings }
 }
 
+/** On both clocks, since the app reads everything again if they part. It needs `page.clock.install()`. */
+export const passSeconds = async (world, page, seconds) => {
+  await world.setClock(world.runtime.clock() + seconds * 1000)
+  await page.clock.fastForward(seconds * 1000)
+}
+
 /** What the phone has kept of the server's replies. */
 export const saved = (page) => page.evaluate(() => localStorage['baylet.cache'] ?? '')
 
