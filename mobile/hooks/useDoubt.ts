@@ -16,7 +16,10 @@ const useIsPast = (time: number | null): boolean =>
   useSyncExternalStore(
     useCallback(
       (notify) => {
-        const timer = time === null ? undefined : setTimeout(notify, time - Date.now() + 10)
+        if (time === null) {
+          return () => {}
+        }
+        const timer = setTimeout(notify, time - Date.now() + 10)
         // Timers stand still while a phone sleeps.
         const unsubscribe = focusManager.subscribe(notify)
         return () => {

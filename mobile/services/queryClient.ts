@@ -1,4 +1,4 @@
-import type { Page, Reply, RouteName, SpotDetail } from '@baylet/types'
+import type { Page, Reply, RouteName, Spot, SpotDetail, Zone } from '@baylet/types'
 import { type InfiniteData, QueryClient } from '@tanstack/react-query'
 import type { Stay } from '@/types/stay'
 import { call, type Request } from './apiClient'
@@ -84,3 +84,7 @@ export const remember = <Name extends 'readZone' | 'readSpot' | 'readBooking'>(
   }
   void queryClient.invalidateQueries({ queryKey, refetchType: 'none' })
 }
+
+/** Without a status, since a list's may be for another time. */
+export const rememberSpot = (spot: Spot, zone: Zone, from?: 'listZoneSpots' | 'listOwnSpots'): void =>
+  remember('readSpot', { ...spot, status: undefined, zone }, from)

@@ -1,6 +1,18 @@
 import { expect, test } from './support/fixtures'
 import { atRest } from './support/scenes'
-import { at, button, comeBack, longList, passSeconds, saved, sees, select, smallTown, tap } from './support/steps'
+import {
+  at,
+  button,
+  comeBack,
+  longList,
+  passSeconds,
+  refuse,
+  saved,
+  sees,
+  select,
+  smallTown,
+  tap,
+} from './support/steps'
 
 const A_SPOT = /^[AB]\d+ /
 
@@ -113,7 +125,7 @@ test('a page that fails is asked for again by a tap, and not over and over', asy
   let asked = 0
   await page.route(nextPage, (route) => {
     asked += 1
-    return route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } })
+    return refuse(route)
   })
   await device.open({ path: `/zones/${zone.id}` })
   await scrollTo(page, button(page, 'Try again'), 5000)
@@ -192,9 +204,7 @@ test('a next page does not pass off as new the saved ones that could not be read
   await expect.poll(() => saved(page)).toContain('A100')
   await driver.book(spot, at('10:00'))
   const firstPage = ({ pathname, searchParams }) => pathname.endsWith('/spots') && !searchParams.has('cursor')
-  await page.route(firstPage, (route) =>
-    route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } }),
-  )
+  await page.route(firstPage, refuse)
   await page.reload()
   await expect(button(page, /^A1 /)).toContainText('Not known')
   await scrollTo(page, button(page, 'Try again'), 5000)

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { at, button, choose, passSeconds, pick, saved, sees, smallTown, tap, text } from './support/steps'
+import { at, button, choose, passSeconds, pick, refuse, saved, sees, smallTown, tap, text } from './support/steps'
 
 const ZONE_SPOTS = /\/zones\/[\w-]+\/spots\?/
 
@@ -43,9 +43,7 @@ test('a saved "Free" is not shown while the server is asked again, or after it h
   await expect.poll(() => saved(page)).toContain('listZoneSpots')
   await driver.book(spot, at('10:00'))
 
-  await page.route(ZONE_SPOTS, (route) =>
-    route.fulfill({ status: 429, headers: { 'access-control-allow-origin': '*' } }),
-  )
+  await page.route(ZONE_SPOTS, refuse)
   await page.reload()
   await expect(tile(page)).toContainText('Not known')
   await page.unroute(ZONE_SPOTS)

@@ -10,7 +10,7 @@ import { useSearch } from '@/context/SearchContext'
 import { useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { remember } from '@/services/queryClient'
+import { rememberSpot } from '@/services/queryClient'
 import * as StayService from '@/services/StayService'
 import type { Navigation } from '@/types/navigation'
 import { kindOf } from './spotKinds'
@@ -28,7 +28,7 @@ const BestSpot = ({ zoneId, zone }: { zoneId: string; zone: Zone | undefined }):
   }
 
   const book = (): void => {
-    remember('readSpot', { ...spot, zone })
+    rememberSpot(spot, zone)
     requireUser(() => navigation.navigate('BookingForm', { spotId: spot.id }))
   }
   return (

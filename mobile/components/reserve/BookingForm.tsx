@@ -19,7 +19,7 @@ import type { Loadable } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { SeriesOutcome } from '@/services/PaymentService'
-import { type ItemOf, remember } from '@/services/queryClient'
+import { type ItemOf, remember, rememberSpot } from '@/services/queryClient'
 import * as StayService from '@/services/StayService'
 import type { Navigation } from '@/types/navigation'
 import type { Order } from '@/types/stay'
@@ -63,7 +63,7 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   }
 
   const switchSpot = (other: Spot): void => {
-    remember('readSpot', { ...other, zone })
+    rememberSpot(other, zone)
     navigation.setParams({ spotId: other.id })
   }
 

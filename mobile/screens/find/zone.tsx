@@ -17,7 +17,7 @@ import { useNow } from '@/hooks/useNow'
 import { useList, useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { remember } from '@/services/queryClient'
+import { rememberSpot } from '@/services/queryClient'
 import * as StayService from '@/services/StayService'
 import type { ScreenProps } from '@/types/navigation'
 
@@ -34,7 +34,7 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const open = useCallback(
     (spot: ListedSpot) => {
       if (known) {
-        remember('readSpot', { ...spot, status: undefined, zone: known }, 'listZoneSpots')
+        rememberSpot(spot, known, 'listZoneSpots')
         navigation.navigate('Spot', { id: spot.id })
       }
     },

@@ -12,7 +12,7 @@ import SpotSelection from '@/components/ownListings/SpotSelection'
 import IconButton from '@/components/ui/IconButton'
 import { useList, useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
-import { remember } from '@/services/queryClient'
+import { rememberSpot } from '@/services/queryClient'
 import type { Navigation, TabParams } from '@/types/navigation'
 
 const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams, 'Spots'>): ReactNode => {
@@ -28,7 +28,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
     (spot: OwnSpot) => {
       const zone = zones?.find(({ id }) => id === spot.zoneId)
       if (zone) {
-        remember('readSpot', { ...spot, zone }, 'listOwnSpots')
+        rememberSpot(spot, zone, 'listOwnSpots')
       }
       navigation.navigate('SpotForm', { id: spot.id })
     },

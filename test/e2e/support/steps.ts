@@ -75,6 +75,10 @@ export const passSeconds = async (world, page, seconds) => {
   await page.clock.fastForward(seconds * 1000)
 }
 
+/** Answers a request with a refusal, which the app does not retry by itself. */
+export const refuse = (route) =>
+  route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } })
+
 /** What the phone has kept of the server's replies. */
 export const saved = (page) => page.evaluate(() => localStorage['baylet.cache'] ?? '')
 
