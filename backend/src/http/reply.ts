@@ -1,18 +1,12 @@
 import { pipeline, Readable } from 'node:stream'
-import { promisify } from 'node:util'
-import { createGunzip, gzip } from 'node:zlib'
+import { createGunzip } from 'node:zlib'
 import { type RouteDefinition, successStatus } from '@baylet/types'
-import { Semaphore } from 'async-mutex'
 import type { Response } from 'express'
 import type { Visit } from '../call'
+import { gzip } from './gzip'
 
 /** A shorter reply fits in TCP's first flight, so compressing it would save no round trip. */
 const WORTH_COMPRESSING = 14_000
-export const FASTEST = { level: 1 }
-
-const gzipAside = promisify(gzip)
-/** Each takes 256 kB outside the heap, and two keep up with the main thread. */
-const compressors = new Semaphore(2)
 
 const markGzipped = (response: Response): Response =>
   response.setHeader('content-encoding', 'gzip').vary('accept-encoding')
@@ -30,7 +24,7 @@ const sendText = async ({ request, response }: Visit, text: string): Promise<voi
     response.end(text)
     return
   }
-  const packed = await compressors.runExclusive(() => gzipAside(text, FASTEST))
+  const packed = await gzip(text)
   markGzipped(response).end(packed)
 }
 

@@ -5,7 +5,7 @@ import path from 'node:path'
 import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
-import { FASTEST } from '../http/reply'
+import { FASTEST } from '../http/gzip'
 import type { Database, Transaction } from '../models/database'
 import { transaction } from '../models/transaction'
 
