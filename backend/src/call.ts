@@ -26,6 +26,8 @@ export type Call<Name extends RouteName> = (Routes[Name]['access'] extends 'gues
 interface Encoded {
   /** JSON. */
   findZones: string
+  listBookings: string
+  listHostBookings: string
   /** Gzipped JSON. */
   exportMe: Readable
   /** Gzipped CSV. */

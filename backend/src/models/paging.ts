@@ -22,3 +22,7 @@ export const toPage = <Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
 })
 
 export const onlyPage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null })
+
+/** As JSON, which its items are already. */
+export const encodePage = ({ items, nextCursor }: Page<string>): string =>
+  `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`

@@ -19,8 +19,11 @@ let count = 0
  */
 export const statement = <Args extends object, Row = never>(build: Build<Args>): Statement<Args, Row> => {
   // Constants go into the text: as parameters they are hidden from the planner, and a list of them is built for each row.
-  const { sql: text, params } = dialect.sqlToQuery(sql`${build(placeholders as Placeholders<Args>)}`.inlineParams())
-  const names = (params as Placeholder[]).map(({ name }) => name as keyof Args)
+  const built = dialect.sqlToQuery(sql`${build(placeholders as Placeholders<Args>)}`.inlineParams())
+  const uses = (built.params as Placeholder[]).map(({ name }) => name as keyof Args)
+  // An argument is sent once however often it is used, and so has the type of its first use.
+  const names = [...new Set(uses)]
+  const text = built.sql.replace(/\$(\d+)/g, (_match, use: number) => `$${names.indexOf(uses[use - 1]) + 1}`)
   // Inherited, since the driver copies a query's own properties one by one on every call.
   const query: QueryConfig = Object.create({ name: `baylet_${++count}`, text })
   return async (db, args) => {
@@ -54,14 +57,22 @@ export const asJson = (query: SQL): SQL => sql`(select to_json(found) as whole f
 
 const ISO_8601 = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
-/** For wide rows, which come as one JSON value each: the driver takes longer over a column than `JSON.parse` does. */
-export const wideStatement = <Args extends object, Row>(fields: Fields, from: Build<Args>): Statement<Args, Row> => {
+/** Gives each row as the text of a JSON object, for passing on unread. */
+export const encodedStatement = <Args extends object>(fields: Fields, from: Build<Args>): Statement<Args, string> => {
   const list = listOf(fields, (key, field) => {
     const isInstant = field instanceof Column && field.getSQLType().startsWith('timestamp')
     return sql`${isInstant ? sql`to_char(${field} at time zone interval '0', ${ISO_8601})` : field} as ${sql.identifier(key)}`
   })
-  const run = statement<Args, { whole: Row }>((arg) => asJson(sql`select ${list} from ${from(arg)}`))
+  const run = statement<Args, { whole: string }>(
+    (arg) => sql`select to_json(found)::text as whole from (select ${list} from ${from(arg)}) found`,
+  )
   return async (db, args) => (await run(db, args)).map(({ whole }) => whole)
+}
+
+/** For wide rows: the driver takes longer over a column than `JSON.parse` does. */
+export const wideStatement = <Args extends object, Row>(fields: Fields, from: Build<Args>): Statement<Args, Row> => {
+  const run = encodedStatement(fields, from)
+  return async (db, args) => (await run(db, args)).map((row) => JSON.parse(row))
 }
 
 export const wideLookup = <Args extends object, Row>(fields: Fields, from: Build<Args>): Lookup<Args, Row> =>

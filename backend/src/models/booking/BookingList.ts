@@ -5,15 +5,14 @@ import {
   type BookingTab,
   type HostFilter,
   normalizePlate,
-  type Page,
   type Query,
 } from '@baylet/types'
 import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Db } from '../database'
-import { LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
+import { encodePage, LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
 import { searchText } from '../searchText'
-import { selectList, statement, wideStatement } from '../statement'
+import { encodedStatement, selectList, statement } from '../statement'
 import { users } from '../tables/accounts'
 import { bookings, LIVE } from '../tables/bookings'
 
@@ -62,7 +61,7 @@ interface ListArgs {
 
 const listing = memoize(
   (side: 'driver' | 'host', tab: View, filter: View, zone: 'one' | 'any', search: 'text' | 'none') =>
-    wideStatement<ListArgs, Booking>(bookingFields, (arg) => {
+    encodedStatement<ListArgs>(bookingFields, (arg) => {
       const inHistory = isLatestFirst(tab, filter)
       const [beyond, direction] = inHistory ? [sql`<`, sql`desc`] : [sql`>`, sql`asc`]
       const order = sql`order by start_at ${direction}, bookings.id ${direction}`
@@ -79,13 +78,14 @@ const listing = memoize(
     }),
 )
 
+/** A page of bookings, as JSON. */
 export const list = async (
   db: Db,
   side: 'driver' | 'host',
   userId: string,
   { tab, filter, zoneId, q = '', cursor, limit }: Query<'listHostBookings'>,
   now: string,
-): Promise<Page<Booking>> => {
+): Promise<string> => {
   const views = [tab ?? 'all', filter ?? 'all'] as const
   const [startAt, id] = readCursor(cursor, timeCursor, [isLatestFirst(...views) ? 'infinity' : '-infinity', LOWEST_ID])
   const run = listing(side, ...views, zoneId ? 'one' : 'any', q ? 'text' : 'none')
@@ -99,7 +99,12 @@ export const list = async (
     plate: normalizePlate(q) || null,
     name: searchText(q),
   })
-  return toPage(rows, limit, (row) => [row.startAt, row.id])
+  return encodePage(
+    toPage(rows, limit, (row) => {
+      const last: Booking = JSON.parse(row)
+      return [last.startAt, last.id]
+    }),
+  )
 }
 
 export const listByIds = statement<{ ids: string[] }, Booking>(
