@@ -6,7 +6,7 @@ import { vacancyOf } from '../models/listing/Offer'
 import * as Search from '../models/listing/Search'
 import * as Zone from '../models/listing/Zone'
 import * as ZoneCard from '../models/listing/ZoneCard'
-import { LOWEST_ID, onlyPage, readCursor, toPage } from '../models/paging'
+import { encodePage, LOWEST_ID, onlyPage, readCursor, toPage } from '../models/paging'
 import { chordOf, metresOf } from '../models/sphere'
 import { found } from '../refusal'
 import { emptyOnArrival, wishOf } from '../services/listing/wanted'
@@ -38,15 +38,15 @@ export const findZones: Handler<'findZones'> = async (call) => {
     // The claims are of a moment ago, and may not cover the spots that a zone has now.
     return findZones(call)
   }
-  const items = page.items.map(([_id, _version, chord, takenIds, matching], at) => {
+  const items = page.items.map(([_id, _version, chord, takenKeys, matching], at) => {
     const card = cards[at]
     const closed = wish.stay ? isClosedFor(card, unit, wish.stay) : !isOpenAt(card, now)
     const distance = Math.round(metresOf(chord))
-    const { total, free, lowestRate } = vacancyOf(matching ?? card.offer, takenIds, wish.byDay)
+    const { total, free, lowestRate } = vacancyOf(matching ?? card, takenKeys, wish.byDay)
     const price = lowestRate === null ? null : lowestRate * wish.quantity
     return `{${card.members},"distance":${distance},"closed":${closed},"totalSpots":${total},"freeSpots":${closed && wish.stay ? 0 : free},"lowestPrice":${price}}`
   })
-  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`
+  return encodePage({ items, nextCursor: page.nextCursor })
 }
 
 export const listZoneSpots: Handler<'listZoneSpots'> = async ({ db, params, query, now }) => {

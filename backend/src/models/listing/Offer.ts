@@ -1,12 +1,23 @@
 import { type SQL, sql } from 'drizzle-orm'
 
-/** Spots with their rates, in one order. The ids have commas between them: an object for each would double the memory. */
-export type Offer = [spotIds: string, hourly: number[], daily: number[]]
+/**
+ * A number that stands for a spot's id within its zone, at a fifth of the memory and time. The odds that two of 2,000
+ * spots share one are under one in a billion, and then a free spot would count as taken, never the reverse.
+ */
+export const spotKey = (id: SQL): SQL => sql`uuid_hash_extended(${id}, 0) >> 11`
+
+/** Spots with their rates, in one order. */
+export interface Offer {
+  keys: number[]
+  hourly: number[]
+  daily: number[]
+}
 
 /** Of the row in `zones`, as JSON. */
-export const offerOf = (which: SQL): SQL => sql`coalesce((
-  select json_build_array(string_agg(id::text, ','), array_agg(price_per_hour), array_agg(price_per_day))
-  from spots where zone_id = zones.id and ${which} having count(*) > 0), '["", [], []]')`
+export const offerOf = (which: SQL): SQL => sql`(
+  select json_build_object('keys', coalesce(array_agg(${spotKey(sql`id`)}), '{}'),
+    'hourly', coalesce(array_agg(price_per_hour), '{}'), 'daily', coalesce(array_agg(price_per_day), '{}'))
+  from spots where zone_id = zones.id and ${which})`
 
 interface Vacancy {
   total: number
@@ -15,14 +26,13 @@ interface Vacancy {
   lowestRate: number | null
 }
 
-/** A null among the ids takes the whole zone. */
-export const vacancyOf = (offer: Offer, takenIds: (string | null)[], byDay: boolean): Vacancy => {
-  const [spotIds, hourly, daily] = offer
+/** A null among the keys takes the whole zone. */
+export const vacancyOf = ({ keys, hourly, daily }: Offer, takenKeys: (number | null)[], byDay: boolean): Vacancy => {
   const rates = byDay ? daily : hourly
   let free = rates
-  if (takenIds.length > 0) {
-    const [ids, taken] = [spotIds.split(','), new Set(takenIds)]
-    free = taken.has(null) ? [] : rates.filter((_rate, at) => !taken.has(ids[at]))
+  if (takenKeys.length > 0) {
+    const taken = new Set(takenKeys)
+    free = taken.has(null) ? [] : rates.filter((_rate, at) => !taken.has(keys[at]))
   }
   const priced = free.length > 0 ? free : rates
   return {

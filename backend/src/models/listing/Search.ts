@@ -4,7 +4,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 import { spherePoint } from '../sphere'
 import { lookup, type Placeholders, selectList, statement } from '../statement'
 import { zones } from '../tables/listings'
-import { type Offer, offerOf } from './Offer'
+import { type Offer, offerOf, spotKey } from './Offer'
 import { listByLabel, spotFields } from './Spot'
 import * as ZoneCard from './ZoneCard'
 
@@ -56,9 +56,9 @@ interface Around extends Wanted {
 
 type ZoneAround = [
   id: string,
-  version: string,
+  version: number,
   chord: number,
-  takenIds: (string | null)[],
+  takenKeys: (number | null)[],
   /** Null unless the search is filtered. */
   matching: Offer | null,
 ]
@@ -67,9 +67,10 @@ type ZoneAround = [
 export const zonesAround = statement<Around, { rows: ZoneAround[] }>((arg) => {
   const centre = sql`(select ${spherePoint(arg.lat, arg.lng)})`
   const chord = sql`(point <-> ${centre})`
+  const taken = sql`select ${spotKey(sql`spot_id`)} from (${takenIn(sql`zones.id`, arg)}) taken`
   const nearest = sql`
     select json_build_array(
-      id, version, chord, array(${takenIn(sql`zones.id`, arg)}), case when ${arg.filtered} then ${offerOf(matches(arg))} end
+      id, version, chord, array(${taken}), case when ${arg.filtered} then ${offerOf(matches(arg))} end
     ) from (
       select id, ${ZoneCard.VERSION}, ${chord} as chord from zones
       where point <@ cube_enlarge(${centre}, ${arg.maxChord}, 3) and ${chord} <= ${arg.maxChord}
