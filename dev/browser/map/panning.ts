@@ -66,6 +66,8 @@ export const panByScrolling = (map: Map, onRest: () => void): void => {
   on('pointerdown', ({ pointerType, x, y }) => (mouse = pointerType === 'mouse' ? point(x, y) : null))
   on('pointermove', followMouse)
   on('pointerup', followMouse)
+  // react-native-web would look for a view to respond to each.
+  on('mousemove', (event) => event.stopPropagation())
   document.addEventListener('keydown', holdStill, { signal: unloaded.signal })
   map.on('moveend', () => scrolling || onRest()).on('unload', () => unloaded.abort())
 
