@@ -101,6 +101,34 @@ test('a tick stays with its spot while the rows are reused, and a filter shows i
   }
 })
 
+for (const [list, pathOf] of [
+  ["a zone's", (zone) => `/zones/${zone.id}`],
+  ["a host's", () => '/my-spots'],
+]) {
+  test(`${list} spots have only their labels in a fling, and are filled in where they stand`, async ({
+    world,
+    device,
+    page,
+  }) => {
+    const { zone, host } = await garage(world)
+    await device.open({ path: pathOf(zone), user: host })
+    await atRest(page)
+    const { label, top } = await longList(page).evaluate(async (element) => {
+      for (let frame = 0; frame < 5; frame++) {
+        element.scrollBy(0, 1000)
+        await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
+      }
+      const texts = [...element.querySelectorAll('[aria-busy] [dir]')]
+      const text = texts.find((each) => each.getBoundingClientRect().top > 300)
+      return { label: text.textContent, top: text.getBoundingClientRect().top }
+    })
+
+    await expect(page.locator('main [aria-busy]')).toHaveCount(0)
+    const row = button(page, new RegExp(`^${label} .*\\$2\\.00`))
+    expect((await row.getByText(label).boundingBox()).y).toBeCloseTo(top, 0)
+  })
+}
+
 test('a list of spots loads no second page until it is scrolled, and then stays as far ahead as it has come', async ({
   world,
   device,

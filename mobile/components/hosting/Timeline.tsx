@@ -16,7 +16,7 @@ import { useList } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
-import TimelineLane, { LABEL_WIDTH, lookOf } from './TimelineLane'
+import TimelineLane, { LABEL_WIDTH, LaneLabel, lookOf } from './TimelineLane'
 
 const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): ReactNode => {
   const navigation = useNavigation<Navigation>()
@@ -44,13 +44,13 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
       </Toolbar>
       <PagedList
         tight
-        recycled
         rowHeight={44}
         source={rows}
         keyOf={(row) => row.spotId}
         renderItem={({ item }) => (
           <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
         )}
+        renderBrief={({ label }) => <LaneLabel label={label} />}
         empty={{
           icon: 'local-parking',
           title: t('map.noSpots'),

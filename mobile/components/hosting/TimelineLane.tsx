@@ -31,6 +31,12 @@ export const lookOf = (entry: TimelineEntry, now: number): { tone: Tone; icon: I
   return { tone, icon: ICONS[tone], label: format.facts(entry.plate, entry.driverName, label) }
 }
 
+export const LaneLabel = ({ label }: { label: string }): ReactNode => (
+  <Text kind="label" numberOfLines={2} style={styles.label}>
+    {label}
+  </Text>
+)
+
 interface TimelineLaneProps {
   row: TimelineRow
   date: string
@@ -52,9 +58,7 @@ const TimelineLane = ({ row, date, timeZone, now, onOpen }: TimelineLaneProps): 
       style={styles.lane}
       onPress={() => onOpen(row)}
     >
-      <Text kind="label" numberOfLines={2} style={styles.label}>
-        {row.label}
-      </Text>
+      <LaneLabel label={row.label} />
       <View style={[styles.track, { backgroundColor: card, borderColor: border }]}>
         {row.entries.map((entry) => {
           const { tone, icon } = lookOf(entry, now)
@@ -79,9 +83,9 @@ const TimelineLane = ({ row, date, timeZone, now, onOpen }: TimelineLaneProps): 
 }
 
 const styles = StyleSheet.create({
-  lane: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: LABEL_WIDTH, paddingRight: 4 },
-  track: { flex: 1, alignSelf: 'stretch', borderBottomWidth: 1 },
+  lane: { flexDirection: 'row' },
+  label: { alignSelf: 'center', width: LABEL_WIDTH, paddingRight: 4 },
+  track: { flex: 1, borderBottomWidth: 1 },
   bar: {
     position: 'absolute',
     top: 7,

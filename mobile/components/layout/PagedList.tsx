@@ -11,6 +11,7 @@ import { t } from '@/lang/i18n'
 import EmptyState, { type EmptyStateProps } from './EmptyState'
 import NotLoaded from './NotLoaded'
 import PullToRefresh from './PullToRefresh'
+import RecycledList from './RecycledList'
 
 export interface PagedListProps<Item> {
   source: Listing<Item>
@@ -20,10 +21,10 @@ export interface PagedListProps<Item> {
   rowHeight?: number
   /** Rows touch each other. */
   tight?: boolean
-  /** A row that scrolls away is drawn again as another. Only for rows that hold no state, which would go with them. */
-  recycled?: boolean
   /** A new one has every row drawn and measured again. */
   renderItem(row: { item: Item }): ReactElement
+  /** For a list of thousands: what a row shows during a fling. Such rows are reused, so they must hold no state. */
+  renderBrief?(item: Item): ReactNode
   keyOf?(item: Item): string
 }
 
@@ -50,54 +51,50 @@ const PagedList = <Item,>({
   header,
   rowHeight = 100,
   tight,
-  recycled = false,
   renderItem,
+  renderBrief,
   keyOf = idOf,
 }: PagedListProps<Item>): ReactNode => {
   const [reach, setReach] = useState(REACH.first)
   const [screensAhead, setScreensAhead] = useState(screensToLoad(0))
   const keepAhead = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    setReach(Math.min(reach + REACH.step, recycled ? REACH.recycled : REACH.plain))
+    setReach(Math.min(reach + REACH.step, renderBrief ? REACH.recycled : REACH.plain))
     setScreensAhead(screensToLoad(nativeEvent.contentOffset.y))
   }
-  return (
-    <LegendList
-      showImmediately
-      tabIndex={0}
-      data={source.data ?? NO_ROWS}
-      renderItem={renderItem}
-      extraData={renderItem}
-      keyExtractor={keyOf}
-      recycleItems={recycled}
-      estimatedItemSize={rowHeight}
-      onEndReached={source.loadMore}
-      onEndReachedThreshold={screensAhead}
-      drawDistance={reach}
-      onScroll={keepAhead}
-      {...WITH_KEYBOARD}
-      refreshControl={<PullToRefresh />}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={
-        source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />
-      }
-      ListFooterComponent={
-        source.hasMore ? (
-          source.error ? (
-            <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
-          ) : (
-            <Spinner />
-          )
-        ) : null
-      }
-      ListFooterComponentStyle={styles.footer}
-      // A browser scrolls only an opaque list without waiting for the app's thread.
-      style={{ flex: 1, backgroundColor: usePalette().page }}
-      contentContainerStyle={[
-        styles.content,
-        { gap: tight ? 0 : SIZES.gap, paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom },
-      ]}
-    />
+  const gap = tight ? 0 : SIZES.gap
+  const list = {
+    showImmediately: true,
+    tabIndex: 0 as const,
+    data: source.data ?? NO_ROWS,
+    renderItem,
+    extraData: renderItem,
+    keyExtractor: keyOf,
+    estimatedItemSize: rowHeight,
+    onEndReached: source.loadMore,
+    onEndReachedThreshold: screensAhead,
+    drawDistance: reach,
+    onScroll: keepAhead,
+    ...WITH_KEYBOARD,
+    refreshControl: <PullToRefresh />,
+    ListHeaderComponent: header,
+    ListHeaderComponentStyle: styles.header,
+    ListEmptyComponent: source.data ? <EmptyState {...empty} /> : <NotLoaded source={source} compact={empty.compact} />,
+    ListFooterComponent: source.hasMore ? (
+      source.error ? (
+        <Button look="link" label={t('common.retry')} onPress={source.loadMore} />
+      ) : (
+        <Spinner />
+      )
+    ) : null,
+    ListFooterComponentStyle: styles.footer,
+    // A browser scrolls only an opaque list without waiting for the app's thread.
+    style: { flex: 1, backgroundColor: usePalette().page },
+    contentContainerStyle: [styles.content, { gap, paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }],
+  }
+  return renderBrief ? (
+    <RecycledList {...list} gap={gap} renderBrief={renderBrief} />
+  ) : (
+    <LegendList {...list} recycleItems={false} />
   )
 }
 

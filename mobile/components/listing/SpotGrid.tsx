@@ -2,7 +2,7 @@ import type { ListedSpot } from '@baylet/types'
 import { type ReactNode, useCallback, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import PagedList, { type PagedListProps } from '@/components/layout/PagedList'
-import SpotTile, { type SpotTileProps } from './SpotTile'
+import SpotTile, { BriefSpotTile, type SpotTileProps } from './SpotTile'
 
 type SpotGridProps = Pick<PagedListProps<ListedSpot>, 'source' | 'empty' | 'header'> &
   Omit<SpotTileProps, 'spot' | 'doubt' | 'half'>
@@ -37,14 +37,19 @@ const SpotGrid = ({ source, currency, takenLabel, onOpen, ...list }: SpotGridPro
     ),
     [columns, currency, takenLabel, source.doubt, onOpen],
   )
+  const renderBrief = useCallback(
+    (row: ListedSpot[]) =>
+      row.map(({ label }, column) => <BriefSpotTile key={column} label={label} half={columns > 1} />),
+    [columns],
+  )
   return (
     <PagedList
       {...list}
-      recycled
       rowHeight={154}
       source={{ ...source, data: rows }}
       keyOf={keyOf}
       renderItem={renderRow}
+      renderBrief={renderBrief}
     />
   )
 }

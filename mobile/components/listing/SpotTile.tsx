@@ -45,6 +45,12 @@ const SpotTile = ({ spot, currency, takenLabel, doubt, half, onOpen }: SpotTileP
   )
 }
 
+export const BriefSpotTile = ({ label, half }: { label: string; half: boolean }): ReactNode => (
+  <Card style={[styles.tile, half && styles.half]}>
+    <Text kind="name">{label}</Text>
+  </Card>
+)
+
 const styles = StyleSheet.create({
   tile: { width: '100%', gap: 0, padding: 12 },
   half: { width: '48.6%' },

@@ -83,9 +83,18 @@ const OwnSpotRow = (props: OwnSpotRowProps): ReactNode => {
   return <TickableRow {...props} selected={selection?.ids.has(props.spot.id)} toggle={selection?.toggle} />
 }
 
+export const BriefOwnSpotRow = ({ label }: { label: string }): ReactNode => (
+  <Card style={styles.brief}>
+    <Text kind="section" numberOfLines={1}>
+      {label}
+    </Text>
+  </Card>
+)
+
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingRight: 8 },
+  brief: { flex: 1, paddingTop: 12, paddingLeft: 76 },
   title: { flexShrink: 1 },
   qr: { marginRight: 4 },
 })
