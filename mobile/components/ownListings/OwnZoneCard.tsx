@@ -30,13 +30,14 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
   const remove = useAction(() => call('removeZone', { id }), { toast: t('zones.deleted') })
   const signs = useSigns(() => readAll('listZoneQrs', { id, query: { limit: MAX_PAGE_SIZE } }))
 
+  const unswipe = (): void => (swiped ? swipeable.current?.close() : undefined)
   const open = (screen: 'Zone' | 'ZoneForm'): void => {
-    swipeable.current?.close()
+    unswipe()
     remember('readZone', zone, 'listOwnZones')
     navigation.navigate(screen, { id })
   }
   const askRemove = (): void => {
-    swipeable.current?.close()
+    unswipe()
     confirm(deletion(name, t('zones.deleteBody'), remove.run))
   }
 
