@@ -17,6 +17,7 @@ import { useConfirm } from '@/context/ConfirmContext'
 import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
 import { useAction } from '@/hooks/useAction'
 import { useNow } from '@/hooks/useNow'
+import { useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
@@ -65,6 +66,8 @@ const DriverBooking = ({ booking, open }: DriverBookingProps): ReactNode => {
             startAt,
           })
       : undefined
+  // The form would wait for the spot before it could ask for its free hours.
+  useRead('readSpot', { id: spotId ?? '' }, { enabled: bookAgain !== undefined })
 
   return (
     <>

@@ -10,16 +10,19 @@ import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 import ReportSheet from './ReportSheet'
 
-/** Save, share and report, for the header. */
-const ZoneActions = ({ zone: { id, name, address, ownerId } }: { zone: Zone }): ReactNode => {
+/** Save, share and report, for the header. It asks whether the zone is saved while that may still be loading. */
+const ZoneActions = ({ id, zone }: { id: string; zone: Zone | undefined }): ReactNode => {
   const { user, requireUser } = useAuth()
   const { outlets } = useAdapters()
   const [reporting, setReporting] = useState(false)
-  const saved = useOwn('listSavedZones').data?.some((zone) => zone.id === id) ?? false
+  const saved = useOwn('listSavedZones').data?.some((each) => each.id === id) ?? false
   const save = useAction((keep: boolean) => call(keep ? 'saveZone' : 'unsaveZone', { id }))
-  const share = useAction(() =>
+  const share = useAction(({ name, address }: Zone) =>
     outlets.shareText(t('zone.shareText', { name, address, link: `${LINK_PREFIX}zones/${id}` })),
   )
+  if (!zone) {
+    return null
+  }
   return (
     <>
       <IconButton
@@ -30,8 +33,8 @@ const ZoneActions = ({ zone: { id, name, address, ownerId } }: { zone: Zone }): 
         label={t(saved ? 'zone.unsave' : 'zone.save')}
         onPress={() => requireUser(() => save.run(!saved))}
       />
-      <IconButton ink="onBrand" icon="share" label={t('zone.share')} onPress={share.run} />
-      {user?.id !== ownerId && (
+      <IconButton ink="onBrand" icon="share" label={t('zone.share')} onPress={() => share.run(zone)} />
+      {user?.id !== zone.ownerId && (
         <IconButton
           needsServer
           ink="onBrand"

@@ -46,7 +46,7 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   const takenLabel = t(closed ? 'map.closed' : stay ? 'spot.taken' : 'spot.bookedNow')
 
   return (
-    <Screen title={t('zone.one')} updatedAt={spots.updatedAt} actions={known && <ZoneActions zone={known} />}>
+    <Screen title={t('zone.one')} updatedAt={spots.updatedAt} actions={<ZoneActions id={id} zone={known} />}>
       <Loaded source={source}>
         {(zone) => (
           <SpotGrid
