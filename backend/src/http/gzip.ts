@@ -12,12 +12,11 @@ const createCompressor = (): Compressor => {
   stream.on('data', (piece) => pieces.push(piece))
   return (text) =>
     new Promise((resolve, reject) =>
-      stream.write(text, (error) => {
-        if (error) {
-          return reject(error)
+      stream.once('error', reject).write(text, (error) => {
+        if (!error) {
+          stream.off('error', reject).reset()
+          resolve(Buffer.concat(pieces.splice(0)))
         }
-        stream.reset()
-        resolve(Buffer.concat(pieces.splice(0)))
       }),
     )
 }
