@@ -25,7 +25,7 @@ const freePreviewPort = async (): Promise<number> => {
   return port
 }
 
-/** Asks for the page's script as a browser would, so that the first visit does not wait for the bundler. */
+/** Asks for the page's script as a browser would, so that the first visit does not wait for the app to be built. */
 const waitForBundle = async (url: string, signal: AbortSignal): Promise<void> => {
   const page = await fetch(url, { signal, headers: { accept: 'text/html' } }).catch(() => null)
   if (!page) {

@@ -14,6 +14,16 @@ const bookAhead = async (world) => {
   return { host, driver, spot, booking: await driver.book(spot, Date.now() + 3 * HOUR) }
 }
 
+test('the map has streets', async ({ device, page }) => {
+  await device.open()
+  const coloursOn = (tile) => {
+    const copy = new OffscreenCanvas(tile.width, tile.height).getContext('2d')
+    copy.drawImage(tile, 0, 0)
+    return new Set(new Uint32Array(copy.getImageData(0, 0, tile.width, tile.height).data.buffer)).size
+  }
+  await expect.poll(() => page.locator('.leaflet-tile-loaded').first().evaluate(coloursOn)).toBeGreaterThan(100)
+})
+
 test.describe('on a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 } })
 

@@ -27,7 +27,7 @@ const contextOf = (canvas: OffscreenCanvas): CanvasRenderingContext2D =>
   canvas.getContext('2d') as unknown as CanvasRenderingContext2D
 
 const createPainter = (look: Look): ((key: string) => Promise<void>) => {
-  const fontsLoaded = Promise.all(
+  const fontsLoaded = Promise.allSettled(
     Object.entries(look.fonts).map(async ([name, url]) => fonts.add(await new FontFace(name, `url(${url})`).load())),
   )
   const view = sourcesToViews({ url: look.tilesUrl, maxDataZoom: TILES.zoom, levelDiff: 0 }).get('')!
@@ -61,13 +61,12 @@ const createPainter = (look: Look): ((key: string) => Promise<void>) => {
 
 let painter: ReturnType<typeof createPainter> | undefined
 
-addEventListener('message', async ({ data: order }: MessageEvent<Order>) => {
+addEventListener('message', ({ data: order }: MessageEvent<Order>) => {
   const key = toIndex(order.tile)
   if ('canvas' in order) {
     shown.set(key, order)
     painter ??= createPainter(order.look)
-    await painter(key)
-    order.drawn.postMessage(null)
+    void painter(key).finally(() => order.drawn.postMessage(null))
   } else {
     shown.delete(key)
   }
