@@ -1,5 +1,10 @@
-import { type AdaptiveRenderConfig, LegendList, type LegendListProps } from '@legendapp/list/react-native'
-import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useState } from 'react'
+import {
+  type AdaptiveRenderConfig,
+  LegendList,
+  type LegendListProps,
+  type LegendListRef,
+} from '@legendapp/list/react-native'
+import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 /** In points a millisecond. Nobody can read a list that moves at several screens a second. */
@@ -59,9 +64,20 @@ type RecycledListProps<Item> = Omit<LegendListProps<Item>, 'children' | 'renderI
 /** Draws a row that scrolls away again as another. During a fling it draws brief ones, since whole rows would not keep up. */
 const RecycledList = <Item,>({ gap, renderItem, renderBrief, ...list }: RecycledListProps<Item>): ReactNode => {
   const [flung, setFlung] = useState(false)
-  const fling = useMemo((): AdaptiveRenderConfig => ({ ...FLING, onChange: (mode) => setFlung(mode === 'light') }), [])
-  // Larger text makes rows taller than their estimate.
   const [height, setHeight] = useState(list.estimatedItemSize)
+  const handle = useRef<LegendListRef>(null)
+  const fling = useMemo(
+    (): AdaptiveRenderConfig => ({
+      ...FLING,
+      onChange: (mode) => {
+        setFlung(mode === 'light')
+        // Larger text and long labels make rows taller than their estimate.
+        const [measured] = Object.values(handle.current?.getState().getAverageItemSizes() ?? {})
+        setHeight((last) => (measured ? Math.round(measured.average) - gap : last))
+      },
+    }),
+    [gap],
+  )
   const renderSlot = useCallback(
     (row: { item: Item; index: number }) => (
       <Slot index={row.index} height={height} brief={renderBrief(row.item)}>
@@ -72,13 +88,7 @@ const RecycledList = <Item,>({ gap, renderItem, renderBrief, ...list }: Recycled
   )
   return (
     <Waves flung={flung}>
-      <LegendList
-        {...list}
-        recycleItems
-        renderItem={renderSlot}
-        experimental_adaptiveRender={fling}
-        onItemSizeChanged={({ index, size }) => index === 0 && setHeight(size - gap)}
-      />
+      <LegendList {...list} ref={handle} recycleItems renderItem={renderSlot} experimental_adaptiveRender={fling} />
     </Waves>
   )
 }
