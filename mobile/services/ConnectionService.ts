@@ -13,9 +13,11 @@ export const watch = (apiUrl: string): void => {
     reachabilityUrl: apiUrl + routes.health.path,
     reachabilityMethod: 'GET',
     // Only this brings the app online: Android also reports "reachable" on its own account.
-    reachabilityTest: async ({ ok }) => {
-      onlineManager.setOnline(ok)
-      return ok
+    reachabilityTest: async (response) => {
+      // A reply that is left unread keeps its request open.
+      await response.text()
+      onlineManager.setOnline(response.ok)
+      return response.ok
     },
     reachabilityShortTimeout: 3000,
     reachabilityLongTimeout: 30_000,
