@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm'
 
 /**
- * A number that stands for a spot's id within its zone, at a fifth of the memory and time. The odds that two of 2,000
+ * A number that stands for a spot's id within its zone, and is cheaper to keep and look up. The odds that two of 2,000
  * spots share one are under one in a billion, and then a free spot would count as taken, never the reverse.
  */
 export const spotKey = (id: SQL): SQL => sql`uuid_hash_extended(${id}, 0) >> 11`
