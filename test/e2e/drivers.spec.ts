@@ -92,6 +92,18 @@ test('an open sheet keeps what was typed when address suggestions come late', as
   await expect(field(page, 'Top price per hour (USD)')).toHaveValue('3')
 })
 
+test('the filters keep what was typed while another screen covers them', async ({ world, device, page }) => {
+  await smallTown(world)
+  await device.open()
+  await tap(page, /^View spots/, 'Back', 'Filters')
+  await fill(page, { 'Top price per hour (USD)': '3' })
+
+  await page.goForward()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await tap(page, 'Back')
+  await expect(field(page, 'Top price per hour (USD)')).toHaveValue('3')
+})
+
 test('crowded pins cluster and open up, and a pan offers to search there', async ({ world, device, page }) => {
   const { host } = await smallTown(world)
   await host.addSpot(await host.addZone({ name: 'Next door', lng: LOOP.lng + 0.002 }))

@@ -1,8 +1,7 @@
 import { memoize, plainMoney } from '@baylet/rules'
 import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
 import * as z from '@baylet/zod'
-import type { ReactNode } from 'react'
-import type { Control } from 'react-hook-form'
+import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SwitchRow from '@/components/choice/SwitchRow'
 import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'
@@ -26,16 +25,52 @@ const schemaIn = memoize((currency: string) =>
   }),
 )
 
-type Schema = ReturnType<typeof schemaIn>
+type Typed = z.input<ReturnType<typeof schemaIn>>
 
-interface FieldsProps {
-  control: Control<z.input<Schema>, unknown, z.output<Schema>>
-  priceLabel: string
-  onClear(): void
+interface FilterSheetProps {
+  currency: string
+  onClose(): void
 }
 
-const Fields = ({ control, priceLabel, onClear }: FieldsProps): ReactNode => {
+interface FieldsProps extends FilterSheetProps {
+  /** Takes what applies the filters. */
+  ref: Ref<() => void>
+  /** What was typed when another screen covered the sheet. */
+  draft: [Typed | undefined, (typed: Typed) => void]
+}
+
+/** The form is made with the sheet's body, which its title does not wait for. */
+const Fields = ({ currency, ref, draft: [draft, keep], onClose }: FieldsProps): ReactNode => {
+  const [search, setSearch] = useSearch()
+  const { stay, spot, zone } = search
+  const { control, handleSubmit, getValues } = useSchemaForm(
+    schemaIn(currency),
+    draft ?? {
+      type: spot.type ?? null,
+      size: spot.size ?? null,
+      maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
+      covered: zone.covered ?? false,
+      stepFree: zone.stepFree ?? false,
+    },
+  )
+  useLayoutEffect(() => () => keep(getValues()), [keep, getValues])
+
+  const show = (wanted: Search): void => {
+    setSearch(wanted)
+    onClose()
+  }
+  useImperativeHandle(ref, () =>
+    handleSubmit(({ type, size, maxPrice, covered, stepFree }) =>
+      show({
+        stay,
+        spot: { type: type ?? undefined, size: size ?? undefined, maxPrice },
+        zone: { covered: covered || undefined, stepFree: stepFree || undefined },
+      }),
+    ),
+  )
+
   const any = { value: null, label: t('filter.any') }
+  const priceLabel = t(stay ? 'filter.topTotal' : 'filter.topHourly', { currency })
   return (
     <>
       <Text kind="label" ink="muted">
@@ -50,42 +85,22 @@ const Fields = ({ control, priceLabel, onClear }: FieldsProps): ReactNode => {
       <Stack gap={0}>
         <SwitchRow icon="roofing" label={t('zone.covered')} {...useField(control, 'covered')} />
         <SwitchRow icon="accessible-forward" label={t('zone.stepFree')} {...useField(control, 'stepFree')} />
-        <Button small look="link" label={t('filter.clear')} onPress={onClear} />
+        <Button small look="link" label={t('filter.clear')} onPress={() => show(withoutFilters(search))} />
       </Stack>
     </>
   )
 }
 
-const FilterSheet = ({ currency, onClose }: { currency: string; onClose(): void }): ReactNode => {
-  const [search, setSearch] = useSearch()
-  const { stay, spot, zone } = search
-  const { control, handleSubmit } = useSchemaForm(schemaIn(currency), {
-    type: spot.type ?? null,
-    size: spot.size ?? null,
-    maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
-    covered: zone.covered ?? false,
-    stepFree: zone.stepFree ?? false,
-  })
-
-  const show = (wanted: Search): void => {
-    setSearch(wanted)
-    onClose()
-  }
-  const apply = handleSubmit(({ type, size, maxPrice, covered, stepFree }) =>
-    show({
-      stay,
-      spot: { type: type ?? undefined, size: size ?? undefined, maxPrice },
-      zone: { covered: covered || undefined, stepFree: stepFree || undefined },
-    }),
-  )
-
+const FilterSheet = ({ currency, onClose }: FilterSheetProps): ReactNode => {
+  const apply = useRef<() => void>(null)
+  const draft = useState<Typed>()
   return (
-    <FormSheet title={t('filter.title')} submit={{ label: t('filter.apply'), onPress: apply }} onClose={onClose}>
-      <Fields
-        control={control}
-        priceLabel={t(stay ? 'filter.topTotal' : 'filter.topHourly', { currency })}
-        onClear={() => show(withoutFilters(search))}
-      />
+    <FormSheet
+      title={t('filter.title')}
+      submit={{ label: t('filter.apply'), onPress: () => apply.current?.() }}
+      onClose={onClose}
+    >
+      <Fields ref={apply} draft={draft} currency={currency} onClose={onClose} />
     </FormSheet>
   )
 }
