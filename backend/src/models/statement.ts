@@ -64,7 +64,7 @@ export const encodedStatement = <Args extends object>(fields: Fields, from: Buil
     return sql`${isInstant ? sql`to_char(${field} at time zone interval '0', ${ISO_8601})` : field} as ${sql.identifier(key)}`
   })
   const run = statement<Args, { whole: string }>(
-    (arg) => sql`select to_json(found)::text as whole from (select ${list} from ${from(arg)}) found`,
+    (arg) => sql`select whole::text from ${asJson(sql`select ${list} from ${from(arg)}`)} encoded`,
   )
   return async (db, args) => (await run(db, args)).map(({ whole }) => whole)
 }
