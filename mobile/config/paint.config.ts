@@ -9,4 +9,5 @@ export const registered = <Value extends string | number, Style extends TextStyl
 export const inked = registered((color: string) => ({ color }))
 export const filled = registered((backgroundColor: string) => ({ backgroundColor }))
 export const edged = registered((borderColor: string) => ({ borderColor }))
+export const tall = registered((height: number) => ({ height }))
 export const spaced = registered((gap: number) => ({ gap }))

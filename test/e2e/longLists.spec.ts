@@ -111,6 +111,13 @@ for (const [list, pathOf] of [
     page,
   }) => {
     const { zone, host } = await garage(world)
+    await page.addInitScript(() => {
+      window.topOfLetters = ({ firstChild }) => {
+        const letters = new Range()
+        letters.selectNode(firstChild)
+        return letters.getBoundingClientRect().top
+      }
+    })
     await device.open({ path: pathOf(zone), user: host })
     await atRest(page)
     const { label, top } = await longList(page).evaluate(async (element) => {
@@ -120,12 +127,12 @@ for (const [list, pathOf] of [
       }
       const texts = [...element.querySelectorAll('[aria-busy] [dir]')]
       const text = texts.find((each) => each.getBoundingClientRect().top > 300)
-      return { label: text.textContent, top: text.getBoundingClientRect().top }
+      return { label: text.textContent, top: window.topOfLetters(text) }
     })
 
     await expect(page.locator('main [aria-busy]')).toHaveCount(0)
     const row = button(page, new RegExp(`^${label} .*\\$2\\.00`))
-    expect((await row.getByText(label).boundingBox()).y).toBeCloseTo(top, 0)
+    expect(await row.getByText(label).evaluate((text) => window.topOfLetters(text))).toBeCloseTo(top, 0)
   })
 }
 

@@ -16,7 +16,7 @@ import { useList } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
-import TimelineLane, { LABEL_WIDTH, LaneLabel, lookOf } from './TimelineLane'
+import TimelineLane, { briefLane, LABEL_WIDTH, lookOf } from './TimelineLane'
 
 const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): ReactNode => {
   const navigation = useNavigation<Navigation>()
@@ -50,7 +50,7 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
         renderItem={({ item }) => (
           <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
         )}
-        renderBrief={({ label }) => <LaneLabel label={label} />}
+        renderBrief={briefLane}
         empty={{
           icon: 'local-parking',
           title: t('map.noSpots'),

@@ -7,6 +7,7 @@ import { placeWithin } from '@/components/listing/HourRuler'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
+import { tall } from '@/config/paint.config'
 import type { Tone } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import * as format from '@/lang/format'
@@ -31,10 +32,16 @@ export const lookOf = (entry: TimelineEntry, now: number): { tone: Tone; icon: I
   return { tone, icon: ICONS[tone], label: format.facts(entry.plate, entry.driverName, label) }
 }
 
-export const LaneLabel = ({ label }: { label: string }): ReactNode => (
+const LaneLabel = ({ label }: { label: string }): ReactNode => (
   <Text kind="label" numberOfLines={2} style={styles.label}>
     {label}
   </Text>
+)
+
+export const briefLane = ({ label }: TimelineRow, height: number): ReactNode => (
+  <View style={[styles.lane, tall(height)]}>
+    <LaneLabel label={label} />
+  </View>
 )
 
 interface TimelineLaneProps {

@@ -24,7 +24,9 @@ export interface PagedListProps<Item> {
   /** A new one has every row drawn and measured again. */
   renderItem(row: { item: Item }): ReactElement
   /** For a list of thousands: what a row shows during a fling. Such rows are reused, so they must hold no state. */
-  renderBrief?(item: Item): ReactNode
+  renderBrief?(item: Item, height: number): ReactNode
+  /** Of such a list. Its items set their own width. */
+  columns?: number
   keyOf?(item: Item): string
 }
 
@@ -53,6 +55,7 @@ const PagedList = <Item,>({
   tight,
   renderItem,
   renderBrief,
+  columns = 1,
   keyOf = idOf,
 }: PagedListProps<Item>): ReactNode => {
   const [reach, setReach] = useState(REACH.first)
@@ -92,7 +95,7 @@ const PagedList = <Item,>({
     contentContainerStyle: [styles.content, { gap, paddingBottom: SIZES.gutter + useSafeAreaInsets().bottom }],
   }
   return renderBrief ? (
-    <RecycledList {...list} gap={gap} renderBrief={renderBrief} />
+    <RecycledList {...list} columns={columns} gap={gap} renderBrief={renderBrief} />
   ) : (
     <LegendList {...list} recycleItems={false} />
   )

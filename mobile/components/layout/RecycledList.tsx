@@ -4,95 +4,77 @@ import {
   type LegendListProps,
   type LegendListRef,
 } from '@legendapp/list/react-native'
-import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react'
+import Band, { type BandLook, Waves } from './Band'
 
-/** In points a millisecond. Nobody can read a list that moves at several screens a second. */
-const FLING = { enterVelocity: 7, exitVelocity: 5, exitDelay: 100 }
+/** In points a millisecond. Nobody can read a list that moves at several screens a second. The delay outlasts a slow frame. */
+const FLING = { enterVelocity: 7, exitVelocity: 5, exitDelay: 250 }
 
-/** After a fling the rows are filled in over this many frames, since all at once would hold the list up. */
-const WAVES = 8
+/** About a screen. The list spends more on moving and measuring an item than on what it holds, so its items are bands of rows. */
+const BAND_HEIGHT = 800
 
-const WavesDone = createContext(WAVES)
+const bandsOf = <Item,>(items: Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, band) => items.slice(band * size, (band + 1) * size))
 
-const Waves = ({ flung, children }: { flung: boolean; children: ReactNode }): ReactNode => {
-  const [done, setDone] = useState(WAVES)
-  if (flung && done > 0) {
-    setDone(0)
-  }
-  useEffect(() => {
-    if (!flung && done < WAVES) {
-      const frame = requestAnimationFrame(() => setDone(done + 1))
-      return () => cancelAnimationFrame(frame)
-    }
-  }, [flung, done])
-  return <WavesDone value={done}>{children}</WavesDone>
-}
+const holdTheSame = <Item,>(band: Item[], other: Item[]): boolean =>
+  band.length === other.length && band.every((item, at) => item === other[at])
 
-interface SlotProps {
-  index: number
-  height: number
-  brief: ReactNode
-  children: ReactNode
-}
-
-/** A row that has been drawn whole stays so. */
-const Slot = ({ index, height, brief, children }: SlotProps): ReactNode => {
-  const due = use(WavesDone) > index % WAVES
-  const [filledAt, setFilledAt] = useState<number>()
-  if (due && filledAt !== index) {
-    setFilledAt(index)
-  }
-  return due || filledAt === index ? (
-    children
-  ) : (
-    <View aria-busy style={[styles.brief, { height }]}>
-      {brief}
-    </View>
-  )
-}
-
-type RecycledListProps<Item> = Omit<LegendListProps<Item>, 'children' | 'renderItem'> & {
+interface RecycledListProps<Item> extends Omit<BandLook<Item>, 'rowHeight'> {
   data: Item[]
+  /** Of a row. */
   estimatedItemSize: number
-  /** Between rows. */
-  gap: number
-  renderItem(row: { item: Item }): ReactNode
-  renderBrief(item: Item): ReactNode
+  keyExtractor(item: Item): string
 }
 
-/** Draws a row that scrolls away again as another. During a fling it draws brief ones, since whole rows would not keep up. */
-const RecycledList = <Item,>({ gap, renderItem, renderBrief, ...list }: RecycledListProps<Item>): ReactNode => {
+/** Draws rows that scroll away again as others. During a fling it draws brief ones, since whole rows would not keep up. */
+const RecycledList = <Item,>({
+  data,
+  estimatedItemSize,
+  keyExtractor,
+  columns,
+  gap,
+  renderItem,
+  renderBrief,
+  ...list
+}: RecycledListProps<Item> & Omit<LegendListProps<Item[]>, keyof RecycledListProps<Item> | 'children'>): ReactNode => {
   const [flung, setFlung] = useState(false)
-  const [height, setHeight] = useState(list.estimatedItemSize)
+  const [rowHeight, setRowHeight] = useState(estimatedItemSize)
   const handle = useRef<LegendListRef>(null)
+  const rows = Math.round(BAND_HEIGHT / (estimatedItemSize + gap))
+
   const fling = useMemo(
     (): AdaptiveRenderConfig => ({
       ...FLING,
       onChange: (mode) => {
         setFlung(mode === 'light')
         // Larger text and long labels make rows taller than their estimate.
-        const [measured] = Object.values(handle.current?.getState().getAverageItemSizes() ?? {})
-        setHeight((last) => (measured ? Math.round(measured.average) - gap : last))
+        const measured = handle.current?.getState().sizeAtIndex(0)
+        setRowHeight((last) => (measured ? Math.round(measured / rows) - gap : last))
       },
     }),
-    [gap],
+    [rows, gap],
   )
-  const renderSlot = useCallback(
-    (row: { item: Item; index: number }) => (
-      <Slot index={row.index} height={height} brief={renderBrief(row.item)}>
-        {renderItem(row)}
-      </Slot>
+  const renderBand = useCallback(
+    ({ item, index }: { item: Item[]; index: number }) => (
+      <Band items={item} index={index} {...{ columns, gap, rowHeight, renderItem, renderBrief }} />
     ),
-    [renderItem, renderBrief, height],
+    [columns, gap, rowHeight, renderItem, renderBrief],
   )
   return (
     <Waves flung={flung}>
-      <LegendList {...list} ref={handle} recycleItems renderItem={renderSlot} experimental_adaptiveRender={fling} />
+      <LegendList
+        {...list}
+        ref={handle}
+        recycleItems
+        data={useMemo(() => bandsOf(data, rows * columns), [data, rows, columns])}
+        itemsAreEqual={holdTheSame}
+        keyExtractor={useCallback(([first]: Item[]) => keyExtractor(first), [keyExtractor])}
+        estimatedItemSize={rows * (estimatedItemSize + gap) - gap}
+        renderItem={renderBand}
+        experimental_adaptiveRender={fling}
+      />
     </Waves>
   )
 }
-
-const styles = StyleSheet.create({ brief: { flexDirection: 'row', justifyContent: 'space-between' } })
 
 export default RecycledList

@@ -1,7 +1,7 @@
 import type { ListedSpot } from '@baylet/types'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import Card from '@/components/ui/Card'
+import Card, { BriefCard } from '@/components/ui/Card'
 import Icon from '@/components/ui/Icon'
 import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
@@ -45,10 +45,8 @@ const SpotTile = ({ spot, currency, takenLabel, doubt, half, onOpen }: SpotTileP
   )
 }
 
-export const BriefSpotTile = ({ label, half }: { label: string; half: boolean }): ReactNode => (
-  <Card style={[styles.tile, half && styles.half]}>
-    <Text kind="name">{label}</Text>
-  </Card>
+export const briefSpotTile = (label: string, height: number, half: boolean): ReactNode => (
+  <BriefCard kind="name" label={label} height={height} style={[styles.tile, half && styles.half]} />
 )
 
 const styles = StyleSheet.create({

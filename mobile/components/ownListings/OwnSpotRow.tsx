@@ -4,7 +4,7 @@ import { memo, type ReactNode, use } from 'react'
 import { StyleSheet } from 'react-native'
 import { kindOf, ratesOf } from '@/components/listing/spotKinds'
 import SpotPhoto from '@/components/listing/SpotPhoto'
-import Card from '@/components/ui/Card'
+import Card, { BriefCard } from '@/components/ui/Card'
 import Icon from '@/components/ui/Icon'
 import IconButton from '@/components/ui/IconButton'
 import Pill from '@/components/ui/Pill'
@@ -83,18 +83,14 @@ const OwnSpotRow = (props: OwnSpotRowProps): ReactNode => {
   return <TickableRow {...props} selected={selection?.ids.has(props.spot.id)} toggle={selection?.toggle} />
 }
 
-export const BriefOwnSpotRow = ({ label }: { label: string }): ReactNode => (
-  <Card style={styles.brief}>
-    <Text kind="section" numberOfLines={1}>
-      {label}
-    </Text>
-  </Card>
+export const briefOwnSpotRow = ({ label }: OwnSpot, height: number): ReactNode => (
+  <BriefCard kind="section" label={label} height={height} style={styles.brief} />
 )
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingRight: 8 },
-  brief: { flex: 1, paddingTop: 12, paddingLeft: 76 },
+  brief: { paddingTop: 12, paddingLeft: 76 },
   title: { flexShrink: 1 },
   qr: { marginRight: 4 },
 })

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
-import { edged, filled } from '@/config/paint.config'
+import { type StyleProp, StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native'
+import { edged, filled, tall } from '@/config/paint.config'
 import { RADII, SIZES } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import Text from './Text'
@@ -41,6 +41,23 @@ const Card = ({ title, flush, selected, style, children, onPress }: CardProps): 
       )}
       {children}
     </View>
+  )
+}
+
+interface BriefCardProps {
+  kind: 'name' | 'section'
+  label: string
+  height: number
+  style: StyleProp<TextStyle>
+}
+
+/** Stands for a card during a fling. It is a single element, since a hundred are drawn a second. */
+export const BriefCard = ({ kind, label, height, style }: BriefCardProps): ReactNode => {
+  const { card, border } = usePalette()
+  return (
+    <Text kind={kind} style={[styles.card, filled(card), edged(border), tall(height), style]}>
+      {label}
+    </Text>
   )
 }
 

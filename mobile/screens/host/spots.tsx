@@ -1,12 +1,12 @@
 import { MAX_PAGE_SIZE, type OwnSpot, type SpotType } from '@baylet/types'
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
+import { type ReactNode, useCallback, useState } from 'react'
 import GuestInvite from '@/components/account/GuestInvite'
 import type { EmptyStateProps } from '@/components/layout/EmptyState'
 import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
-import OwnSpotRow, { BriefOwnSpotRow } from '@/components/ownListings/OwnSpotRow'
+import OwnSpotRow, { briefOwnSpotRow } from '@/components/ownListings/OwnSpotRow'
 import SpotFilters from '@/components/ownListings/SpotFilters'
 import SpotSelection from '@/components/ownListings/SpotSelection'
 import IconButton from '@/components/ui/IconButton'
@@ -14,8 +14,6 @@ import { useList, useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { rememberSpot } from '@/services/queryClient'
 import type { Navigation, TabParams } from '@/types/navigation'
-
-const renderBrief = ({ label }: OwnSpot): ReactElement => <BriefOwnSpotRow label={label} />
 
 const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams, 'Spots'>): ReactNode => {
   const navigation = useNavigation<Navigation>()
@@ -70,7 +68,7 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
       <SpotSelection spots={spots} selecting={selecting} onDone={stopSelecting}>
         <PagedList
           rowHeight={88}
-          renderBrief={renderBrief}
+          renderBrief={briefOwnSpotRow}
           source={spots}
           empty={{ icon: 'local-parking', ...empty }}
           renderItem={renderRow}
