@@ -42,7 +42,7 @@ export const findZones: Handler<'findZones'> = async (call) => {
     const card = cards[at]
     const closed = wish.stay ? isClosedFor(card, unit, wish.stay) : !isOpenAt(card, now)
     const distance = Math.round(metresOf(chord))
-    const { total, free, lowestRate } = vacancyOf(matching ?? card, takenKeys, wish.byDay)
+    const { total, free, lowestRate } = vacancyOf(matching ?? card.offer, takenKeys, wish.byDay)
     const price = lowestRate === null ? null : lowestRate * wish.quantity
     return `{${card.members},"distance":${distance},"closed":${closed},"totalSpots":${total},"freeSpots":${closed && wish.stay ? 0 : free},"lowestPrice":${price}}`
   })

@@ -37,7 +37,8 @@ const WEIGHT = {
   logHouses: 0.03,
 }
 
-const forms = new LRUCache<string, string[][]>({ max: 10_000, memoMethod: formsOf })
+/** Each letter that is typed finds many of the same names again. */
+const forms = new LRUCache<string, string[][]>({ max: 1000, memoMethod: formsOf })
 
 const fitOf = (term: Term, word: string[]): number => {
   if (word.some((form) => term.meanings.includes(form))) {

@@ -6,18 +6,12 @@ import { type SQL, sql } from 'drizzle-orm'
  */
 export const spotKey = (id: SQL): SQL => sql`uuid_hash_extended(${id}, 0) >> 11`
 
-/** Spots with their rates, in one order. */
-export interface Offer {
-  keys: number[]
-  hourly: number[]
-  daily: number[]
-}
+/** For each spot in turn: its key, its hourly rate and its daily rate. */
+export type Offer = number[]
 
 /** Of the row in `zones`, as JSON. */
-export const offerOf = (which: SQL): SQL => sql`(
-  select json_build_object('keys', coalesce(array_agg(${spotKey(sql`id`)}), '{}'),
-    'hourly', coalesce(array_agg(price_per_hour), '{}'), 'daily', coalesce(array_agg(price_per_day), '{}'))
-  from spots where zone_id = zones.id and ${which})`
+export const offerOf = (which: SQL): SQL => sql`array_to_json(array(
+  select unnest(array[${spotKey(sql`id`)}, price_per_hour, price_per_day]) from spots where zone_id = zones.id and ${which}))`
 
 interface Vacancy {
   total: number
@@ -27,17 +21,16 @@ interface Vacancy {
 }
 
 /** A null among the keys takes the whole zone. */
-export const vacancyOf = ({ keys, hourly, daily }: Offer, takenKeys: (number | null)[], byDay: boolean): Vacancy => {
-  const rates = byDay ? daily : hourly
-  let free = rates
-  if (takenKeys.length > 0) {
-    const taken = new Set(takenKeys)
-    free = taken.has(null) ? [] : rates.filter((_rate, at) => !taken.has(keys[at]))
+export const vacancyOf = (offer: Offer, takenKeys: (number | null)[], byDay: boolean): Vacancy => {
+  const taken = takenKeys.length > 0 ? new Set(takenKeys) : null
+  let [free, lowest, lowestFree] = [0, Infinity, Infinity]
+  for (let at = 0; at < offer.length; at += 3) {
+    const rate = offer[at + (byDay ? 2 : 1)]
+    lowest = Math.min(lowest, rate)
+    if (!taken?.has(null) && !taken?.has(offer[at])) {
+      free += 1
+      lowestFree = Math.min(lowestFree, rate)
+    }
   }
-  const priced = free.length > 0 ? free : rates
-  return {
-    total: rates.length,
-    free: free.length,
-    lowestRate: priced.length > 0 ? priced.reduce((lowest, rate) => Math.min(lowest, rate)) : null,
-  }
+  return { total: offer.length / 3, free, lowestRate: free > 0 ? lowestFree : offer.length > 0 ? lowest : null }
 }

@@ -16,15 +16,16 @@ type Versioned = [id: string, version: number, ...rest: unknown[]]
  * What anyone may read of a zone and its active spots, and nothing about what is taken. Reading fifty of them costs
  * more than finding them. It is flat, since a search spends much of its time following pointers out of the CPU's cache.
  */
-interface ZoneCard extends OpeningHours, Offer {
+interface ZoneCard extends OpeningHours {
   version: number
+  offer: Offer
   /** The zone as JSON, without its braces. */
   members: string
 }
 
 const cards = new LRUCache<string, ZoneCard>({
   maxSize: 12_000_000,
-  sizeCalculation: ({ members, keys }) => members.length + 24 * keys.length,
+  sizeCalculation: ({ members, offer }) => members.length + 8 * offer.length,
 })
 
 const listByIds = statement<{ ids: string[] }, Zone & { version: number; offer: Offer }>(
@@ -44,9 +45,8 @@ export const readAll = async (db: Database, wanted: Versioned[]): Promise<ZoneCa
   const ids = wanted.filter((_zone, at) => !found[at]).map(([id]) => id)
   for (const { version, offer, ...zone } of ids.length > 0 ? await listByIds(db, { ids }) : []) {
     const [openTime, closeTime, timeZone] = [zone.openTime, zone.closeTime, zone.timeZone].map((text) => shared(text))
-    const { keys, hourly, daily } = offer
     const members = JSON.stringify(zone).slice(1, -1)
-    const card = { version, openTime, closeTime, timeZone, keys, hourly, daily, members }
+    const card = { version, openTime, closeTime, timeZone, offer, members }
     cards.set(zone.id, card)
     found[wanted.findIndex(([id]) => id === zone.id)] = card
   }
