@@ -1,7 +1,7 @@
 import { memoize, plainMoney } from '@baylet/rules'
 import { SPOT_SIZES, SPOT_TYPES } from '@baylet/types'
 import * as z from '@baylet/zod'
-import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react'
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
 import ChipChoice from '@/components/choice/ChipChoice'
 import SwitchRow from '@/components/choice/SwitchRow'
 import { MONEY_INPUT, optionalTypedPrice } from '@/components/form/inputs'
@@ -25,8 +25,6 @@ const schemaIn = memoize((currency: string) =>
   }),
 )
 
-type Typed = z.input<ReturnType<typeof schemaIn>>
-
 interface FilterSheetProps {
   currency: string
   onClose(): void
@@ -35,25 +33,19 @@ interface FilterSheetProps {
 interface FieldsProps extends FilterSheetProps {
   /** Takes what applies the filters. */
   ref: Ref<() => void>
-  /** What was typed when another screen covered the sheet. */
-  draft: [Typed | undefined, (typed: Typed) => void]
 }
 
 /** The form is made with the sheet's body, which its title does not wait for. */
-const Fields = ({ currency, ref, draft: [draft, keep], onClose }: FieldsProps): ReactNode => {
+const Fields = ({ currency, ref, onClose }: FieldsProps): ReactNode => {
   const [search, setSearch] = useSearch()
   const { stay, spot, zone } = search
-  const { control, handleSubmit, getValues } = useSchemaForm(
-    schemaIn(currency),
-    draft ?? {
-      type: spot.type ?? null,
-      size: spot.size ?? null,
-      maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
-      covered: zone.covered ?? false,
-      stepFree: zone.stepFree ?? false,
-    },
-  )
-  useLayoutEffect(() => () => keep(getValues()), [keep, getValues])
+  const { control, handleSubmit } = useSchemaForm(schemaIn(currency), {
+    type: spot.type ?? null,
+    size: spot.size ?? null,
+    maxPrice: spot.maxPrice === undefined ? '' : plainMoney(spot.maxPrice, currency),
+    covered: zone.covered ?? false,
+    stepFree: zone.stepFree ?? false,
+  })
 
   const show = (wanted: Search): void => {
     setSearch(wanted)
@@ -93,14 +85,13 @@ const Fields = ({ currency, ref, draft: [draft, keep], onClose }: FieldsProps): 
 
 const FilterSheet = ({ currency, onClose }: FilterSheetProps): ReactNode => {
   const apply = useRef<() => void>(null)
-  const draft = useState<Typed>()
   return (
     <FormSheet
       title={t('filter.title')}
       submit={{ label: t('filter.apply'), onPress: () => apply.current?.() }}
       onClose={onClose}
     >
-      <Fields ref={apply} draft={draft} currency={currency} onClose={onClose} />
+      <Fields ref={apply} currency={currency} onClose={onClose} />
     </FormSheet>
   )
 }

@@ -55,11 +55,12 @@ const Panel = ({
   const [bodyEnd, setBodyEnd] = useState<View | null>(null)
   const rising = !useReducedMotion() && bodyEnd !== null
 
-  useEffect(() => () => Keyboard.dismiss(), [])
+  const open = use(FocusContext)
+  useEffect(() => (open ? () => Keyboard.dismiss() : undefined), [open])
   useBackButton(!covered, onClose)
 
   return (
-    <Layer covered={covered}>
+    <Layer covered={covered} hidden={!open}>
       <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, filled(scrim)]} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
         <Animated.View
@@ -95,18 +96,18 @@ const Panel = ({
 }
 
 /**
- * Open while mounted, and out of sight while its screen is. It is no native modal, so toasts, other sheets and the
- * sign-in prompt can all come over it.
+ * Open while mounted, and kept out of sight while its screen is. It is no native modal, so toasts, other sheets and
+ * the sign-in prompt can all come over it.
  */
 const Sheet = (props: SheetProps): ReactNode => {
   const open = use(FocusContext)
   const covered = useSheetStack(open)
   return (
-    open && (
-      <Portal>
-        <Panel {...props} covered={covered} />
-      </Portal>
-    )
+    <Portal>
+      <FocusContext value={open}>
+        <Panel {...props} covered={covered || !open} />
+      </FocusContext>
+    </Portal>
   )
 }
 
