@@ -20,6 +20,8 @@ await build({
   lineLimit: 120,
   // As `require`, so that Node's loader of ES modules is never started.
   supported: { 'dynamic-import': false },
+  // Node 20 lacks this global, and without it pg loads all of `fetch`, 3 MB, to find out where it runs.
+  banner: { js: `'use strict'; globalThis.navigator ??= { userAgent: 'Node.js/20' };` },
   sourcemap: true,
   logLevel: 'warning',
 })
