@@ -1,26 +1,28 @@
-import { useId, useLayoutEffect, useSyncExternalStore } from 'react'
+import { useLayoutEffect, useState, useSyncExternalStore } from 'react'
 import { createListeners } from '@/services/listeners'
 
-/** The ids of the open sheets, the top one last. Everything under that one is out of reach. */
-let stack: string[] = []
+/** The levels of the open sheets. Everything under the highest is out of reach. */
+let stack: number[] = []
+let lastLevel = 0
 const listeners = createListeners()
 
-const setStack = (ids: string[]): void => {
-  stack = ids
+const setStack = (levels: number[]): void => {
+  stack = levels
   listeners.notify()
 }
 
 export const useAnySheetOpen = (): boolean => useSyncExternalStore(listeners.subscribe, () => stack.length > 0)
 
-/** Keeps a sheet on the stack while it is open, and says whether a later one covers it. */
-export const useSheetStack = (open: boolean): boolean => {
-  const id = useId()
+/** Keeps a sheet on the stack while it is open. Its level is the order in which it was made, as is its portal's. */
+export const useSheetStack = (open: boolean): { level: number; covered: boolean } => {
+  const [level] = useState(() => ++lastLevel)
   // From a layout effect, this update brings the sheet's portal along into the same frame.
   useLayoutEffect(() => {
     if (open) {
-      setStack([...stack, id])
-      return () => setStack(stack.filter((each) => each !== id))
+      setStack([...stack, level])
+      return () => setStack(stack.filter((each) => each !== level))
     }
-  }, [id, open])
-  return useSyncExternalStore(listeners.subscribe, () => stack.slice(0, -1).includes(id))
+  }, [level, open])
+  const under = useSyncExternalStore(listeners.subscribe, () => stack.some((each) => each > level))
+  return { level, covered: under || !open }
 }

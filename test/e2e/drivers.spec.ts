@@ -92,6 +92,22 @@ test('an open sheet keeps what was typed when address suggestions come late', as
   await expect(field(page, 'Top price per hour (USD)')).toHaveValue('3')
 })
 
+test('a question stays on top of its sheet after another screen has covered them', async ({ world, device, page }) => {
+  const { driver } = await smallTown(world)
+  await device.open({ path: '/profile', user: driver })
+  await tap(page, 'My Vehicles', 'Back', 'Edit name')
+  await fill(page, { Name: 'Someone else' })
+  await tap(page, 'Close')
+  await expect(button(page, 'Discard')).toBeVisible()
+
+  await page.goForward()
+  await expect(field(page, 'Name')).toBeHidden()
+  await page.goBack()
+  await expect(page.locator('[role=dialog]:visible')).toHaveCount(2)
+  await tap(page, 'Discard')
+  await expect(page.locator('[role=dialog]')).toHaveCount(0)
+})
+
 test('the filters keep what was typed while another screen covers them', async ({ world, device, page }) => {
   await smallTown(world)
   await device.open()

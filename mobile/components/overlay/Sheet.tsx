@@ -7,7 +7,6 @@ import IconButton from '@/components/ui/IconButton'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
-import { filled } from '@/config/paint.config'
 import { FLOATING, RADII, SIZES } from '@/config/theme.config'
 import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
@@ -50,18 +49,23 @@ const Panel = ({
   const { card, scrim } = usePalette()
   const { top } = useSafeAreaInsets()
   const bottom = useBottomInset()
-  const arrived = useAfterFrame(true, false)
+  const open = use(FocusContext)
   // A phone starts an animation as soon as it is asked for, which must not be before the body is there.
   const [bodyEnd, setBodyEnd] = useState<View | null>(null)
   const rising = !useReducedMotion() && bodyEnd !== null
+  const arrived = useAfterFrame(open, false) || bodyEnd !== null
 
-  const open = use(FocusContext)
   useEffect(() => (open ? () => Keyboard.dismiss() : undefined), [open])
   useBackButton(!covered, onClose)
 
   return (
     <Layer covered={covered} hidden={!open}>
-      <Pressable aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, filled(scrim)]} onPress={onClose} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+        onPress={onClose}
+      />
       <KeyboardAvoidingView behavior="padding" style={[styles.room, { paddingTop: top + SIZES.gutter }]}>
         <Animated.View
           role="dialog"
@@ -101,11 +105,11 @@ const Panel = ({
  */
 const Sheet = (props: SheetProps): ReactNode => {
   const open = use(FocusContext)
-  const covered = useSheetStack(open)
+  const { level, covered } = useSheetStack(open)
   return (
     <Portal>
-      <FocusContext value={open}>
-        <Panel {...props} covered={covered || !open} />
+      <FocusContext key={level} value={open}>
+        <Panel {...props} covered={covered} />
       </FocusContext>
     </Portal>
   )
