@@ -1,6 +1,5 @@
 import { createContext, Fragment, type ReactNode, use, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { spaced } from '@/config/paint.config'
 
 /** After a fling the bands are filled in over this many frames, since all at once would hold the list up. */
 const WAVES = 4
@@ -40,7 +39,7 @@ const Band = <Item,>({ items, index, ...look }: BandLook<Item> & { items: Item[]
   }
   const brief = !due && filledAt !== index
   return (
-    <View aria-busy={brief || undefined} style={[spaced(look.gap), look.columns > 1 && styles.grid]}>
+    <View aria-busy={brief || undefined} style={[{ rowGap: look.gap }, look.columns > 1 && styles.grid]}>
       {items.map((item, place) => (
         <Fragment key={place}>{brief ? look.renderBrief(item, look.rowHeight) : look.renderItem({ item })}</Fragment>
       ))}
@@ -49,7 +48,7 @@ const Band = <Item,>({ items, index, ...look }: BandLook<Item> & { items: Item[]
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 })
 
 export default Band
