@@ -1,7 +1,7 @@
 import { localDate, rangeOf, shiftDate } from '@baylet/rules'
 import type { OwnZone, TimelineRow } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import SelectField from '@/components/choice/SelectField'
 import Stepper from '@/components/choice/Stepper'
@@ -18,6 +18,8 @@ import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
 import TimelineLane, { briefLane, LABEL_WIDTH, lookOf } from './TimelineLane'
 
+const keyOf = (row: TimelineRow): string => row.spotId
+
 const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const now = useNow()
@@ -31,6 +33,12 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
   const today = localDate(now, timeZone)
   const date = shiftDate(today, daysAhead)
   const rows = useList('readTimeline', { id: zoneId, query: { date, limit: 100 } }, { pollMs })
+  const renderLane = useCallback(
+    ({ item }: { item: TimelineRow }) => (
+      <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
+    ),
+    [date, timeZone, now],
+  )
 
   return (
     <>
@@ -46,10 +54,8 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
         tight
         rowHeight={44}
         source={rows}
-        keyOf={(row) => row.spotId}
-        renderItem={({ item }) => (
-          <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
-        )}
+        keyOf={keyOf}
+        renderItem={renderLane}
         renderBrief={briefLane}
         empty={{
           icon: 'local-parking',

@@ -8,7 +8,7 @@ import Icon, { type IconName } from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
 import { tall } from '@/config/paint.config'
-import type { Tone } from '@/config/theme.config'
+import { SIZES, type Tone, TYPE } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -32,16 +32,10 @@ export const lookOf = (entry: TimelineEntry, now: number): { tone: Tone; icon: I
   return { tone, icon: ICONS[tone], label: format.facts(entry.plate, entry.driverName, label) }
 }
 
-const LaneLabel = ({ label }: { label: string }): ReactNode => (
-  <Text kind="label" numberOfLines={2} style={styles.label}>
+export const briefLane = ({ label }: TimelineRow, height: number): ReactNode => (
+  <Text kind="label" style={[styles.brief, tall(height)]}>
     {label}
   </Text>
-)
-
-export const briefLane = ({ label }: TimelineRow, height: number): ReactNode => (
-  <View style={[styles.lane, tall(height)]}>
-    <LaneLabel label={label} />
-  </View>
 )
 
 interface TimelineLaneProps {
@@ -65,7 +59,9 @@ const TimelineLane = ({ row, date, timeZone, now, onOpen }: TimelineLaneProps): 
       style={styles.lane}
       onPress={() => onOpen(row)}
     >
-      <LaneLabel label={row.label} />
+      <Text kind="label" numberOfLines={2} style={styles.label}>
+        {row.label}
+      </Text>
       <View style={[styles.track, { backgroundColor: card, borderColor: border }]}>
         {row.entries.map((entry) => {
           const { tone, icon } = lookOf(entry, now)
@@ -92,6 +88,7 @@ const TimelineLane = ({ row, date, timeZone, now, onOpen }: TimelineLaneProps): 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row' },
   label: { alignSelf: 'center', width: LABEL_WIDTH, paddingRight: 4 },
+  brief: { paddingTop: (SIZES.target - TYPE.label.lineHeight) / 2 },
   track: { flex: 1, borderBottomWidth: 1 },
   bar: {
     position: 'absolute',
