@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import SelectField from '@/components/choice/SelectField'
 import Stepper from '@/components/choice/Stepper'
 import FieldNote from '@/components/form/FieldNote'
-import PagedList from '@/components/layout/PagedList'
+import PagedList, { type PagedListProps } from '@/components/layout/PagedList'
 import Toolbar from '@/components/layout/Toolbar'
 import HourRuler from '@/components/listing/HourRuler'
 import MenuSheet from '@/components/overlay/MenuSheet'
@@ -16,9 +16,19 @@ import { useList } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
-import TimelineLane, { briefLane, LABEL_WIDTH, lookOf } from './TimelineLane'
+import TimelineLane, { briefLane, LABEL_WIDTH, lookOf, type TimelineLaneProps } from './TimelineLane'
 
 const keyOf = (row: TimelineRow): string => row.spotId
+
+type LanesProps = Pick<PagedListProps<TimelineRow>, 'source' | 'empty'> & Omit<TimelineLaneProps, 'row'>
+
+const Lanes = ({ date, timeZone, now, onOpen, ...list }: LanesProps): ReactNode => {
+  const renderLane = useCallback(
+    ({ item }: { item: TimelineRow }) => <TimelineLane row={item} {...{ date, timeZone, now, onOpen }} />,
+    [date, timeZone, now, onOpen],
+  )
+  return <PagedList {...list} tight rowHeight={44} keyOf={keyOf} renderItem={renderLane} renderBrief={briefLane} />
+}
 
 const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): ReactNode => {
   const navigation = useNavigation<Navigation>()
@@ -33,12 +43,6 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
   const today = localDate(now, timeZone)
   const date = shiftDate(today, daysAhead)
   const rows = useList('readTimeline', { id: zoneId, query: { date, limit: 100 } }, { pollMs })
-  const renderLane = useCallback(
-    ({ item }: { item: TimelineRow }) => (
-      <TimelineLane row={item} date={date} timeZone={timeZone} now={now} onOpen={setOpen} />
-    ),
-    [date, timeZone, now],
-  )
 
   return (
     <>
@@ -50,13 +54,12 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
           <HourRuler date={date} timeZone={timeZone} />
         </View>
       </Toolbar>
-      <PagedList
-        tight
-        rowHeight={44}
+      <Lanes
         source={rows}
-        keyOf={keyOf}
-        renderItem={renderLane}
-        renderBrief={briefLane}
+        date={date}
+        timeZone={timeZone}
+        now={now}
+        onOpen={setOpen}
         empty={{
           icon: 'local-parking',
           title: t('map.noSpots'),

@@ -38,7 +38,7 @@ export const briefLane = ({ label }: TimelineRow, height: number): ReactNode => 
   </Text>
 )
 
-interface TimelineLaneProps {
+export interface TimelineLaneProps {
   row: TimelineRow
   date: string
   timeZone: string
