@@ -47,8 +47,9 @@ const RecycledList = <Item,>({
       ...FLING,
       onChange: (mode) => {
         setFlung(mode === 'light')
-        // Larger text and long labels make rows taller than their estimate.
-        const measured = handle.current?.getState().sizeAtIndex(0)
+        // Larger text and long labels make rows taller than their estimate. Only the last band can be short of rows.
+        const state = handle.current?.getState()
+        const measured = state && state.data.length > 1 && state.sizeAtIndex(0)
         setRowHeight((last) => (measured ? Math.round(measured / rows) - gap : last))
       },
     }),
