@@ -140,6 +140,14 @@ for (const [list, pathOf, tab] of [
   })
 }
 
+test("a host's list draws a screen of spots until it is scrolled", async ({ world, device, page }) => {
+  const { host } = await garage(world)
+  await device.open({ path: '/my-spots', user: host })
+  await atRest(page)
+  await page.waitForTimeout(500)
+  await expect(button(page, A_SPOT)).toHaveCount(8)
+})
+
 test('a list of spots loads no second page until it is scrolled, and then stays as far ahead as it has come', async ({
   world,
   device,

@@ -32,9 +32,10 @@ export interface PagedListProps<Item> {
 
 /**
  * In points. The list draws half as much again ahead, and half of it behind. It grows by a step for each frame of
- * scrolling, so that near rows do not wait for far ones. Reused rows are cheap to keep.
+ * scrolling, so that near rows do not wait for far ones. Reused rows are cheap to keep. Above 50, a list at its
+ * top draws one more item, which in a recycled list is a screen of rows.
  */
-const REACH = { first: 100, step: 200, plain: 700, recycled: 1500 }
+const REACH = { first: 50, step: 200, plain: 700, recycled: 1500 }
 
 /** About as many as lie behind, five at a time. Flings gather speed, and would stop dead at the end of a page. */
 const screensToLoad = (scrolled: number): number => 3 + 5 * Math.trunc(scrolled / 2500)
