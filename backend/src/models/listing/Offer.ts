@@ -23,11 +23,12 @@ interface Vacancy {
 /** A null among the keys takes the whole zone. */
 export const vacancyOf = (offer: Offer, takenKeys: (number | null)[], byDay: boolean): Vacancy => {
   const taken = takenKeys.length > 0 ? new Set(takenKeys) : null
+  const zoneTaken = taken?.has(null)
   let [free, lowest, lowestFree] = [0, Infinity, Infinity]
   for (let at = 0; at < offer.length; at += 3) {
     const rate = offer[at + (byDay ? 2 : 1)]
     lowest = Math.min(lowest, rate)
-    if (!taken?.has(null) && !taken?.has(offer[at])) {
+    if (!zoneTaken && !taken?.has(offer[at])) {
       free += 1
       lowestFree = Math.min(lowestFree, rate)
     }
