@@ -40,6 +40,7 @@ export const REFUSAL_STATUS = {
 
   body_too_large: 413,
   photo_too_large: 413,
+  too_many_pixels: 413,
 
   invalid_input: 422,
   idempotency_mismatch: 422,

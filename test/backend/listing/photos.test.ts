@@ -70,6 +70,22 @@ test('over 10 MB or not an image is refused with the reason, and the photo stays
   expect((await download(kept)).status).toBe(200)
 })
 
+test('only a JPEG that can be shrunk as it is read may have over 16 megapixels', async () => {
+  const send = async (height, format, options) => upload(await plain(4000, height).toFormat(format, options).toBuffer())
+  expect((await send(4000, 'jpeg', { progressive: true })).status).toBe(200)
+  expect((await send(16_000, 'jpeg')).status).toBe(200)
+  for (const [limit, ...image] of [
+    [64, 16_001, 'jpeg'],
+    [16, 4001, 'jpeg', { progressive: true }],
+    [16, 4001, 'png'],
+    [16, 4001, 'webp', { effort: 0 }],
+  ]) {
+    const refused = send(...image)
+    await expectRefusal(refused, '413 too_many_pixels', 'photo')
+    expect((await refused).body.message).toContain(`up to ${limit} megapixels`)
+  }
+})
+
 test('a photo that the server cannot write is not blamed on its sender', async () => {
   const file = path.join(uploads, 'photo')
   await plain(8, 8).jpeg().toFile(file)
