@@ -18,6 +18,8 @@ export interface NearbyListProps {
   nearby: Nearby
   selectedId: string | null
   whenEmpty: ReactElement
+  /** Until then most of the list lies below the screen, and it needs no cards beyond its own height. */
+  raised: boolean
   /** At the end of its bar. */
   action: ReactNode
 }
@@ -34,6 +36,7 @@ const NearbyList = ({
   nearby: { data, stay, outdated, doubt },
   selectedId,
   whenEmpty,
+  raised,
   action,
 }: NearbyListProps): ReactNode => {
   const online = useOnline()
@@ -93,7 +96,7 @@ const NearbyList = ({
         data={zones}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
-        windowSize={3}
+        windowSize={raised ? 3 : 1}
         renderItem={renderCard}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={selectedId ? null : PassCard}

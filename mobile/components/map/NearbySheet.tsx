@@ -10,7 +10,7 @@ import { useBackButton } from '@/hooks/useBackButton'
 import { t } from '@/lang/i18n'
 import NearbyList, { type NearbyListProps } from './NearbyList'
 
-interface NearbySheetProps extends Omit<NearbyListProps, 'action'> {
+interface NearbySheetProps extends Omit<NearbyListProps, 'raised' | 'action'> {
   /** The room that it leaves above when raised, and its height at rest. */
   insets: { top: number; bottom: number }
   /** Follows the sheet's top edge. */
@@ -55,6 +55,7 @@ const NearbySheet = ({ insets, top, ...list }: NearbySheetProps): ReactNode => {
       <View style={[styles.grip, { backgroundColor: border }]} />
       <NearbyList
         {...list}
+        raised={raised}
         action={
           <IconButton
             icon={raised ? 'expand-more' : 'expand-less'}
