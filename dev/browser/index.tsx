@@ -6,6 +6,7 @@ import { MapView } from './map/MapView'
 import { DevPanel } from './panel/DevPanel'
 import { settings } from './settings'
 import { dropStrayCaret } from './stage/dropStrayCaret'
+import { ignoreHover } from './stage/ignoreHover'
 import { Stage } from './stage/Stage'
 import { DatePicker } from './standIns/DatePicker'
 import { locator } from './standIns/locator'
@@ -34,5 +35,6 @@ const Preview = (): ReactElement => (
 )
 
 installQrDecoder()
+ignoreHover()
 addEventListener('pointerdown', dropStrayCaret, { capture: true })
 registerRootComponent(Preview)
