@@ -1,7 +1,7 @@
-import { localDate, rangeOf, shiftDate } from '@baylet/rules'
-import type { OwnZone, TimelineRow } from '@baylet/types'
+import { dayRange, localDate, rangeOf, shiftDate } from '@baylet/rules'
+import { MAX_PAGE_SIZE, type OwnZone, type TimelineRow } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactNode, useCallback, useState } from 'react'
+import { type ReactNode, useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import SelectField from '@/components/choice/SelectField'
 import Stepper from '@/components/choice/Stepper'
@@ -20,12 +20,14 @@ import TimelineLane, { briefLane, LABEL_WIDTH, lookOf, type TimelineLaneProps } 
 
 const keyOf = (row: TimelineRow): string => row.spotId
 
-type LanesProps = Pick<PagedListProps<TimelineRow>, 'source' | 'empty'> & Omit<TimelineLaneProps, 'row'>
+type LanesProps = Pick<PagedListProps<TimelineRow>, 'source' | 'empty'> &
+  Omit<TimelineLaneProps, 'row' | 'day'> & { date: string }
 
 const Lanes = ({ date, timeZone, now, onOpen, ...list }: LanesProps): ReactNode => {
+  const day = useMemo(() => dayRange(date, timeZone), [date, timeZone])
   const renderLane = useCallback(
-    ({ item }: { item: TimelineRow }) => <TimelineLane row={item} {...{ date, timeZone, now, onOpen }} />,
-    [date, timeZone, now, onOpen],
+    ({ item }: { item: TimelineRow }) => <TimelineLane row={item} {...{ day, timeZone, now, onOpen }} />,
+    [day, timeZone, now, onOpen],
   )
   return <PagedList {...list} tight rowHeight={44} keyOf={keyOf} renderItem={renderLane} renderBrief={briefLane} />
 }
@@ -42,7 +44,7 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
   const { id: zoneId, timeZone } = zones.find((zone) => zone.id === chosenId) ?? zones[0]
   const today = localDate(now, timeZone)
   const date = shiftDate(today, daysAhead)
-  const rows = useList('readTimeline', { id: zoneId, query: { date, limit: 100 } }, { pollMs })
+  const rows = useList('readTimeline', { id: zoneId, query: { date, limit: MAX_PAGE_SIZE } }, { pollMs })
 
   return (
     <>

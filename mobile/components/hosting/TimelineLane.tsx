@@ -1,4 +1,4 @@
-import { dayRange, rangeOf } from '@baylet/rules'
+import { type Range, rangeOf } from '@baylet/rules'
 import type { TimelineEntry, TimelineRow } from '@baylet/types'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -7,7 +7,7 @@ import { placeWithin } from '@/components/listing/HourRuler'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
-import { tall } from '@/config/paint.config'
+import { edged, filled, tall } from '@/config/paint.config'
 import { SIZES, type Tone, TYPE } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import * as format from '@/lang/format'
@@ -40,16 +40,20 @@ export const briefLane = ({ label }: TimelineRow, height: number): ReactNode => 
 
 export interface TimelineLaneProps {
   row: TimelineRow
-  date: string
+  day: Range
   timeZone: string
   now: number
   onOpen(row: TimelineRow): void
 }
 
+const NowLine = memo(function NowLine({ day, now }: Pick<TimelineLaneProps, 'day' | 'now'>): ReactNode {
+  const { left } = placeWithin(day, { start: now, end: now })
+  return <View style={[styles.now, filled(usePalette().accent), { left }]} />
+})
+
 /** One spot's day. Its bars are too small to tap, so the whole lane opens the list of them. */
-const TimelineLane = ({ row, date, timeZone, now, onOpen }: TimelineLaneProps): ReactNode => {
-  const { card, border, tones, accent } = usePalette()
-  const day = dayRange(date, timeZone)
+const TimelineLane = ({ row, day, timeZone, now, onOpen }: TimelineLaneProps): ReactNode => {
+  const { card, border, tones } = usePalette()
   const spoken = row.entries.map(
     (entry) => `${format.clockRange(rangeOf(entry), timeZone)} ${lookOf(entry, now).label}`,
   )
@@ -62,24 +66,20 @@ const TimelineLane = ({ row, date, timeZone, now, onOpen }: TimelineLaneProps): 
       <Text kind="label" numberOfLines={2} style={styles.label}>
         {row.label}
       </Text>
-      <View style={[styles.track, { backgroundColor: card, borderColor: border }]}>
+      <View style={[styles.track, filled(card), edged(border)]}>
         {row.entries.map((entry) => {
           const { tone, icon } = lookOf(entry, now)
           const { fill, text } = tones[tone]
           return (
             <View
               key={entry.id + entry.startAt}
-              style={[styles.bar, placeWithin(day, rangeOf(entry)), { backgroundColor: fill, borderColor: text }]}
+              style={[styles.bar, filled(fill), edged(text), placeWithin(day, rangeOf(entry))]}
             >
               <Icon name={icon} size={14} color={text} />
             </View>
           )
         })}
-        {now >= day.start && now < day.end && (
-          <View
-            style={[styles.now, { left: placeWithin(day, { start: now, end: now }).left, backgroundColor: accent }]}
-          />
-        )}
+        {now >= day.start && now < day.end && <NowLine day={day} now={now} />}
       </View>
     </Touchable>
   )
