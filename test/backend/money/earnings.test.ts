@@ -95,3 +95,11 @@ test.each([
     `2027-03-01,${cell},A1,AB123CD,Cash,Received,4.00,USD`,
   ])
 })
+
+test('zones come by their takings, and equals by name', async () => {
+  await takeCash(await scene.host.addSpot(await scene.addZone({ name: 'Yard' })))
+  for (const name of ['Barn', 'annex']) {
+    await scene.addZone({ name })
+  }
+  expect((await earnings()).zones.map(({ zoneName }) => zoneName)).toEqual(['Yard', 'annex', 'Barn', scene.zone.name])
+})

@@ -77,7 +77,7 @@ export interface UseRow {
   booked: number
 }
 
-/** A stay that was checked out early counts until then, as the rest of its time may have been booked again. */
+/** By name. A stay that was checked out early counts until then, as the rest of its time may have been booked again. */
 export const listUse = statement<Scope, UseRow>(
   (arg) => sql`
     select id as "zoneId", name as "zoneName",
@@ -87,7 +87,7 @@ export const listUse = statement<Scope, UseRow>(
        where zone_id = zones.id and end_at > opens and start_at < closes and used > '0'
          and status not in ('cancelled', 'pending_payment')) as booked
     from zones, timezone(time_zone, ${startOf(arg)}) as opens, timezone(time_zone, ${endOf(arg)}) as closes
-    where owner_id = ${arg.hostId} and id = coalesce(${arg.zoneId}, id)`,
+    where owner_id = ${arg.hostId} and id = coalesce(${arg.zoneId}, id) order by lower(name), id`,
 )
 
 const { localDate, zoneName, method, status, amount, currency } = payments

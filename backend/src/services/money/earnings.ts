@@ -37,18 +37,24 @@ export const readEarnings: Handler<'readEarnings'> = async (call) => {
     Earnings.listByZone(call.db, scope),
     Earnings.listUse(call.db, scope),
   ])
-  // A deleted zone has no use, and keeps the name on its payments.
-  const zones = new Map(current.map((row) => [row.zoneId, { ...row, occupancy: occupancyOf([]) }]))
-  for (const row of use) {
-    const { zoneId, zoneName } = row
-    zones.set(zoneId, { ...(zones.get(zoneId) ?? takingsOf([])), zoneId, zoneName, occupancy: occupancyOf([row]) })
+  const zones = new Map(
+    use.map((row) => [
+      row.zoneId,
+      { ...takingsOf([]), zoneId: row.zoneId, zoneName: row.zoneName, occupancy: occupancyOf([row]) },
+    ]),
+  )
+  for (const row of current) {
+    // A deleted zone has no use, and keeps the name on its payments.
+    const { zoneName = row.zoneName, occupancy = null } = zones.get(row.zoneId) ?? {}
+    zones.set(row.zoneId, { ...row, zoneName, occupancy })
   }
 
   return {
     currency: call.settings.CURRENCY,
     month,
     total: { ...takingsOf(current), occupancy: occupancyOf(use) },
-    zones: [...zones.values()].sort((a, b) => takenOf(b) - takenOf(a) || a.zoneName.localeCompare(b.zoneName)),
+    // Equals keep the order of the host's list of zones.
+    zones: [...zones.values()].sort((a, b) => takenOf(b) - takenOf(a)),
     months: [...earlier, { month, ...takingsOf(current) }],
   }
 }
