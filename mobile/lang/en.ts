@@ -263,6 +263,7 @@ export const en = {
     view: 'View booking',
     startsIn: 'Starts in %{time}',
     left: '%{time} left',
+    leftToPay: '%{time} left to pay',
     over: '%{time} over',
     startAt: 'From',
     endAt: 'Until',

@@ -265,6 +265,7 @@ export const es: typeof en = {
     view: 'Ver reserva',
     startsIn: 'Empieza en %{time}',
     left: 'Queda: %{time}',
+    leftToPay: '%{time} para pagar',
     over: '%{time} de más',
     startAt: 'Desde',
     endAt: 'Hasta',

@@ -266,6 +266,7 @@ export const fr: typeof en = {
     view: 'Voir la réservation',
     startsIn: 'Dans %{time}',
     left: 'Encore %{time}',
+    leftToPay: 'Encore %{time} pour payer',
     over: 'Dépassé de %{time}',
     startAt: 'Début',
     endAt: 'Fin',

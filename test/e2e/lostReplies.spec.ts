@@ -14,7 +14,7 @@ test('a closed payment sheet is resumed, a lost reply does not charge twice, and
   const { id } = await driver.book(spot, at('15:00'), { paymentMethod: 'wallet' })
   await device.open({ user: driver })
   await tap(page, 'Pay $4.00', 'Close')
-  await sees(page, 'Awaiting payment')
+  await sees(page, 'Awaiting payment', '10 min left to pay')
 
   await loseOneReply(page, '**/bookings/*/payments')
   await tap(page, 'Pay $4.00')

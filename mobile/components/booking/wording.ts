@@ -1,4 +1,4 @@
-import { isLive, isOverdue, rangeOf } from '@baylet/rules'
+import { isLive, isOverdue, opensAt, rangeOf } from '@baylet/rules'
 import type { Booking, BookingStatus } from '@baylet/types'
 import type { Tone } from '@/config/theme.config'
 import * as format from '@/lang/format'
@@ -46,11 +46,15 @@ export const paymentOf = ({ status, paymentStatus, paymentMethod, totalPrice, ca
   return { tone: tones[paymentStatus], label: t(`payment.${paymentStatus}`) }
 }
 
-/** "Starts in 20 min", "1 h left" or "5 min over"; null once the booking has ended. */
+/** "Starts in 20 min", "1 h left" or "5 min over"; null once the booking has ended. Unpaid, it counts down its hold. */
 export const countdownOf = (booking: Booking, now: number): string | null => {
   const { start, end } = rangeOf(booking)
   if (!isLive(booking)) {
     return null
+  }
+  if (booking.status === 'pending_payment') {
+    const held = opensAt(booking, 'lapse') - now
+    return held > 0 ? t('booking.leftToPay', { time: format.duration(held) }) : null
   }
   if (now < start && booking.status !== 'checked_in') {
     return t('booking.startsIn', { time: format.duration(start - now) })
