@@ -3,7 +3,10 @@ import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 
 /** What the total is made of, and what has become of the money since. For the screen and the receipt alike. */
-export const chargesOf = (booking: KnownBooking): Record<'items' | 'afterwards', [label: string, amount: string][]> => {
+export const chargesOf = (
+  booking: KnownBooking,
+  forHost = false,
+): Record<'items' | 'afterwards', [label: string, amount: string][]> => {
   const {
     unit,
     rate,
@@ -18,8 +21,9 @@ export const chargesOf = (booking: KnownBooking): Record<'items' | 'afterwards',
 
   const added = extensions.filter(({ paymentStatus }) => paymentStatus !== 'pending' && paymentStatus !== 'failed')
   const booked = added.reduce((rest, { addedQuantity }) => rest - addedQuantity, booking.quantity)
+  const owed = forHost ? 'payment.youOwe' : 'payment.hostOwes'
   const since = [
-    [booking.status === 'cancelled' ? 'payment.hostOwes' : 'payment.paidInCash', cashReceived],
+    [booking.status === 'cancelled' ? owed : 'payment.paidInCash', cashReceived],
     ['payment.stillDue', cashReceived > 0 ? cashDue : 0],
     ['payment.toRefund', refundPending],
     ['payment.returned', refundedAmount],

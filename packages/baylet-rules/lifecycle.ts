@@ -90,5 +90,11 @@ export const deadlineOf = (booking: Timed): { event: BookingEvent; time: number 
   return event ? { event, time: opensAt(booking, event) } : null
 }
 
+/** When an event that is possible now no longer will be: at the end of its window, or at the booking's deadline. */
+export const closesAt = (booking: Timed, event: BookingEvent): number => {
+  const { closes } = LIFECYCLE[event]
+  return Math.min(closes ? timeOf(booking, closes) : Infinity, deadlineOf(booking)?.time ?? -Infinity)
+}
+
 export const isOverdue = (booking: Pick<Booking, 'status' | 'endAt'>, now: number): boolean =>
   booking.status === 'checked_in' && now >= Date.parse(booking.endAt)

@@ -275,7 +275,9 @@ test('with no other spot free, an overdue car earns the driver a full refund', a
   const { driver, booking } = await overstayedSpot(world)
   await device.open({ path: `/bookings/${booking.id}`, user: driver })
 
-  await tap(page, 'It is still there', 'Move me', 'Cancel with a full refund')
+  await tap(page, 'It is still there', 'Move me')
+  await sees(page, /This offer ends: .*1:30\sPM/)
+  await tap(page, 'Cancel with a full refund')
 
   await sees(page, 'The spot was taken by another car.')
   await expect.poll(() => world.wallet.listPayments(booking.id)).toMatchObject([{ status: 'refunded' }])

@@ -1,19 +1,9 @@
 import { expect, test } from './support/fixtures'
-import { at, button, choose, passSeconds, pick, refuse, saved, sees, smallTown, tap, text } from './support/steps'
+import { at, button, choose, hold, passSeconds, pick, refuse, saved, sees, smallTown, tap, text } from './support/steps'
 
 const ZONE_SPOTS = /\/zones\/[\w-]+\/spots\?/
 
 const tile = (page) => button(page, /^A1 /)
-
-/** Keeps such requests waiting, until the function that it gives is called. */
-const hold = async (page, url) => {
-  const held = []
-  await page.route(url, (route) => held.push(route))
-  return async () => {
-    await Promise.all(held.map((route) => route.continue()))
-    await page.unroute(url)
-  }
-}
 
 for (const [screen, pathOf, whileFree] of [
   ['zone', ({ zone }) => `/zones/${zone.id}`, 'Book the best free spot'],

@@ -1,4 +1,4 @@
-import { allows, deadlineOf, isLive, LIFECYCLE, MINUTE, remindersAfter } from '@baylet/rules'
+import { allows, closesAt, deadlineOf, isLive, LIFECYCLE, MINUTE, remindersAfter } from '@baylet/rules'
 import { BOOKING_STATUSES } from '@baylet/types'
 import fc from 'fast-check'
 import { forAll } from './generated'
@@ -33,6 +33,15 @@ test.each([
 ])('left alone, %s at %s becomes %s', (status, clock, next) => {
   const { event, time } = deadlineOf(booking(status))
   expect([time, LIFECYCLE[event].to]).toEqual([at(clock), next])
+})
+
+test('an event closes with its window, or with the booking if that ends first', () => {
+  const short = { ...booking('confirmed'), endAt: '2027-03-01T11:00Z' }
+  expect([booking('confirmed'), short].map((each) => closesAt(each, 'refund_taken'))).toEqual([
+    at('11:30'),
+    at('11:00'),
+  ])
+  expect(closesAt(booking('checked_in'), 'extend')).toBe(at('12:30'))
 })
 
 test('a parked driver can extend or check out, also after the end', () => {

@@ -12,7 +12,7 @@ const CancelNotice = ({ booking: { cancelCause, cancelReason }, toDriver }: Canc
   if (!cancelCause) {
     return null
   }
-  const cause = toDriver && cancelCause === 'driver' ? t('cancel.byYou') : t(`cause.${cancelCause}`)
+  const cause = cancelCause === (toDriver ? 'driver' : 'host') ? t('cancel.byYou') : t(`cause.${cancelCause}`)
   const reason = cancelReason ? `\n${t('cancel.because', { cancelReason })}` : ''
   return <Notice tone="cancelled" icon="info" text={cause + reason} />
 }

@@ -31,7 +31,7 @@ const NextStep = ({ booking, now, small, onPay }: NextStepProps): ReactNode => {
     const onConfirm = (): void => scan('checkOut')
     const question = {
       title: t('booking.earlyTitle'),
-      body: t('booking.earlyBody', { time: format.duration(left) }),
+      body: t(booking.cashDue > 0 ? 'booking.earlyBodyCash' : 'booking.earlyBody', { time: format.duration(left) }),
       action: t('booking.checkOut'),
       onConfirm,
     }

@@ -23,7 +23,8 @@ const PassCard = (): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const { tint } = usePalette()
   const now = useNow()
-  const booking = useLiveBookings().at(0)
+  // Offline, the saved lists still hold bookings that have ended since.
+  const booking = useLiveBookings().find((each) => countdownOf(each, now))
   if (!booking) {
     return null
   }

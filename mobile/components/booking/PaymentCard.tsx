@@ -14,7 +14,7 @@ const rows = (lines: [string, string][]): ReactNode =>
   lines.map(([label, amount], index) => <AmountRow key={index} label={label} amount={amount} />)
 
 const PaymentCard = ({ booking, forHost }: { booking: KnownBooking; forHost?: boolean }): ReactNode => {
-  const { items, afterwards } = chargesOf(booking)
+  const { items, afterwards } = chargesOf(booking, forHost)
   return (
     <Card>
       <Row spread wrap>

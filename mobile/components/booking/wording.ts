@@ -1,6 +1,7 @@
-import { isLive, isOverdue, opensAt, rangeOf } from '@baylet/rules'
+import { deadlineOf, isOverdue, rangeOf } from '@baylet/rules'
 import type { Booking, BookingStatus } from '@baylet/types'
 import type { Tone } from '@/config/theme.config'
+import type { KnownBooking } from '@/hooks/booking/useBooking'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 
@@ -23,7 +24,8 @@ export const statusOf = (booking: Pick<Booking, 'status' | 'endAt'>, now: number
     ? { tone: 'cancelled', label: t('status.overdue') }
     : { tone: STATUS_TONES[booking.status], label: t(`status.${booking.status}`) }
 
-export const paymentOf = ({ status, paymentStatus, paymentMethod, totalPrice, cashReceived }: Booking): Worded => {
+export const paymentOf = (booking: KnownBooking): Worded => {
+  const { status, paymentStatus, paymentMethod, totalPrice, cashReceived, refundPending = 0 } = booking
   if (totalPrice === 0) {
     return { tone: 'done', label: t('payment.free') }
   }
@@ -32,7 +34,7 @@ export const paymentOf = ({ status, paymentStatus, paymentMethod, totalPrice, ca
       ? { tone: 'due', label: t('payment.owedBack') }
       : { tone: 'expired', label: t('payment.nothingDue') }
   }
-  if (status === 'cancelled' && paymentStatus === 'paid') {
+  if (status === 'cancelled' && (paymentStatus === 'paid' || refundPending > 0)) {
     return { tone: 'due', label: t('payment.refunding') }
   }
   const tones = {
@@ -46,15 +48,15 @@ export const paymentOf = ({ status, paymentStatus, paymentMethod, totalPrice, ca
   return { tone: tones[paymentStatus], label: t(`payment.${paymentStatus}`) }
 }
 
-/** "Starts in 20 min", "1 h left" or "5 min over"; null once the booking has ended. Unpaid, it counts down its hold. */
+/** "10 min left to pay", "Starts in 20 min", "1 h left" or "5 min over"; null once the booking must have ended. */
 export const countdownOf = (booking: Booking, now: number): string | null => {
   const { start, end } = rangeOf(booking)
-  if (!isLive(booking)) {
+  const deadline = deadlineOf(booking)
+  if (!deadline || deadline.time <= now) {
     return null
   }
   if (booking.status === 'pending_payment') {
-    const held = opensAt(booking, 'lapse') - now
-    return held > 0 ? t('booking.leftToPay', { time: format.duration(held) }) : null
+    return t('booking.leftToPay', { time: format.duration(deadline.time - now) })
   }
   if (now < start && booking.status !== 'checked_in') {
     return t('booking.startsIn', { time: format.duration(start - now) })

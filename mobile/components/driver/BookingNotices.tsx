@@ -1,10 +1,11 @@
-import { allows, eventRefusal, isLive } from '@baylet/rules'
+import { allows, closesAt, eventRefusal, isLive } from '@baylet/rules'
 import type { ReactNode } from 'react'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
 import Text from '@/components/ui/Text'
 import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
+import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 
@@ -22,6 +23,10 @@ const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNotic
   const { id, takenOutcome, accessNotes } = booking
   const refund = useBookingAction(() => call('acceptTakenRefund', { id }))
   const stranded = allows(booking, 'report_taken', now) && takenOutcome !== 'moved' && takenOutcome
+  const offerEnds =
+    stranded === 'refund_offered' &&
+    allows(booking, 'refund_taken', now) &&
+    format.labelledMoment(closesAt(booking, 'refund_taken'), booking.timeZone, now)
   return (
     <>
       {allows(booking, 'extend', now) && Boolean(booking.walletDue) && (
@@ -38,9 +43,20 @@ const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNotic
         <Notice tone="free" icon="swap-horiz" text={t('taken.moved', { label: booking.spotLabel ?? '' })} />
       )}
       {stranded && (
-        <Notice tone="due" icon="info" text={t(`taken.${stranded}`)}>
-          {stranded === 'refund_offered' && allows(booking, 'refund_taken', now) && (
-            <Button small needsServer look="plain" label={t('taken.refund')} busy={refund.busy} onPress={refund.run} />
+        <Notice
+          tone="due"
+          icon="info"
+          text={t(`taken.${stranded}`) + (offerEnds ? `\n${t('taken.until', { when: offerEnds })}` : '')}
+        >
+          {offerEnds && (
+            <Button
+              small
+              needsServer
+              look="plain"
+              label={t(booking.paymentMethod === 'cash' ? 'taken.withdraw' : 'taken.refund')}
+              busy={refund.busy}
+              onPress={refund.run}
+            />
           )}
         </Notice>
       )}

@@ -28,13 +28,15 @@ const AskingRow = ({ title, body, cancel, ...row }: AskingRowProps): ReactNode =
 }
 
 export const CancelRow = ({
-  booking: { id, paymentStatus, totalPrice, currency },
+  booking: { id, paymentStatus, totalPrice, cashReceived, currency },
 }: {
   booking: Booking
 }): ReactNode => {
   const cancel = useBookingAction(() => call('cancel', { id }))
   const refund = paymentStatus === 'paid' && totalPrice > 0
-  const body = t(refund ? 'cancel.refund' : 'cancel.free', { price: format.money(totalPrice, currency) })
+  const body = refund
+    ? t('cancel.refund', { price: format.money(totalPrice, currency) })
+    : t(cashReceived > 0 ? 'cancel.cashBack' : 'cancel.free', { price: format.money(cashReceived, currency) })
   return <AskingRow icon="cancel" label={t('cancel.action')} title={t('cancel.title')} body={body} cancel={cancel} />
 }
 

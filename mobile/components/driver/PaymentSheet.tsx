@@ -1,4 +1,5 @@
-import { rangeOf } from '@baylet/rules'
+import { closesAt, rangeOf } from '@baylet/rules'
+import type { BookingDetail } from '@baylet/types'
 import type { ReactNode } from 'react'
 import { spotOf } from '@/components/booking/wording'
 import Sheet from '@/components/overlay/Sheet'
@@ -29,15 +30,19 @@ const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNod
   const now = useNow()
   const extension = booking.extensions?.find(({ paymentStatus }) => paymentStatus === 'pending')
 
-  const pay = useBookingAction(
-    () => PaymentService.pay(wallet, booking, extension),
-    (result) => {
-      const paid = extension ? result.endAt !== booking.endAt : result.status === 'confirmed'
-      const failure = result.refundPending > 0 ? 'pay.tooLate' : 'pay.failed'
-      ToastService.show(paid ? 'done' : 'failed', t(paid ? 'pay.done' : failure))
-      onClose()
-    },
-  )
+  // An extension goes with its booking, if that ends first.
+  const heldFor =
+    Math.min(holdExpiresAt ? Date.parse(holdExpiresAt) : Infinity, closesAt(booking, extension ? 'extend' : 'pay')) -
+    now
+
+  // Also if the hold has lapsed during the payment, and taken this sheet along.
+  const tell = (result: BookingDetail): BookingDetail => {
+    const paid = extension ? result.endAt !== booking.endAt : result.status === 'confirmed'
+    const failure = result.refundPending > 0 ? 'pay.tooLate' : 'pay.failed'
+    ToastService.show(paid ? 'done' : 'failed', t(paid ? 'pay.done' : failure))
+    return result
+  }
+  const pay = useBookingAction(() => PaymentService.pay(wallet, booking, extension).then(tell), onClose)
   const release = useBookingAction(() => call(extension ? 'dropExtension' : 'cancel', { id }), onClose)
 
   const price = format.money(walletDue, currency)
@@ -48,7 +53,7 @@ const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNod
         icon="account-balance-wallet"
         label={t('pay.amount', { price })}
         busy={pay.busy}
-        disabled={release.busy}
+        disabled={release.busy || heldFor <= 0}
         onPress={pay.run}
       />
       <Button
@@ -72,14 +77,12 @@ const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNod
             : format.labelledRange(rangeOf(booking), booking.timeZone)}
         </Text>
       </Stack>
-      {holdExpiresAt && (
-        <Row>
-          <Chip
-            icon="hourglass-top"
-            label={t('pay.held', { time: format.duration(Date.parse(holdExpiresAt) - now) })}
-          />
-        </Row>
-      )}
+      <Row>
+        <Chip
+          icon="hourglass-top"
+          label={heldFor > 0 ? t('pay.held', { time: format.duration(heldFor) }) : t('pay.lapsed')}
+        />
+      </Row>
       <AmountRow total label={t('payment.total')} amount={price} />
     </Sheet>
   )

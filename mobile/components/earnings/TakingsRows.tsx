@@ -7,19 +7,20 @@ import { t } from '@/lang/i18n'
 
 const PARTS = ['wallet', 'cashReceived', 'cashDue', 'refunded'] as const
 
-const TakingsRows = ({
-  takings,
-  currency,
-}: {
+interface TakingsRowsProps {
   takings: Takings & { occupancy: number | null }
   currency: string
-}): ReactNode => (
+  /** Stands in for each figure. */
+  blank?: string
+}
+
+const TakingsRows = ({ takings, currency, blank }: TakingsRowsProps): ReactNode => (
   <Stack gap={6}>
     {PARTS.map((part) => (
-      <AmountRow key={part} label={t(`earnings.${part}`)} amount={format.money(takings[part], currency)} />
+      <AmountRow key={part} label={t(`earnings.${part}`)} amount={blank ?? format.money(takings[part], currency)} />
     ))}
     {takings.occupancy !== null && (
-      <AmountRow label={t('earnings.occupancy')} amount={format.percent(takings.occupancy)} />
+      <AmountRow label={t('earnings.occupancy')} amount={blank ?? format.percent(takings.occupancy)} />
     )}
   </Stack>
 )

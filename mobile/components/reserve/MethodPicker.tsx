@@ -6,7 +6,13 @@ import { t } from '@/lang/i18n'
 
 const ICONS = { wallet: 'account-balance-wallet', cash: 'payments' } as const
 
-const MethodPicker = (choice: { value: PaymentMethod; onChange(method: PaymentMethod): void }): ReactNode => {
+interface MethodPickerProps {
+  value: PaymentMethod
+  startsNow: boolean
+  onChange(method: PaymentMethod): void
+}
+
+const MethodPicker = ({ startsNow, ...choice }: MethodPickerProps): ReactNode => {
   const { wallet } = useAdapters()
   const methods = PAYMENT_METHODS.filter((value) => wallet || value === 'cash')
   return (
@@ -16,7 +22,7 @@ const MethodPicker = (choice: { value: PaymentMethod; onChange(method: PaymentMe
         value,
         icon: ICONS[value],
         label: t(`pay.${value}`),
-        detail: t(`pay.${value}Detail`),
+        detail: t(startsNow && value === 'wallet' ? 'pay.walletNow' : `pay.${value}Detail`),
       }))}
       {...choice}
     />

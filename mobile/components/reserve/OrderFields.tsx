@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import Column from '@/components/layout/Column'
 import Card from '@/components/ui/Card'
@@ -22,6 +23,7 @@ interface OrderFieldsProps extends WhenCardProps {
 const OrderFields = ({ control, spot, vehicles, vehicleId, preview, onAddVehicle }: OrderFieldsProps): ReactNode => {
   const vehicle = useField(control, 'vehicleId')
   const method = useField(control, 'paymentMethod')
+  const startsNow = useWatch({ control, name: 'stay.startAt' }) === null
 
   return (
     <Column>
@@ -31,7 +33,7 @@ const OrderFields = ({ control, spot, vehicles, vehicleId, preview, onAddVehicle
         <VehiclePicker vehicles={vehicles} value={vehicleId} onChange={vehicle.onChange} onAdd={onAddVehicle} />
       </Card>
       <Card style={styles.choices}>
-        <MethodPicker {...method} />
+        <MethodPicker {...method} startsNow={startsNow} />
       </Card>
       {spot.zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
     </Column>

@@ -30,6 +30,8 @@ const EarningsScreen = (): ReactNode => {
   const [month, setMonth] = useState<string>()
   const [zoneId, setZoneId] = useState<string>()
   const source = useRead('readEarnings', { query: { month, zoneId } }, { keepPrevious: true })
+  // Until another month or zone has loaded, the last one only keeps the layout.
+  const blank = source.outdated ? '…' : undefined
   const download = useAction(async (shown: string) =>
     outlets.shareFile(
       `baylet-earnings-${shown}.csv`,
@@ -55,14 +57,14 @@ const EarningsScreen = (): ReactNode => {
                     onStep={(step) => setMonth(shiftMonth(month ?? earnings.month, step))}
                   />
                   <Text kind="display" centred>
-                    {source.outdated ? '…' : format.money(takenOf(earnings.total), earnings.currency)}
+                    {blank ?? format.money(takenOf(earnings.total), earnings.currency)}
                   </Text>
                   <Text kind="detail" ink="muted" centred>
                     {t('earnings.taken')}
                   </Text>
                 </Stack>
                 <MonthBars earnings={earnings} onPick={setMonth} />
-                <TakingsRows takings={earnings.total} currency={earnings.currency} />
+                <TakingsRows takings={earnings.total} blank={blank} currency={earnings.currency} />
               </Card>
               <Notice tone="confirmed" icon="account-balance" text={t('earnings.payouts')} />
               {earnings.zones.length > 1 &&
@@ -72,9 +74,9 @@ const EarningsScreen = (): ReactNode => {
                       <Text kind="section" level={2} grow>
                         {zone.zoneName}
                       </Text>
-                      <Text kind="section">{format.money(takenOf(zone), earnings.currency)}</Text>
+                      <Text kind="section">{blank ?? format.money(takenOf(zone), earnings.currency)}</Text>
                     </Row>
-                    <TakingsRows takings={zone} currency={earnings.currency} />
+                    <TakingsRows takings={zone} blank={blank} currency={earnings.currency} />
                   </Card>
                 ))}
             </Column>

@@ -79,6 +79,16 @@ export const passSeconds = async (world, page, seconds) => {
 export const refuse = (route) =>
   route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } })
 
+/** Keeps such requests waiting, until the function that it gives is called. */
+export const hold = async (page, url) => {
+  const held = []
+  await page.route(url, (route) => held.push(route))
+  return async () => {
+    await Promise.all(held.map((route) => route.continue()))
+    await page.unroute(url)
+  }
+}
+
 /** What the phone has kept of the server's replies. */
 export const saved = (page) => page.evaluate(() => localStorage['baylet.cache'] ?? '')
 
