@@ -164,7 +164,7 @@ test('9. QR check-out', async ({ world, device, page, newDevice, camera }) => {
   await tap(page, 'My Bookings')
   await openTab(page, 'Active')
   await tap(page, /^Lake Street Garage/, 'Check-out')
-  await sees(page, /the whole price is still due/)
+  await sees(page, /and \$4\.00 is still due/)
   await tap(page.getByRole('dialog'), 'Check-out')
   await tap(page, /^You are checked out/)
   await sees(page, 'Completed')

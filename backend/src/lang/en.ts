@@ -83,7 +83,7 @@ export const en = {
       '%{driver} (%{plate}) cancelled %{place}, %{when}, after your access notes were shared. You may want to change any code.',
     booking_moved:
       '%{driver} (%{plate}) found %{taken} taken and was moved to %{place}. The old spot is blocked for an hour.',
-    spot_taken: '%{driver} (%{plate}) found %{taken} taken, and no other spot is free.',
+    spot_taken: '%{driver} (%{plate}) found %{taken} taken, and could not be moved to a similar spot.',
   },
   extension: {
     hour: 'Extend +1 hour for %{amount}.',

@@ -85,7 +85,7 @@ export const es: typeof en = {
       '%{driver} (%{plate}) canceló %{place}, %{when}, tras recibir tus indicaciones de acceso. Quizá quieras cambiar el código.',
     booking_moved:
       '%{driver} (%{plate}) encontró su plaza ocupada (%{taken}) y pasó a %{place}. La anterior queda bloqueada una hora.',
-    spot_taken: '%{driver} (%{plate}) encontró ocupada su plaza (%{taken}) y no hay otra libre.',
+    spot_taken: '%{driver} (%{plate}) encontró ocupada su plaza (%{taken}) y no se le pudo dar otra similar.',
   },
   extension: {
     hour: 'Amplía 1 hora por %{amount}.',

@@ -86,7 +86,8 @@ export const fr: typeof en = {
       '%{driver} (%{plate}) a annulé %{place}, %{when}, après avoir reçu vos consignes d’accès. Pensez à changer votre code.',
     booking_moved:
       '%{driver} (%{plate}) a trouvé sa place occupée (%{taken}). Nouvelle place : %{place}. L’ancienne est bloquée pour une heure.',
-    spot_taken: '%{driver} (%{plate}) a trouvé sa place occupée (%{taken}) et aucune autre n’est libre.',
+    spot_taken:
+      '%{driver} (%{plate}) a trouvé sa place occupée (%{taken}) et aucune place équivalente n’a pu lui être attribuée.',
   },
   extension: {
     hour: 'Prolongez d’une heure pour %{amount}.',

@@ -31,7 +31,10 @@ const NextStep = ({ booking, now, small, onPay }: NextStepProps): ReactNode => {
     const onConfirm = (): void => scan('checkOut')
     const question = {
       title: t('booking.earlyTitle'),
-      body: t(booking.cashDue > 0 ? 'booking.earlyBodyCash' : 'booking.earlyBody', { time: format.duration(left) }),
+      body: t(booking.cashDue > 0 ? 'booking.earlyBodyCash' : 'booking.earlyBody', {
+        time: format.duration(left),
+        price: format.money(booking.cashDue, booking.currency),
+      }),
       action: t('booking.checkOut'),
       onConfirm,
     }

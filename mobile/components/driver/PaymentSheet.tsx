@@ -24,6 +24,8 @@ interface PaymentSheetProps {
   onClose(): void
 }
 
+const refundsOf = ({ refundPending = 0, refundedAmount = 0 }: KnownBooking): number => refundPending + refundedAmount
+
 /** Pays for a booking or its pending extension. Closing it keeps the hold. */
 const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNode => {
   const { id, walletDue = 0, holdExpiresAt, currency } = booking
@@ -38,7 +40,7 @@ const PaymentSheet = ({ booking, wallet, onClose }: PaymentSheetProps): ReactNod
   // Also if the hold has lapsed during the payment, and taken this sheet along.
   const tell = (result: BookingDetail): BookingDetail => {
     const paid = extension ? result.endAt !== booking.endAt : result.status === 'confirmed'
-    const failure = result.refundPending > 0 ? 'pay.tooLate' : 'pay.failed'
+    const failure = refundsOf(result) > refundsOf(booking) ? 'pay.tooLate' : 'pay.failed'
     ToastService.show(paid ? 'done' : 'failed', t(paid ? 'pay.done' : failure))
     return result
   }

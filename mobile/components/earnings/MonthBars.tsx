@@ -10,7 +10,14 @@ import * as format from '@/lang/format'
 
 const TALLEST = 96
 
-const MonthBars = ({ earnings, onPick }: { earnings: Earnings; onPick(month: string): void }): ReactNode => {
+interface MonthBarsProps {
+  earnings: Earnings
+  /** Stands in for each figure. */
+  blank?: string
+  onPick(month: string): void
+}
+
+const MonthBars = ({ earnings, blank, onPick }: MonthBarsProps): ReactNode => {
   const { months, currency } = earnings
   const { brand, outline } = usePalette()
   const most = Math.max(1, ...months.map(takenOf))
@@ -18,17 +25,17 @@ const MonthBars = ({ earnings, onPick }: { earnings: Earnings; onPick(month: str
   return (
     <Row gap={2} style={styles.chart}>
       {months.map((each) => {
-        const [taken, chosen] = [takenOf(each), each.month === earnings.month]
+        const [taken, chosen] = [takenOf(each), !blank && each.month === earnings.month]
         const ink = chosen ? 'text' : 'muted'
         return (
           <Touchable
             key={each.month}
-            aria-label={`${format.month(each.month, 'month')}: ${format.money(taken, currency)}`}
+            aria-label={`${format.month(each.month, 'month')}: ${blank ?? format.money(taken, currency)}`}
             style={styles.month}
             onPress={() => onPick(each.month)}
           >
             <Text kind="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit>
-              {format.moneyBriefly(Math.round(taken / whole) * whole, currency)}
+              {blank ?? format.moneyBriefly(Math.round(taken / whole) * whole, currency)}
             </Text>
             <View
               style={[styles.bar, { height: 2 + (TALLEST * taken) / most, backgroundColor: chosen ? brand : outline }]}

@@ -8,6 +8,7 @@ const ICONS = { wallet: 'account-balance-wallet', cash: 'payments' } as const
 
 interface MethodPickerProps {
   value: PaymentMethod
+  /** Then the wallet's free cancellation is no use. */
   startsNow: boolean
   onChange(method: PaymentMethod): void
 }
@@ -22,7 +23,7 @@ const MethodPicker = ({ startsNow, ...choice }: MethodPickerProps): ReactNode =>
         value,
         icon: ICONS[value],
         label: t(`pay.${value}`),
-        detail: t(startsNow && value === 'wallet' ? 'pay.walletNow' : `pay.${value}Detail`),
+        detail: startsNow && value === 'wallet' ? undefined : t(`pay.${value}Detail`),
       }))}
       {...choice}
     />

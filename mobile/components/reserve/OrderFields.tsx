@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
+import FieldNote from '@/components/form/FieldNote'
 import Column from '@/components/layout/Column'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
@@ -35,6 +36,7 @@ const OrderFields = ({ control, spot, vehicles, vehicleId, preview, onAddVehicle
       <Card style={styles.choices}>
         <MethodPicker {...method} startsNow={startsNow} />
       </Card>
+      {startsNow && <FieldNote hint={t('pay.startsNow')} />}
       {spot.zone.noSignal && <Notice tone="confirmed" icon="signal-cellular-off" text={t('booking.noSignal')} />}
     </Column>
   )

@@ -63,7 +63,7 @@ const EarningsScreen = (): ReactNode => {
                     {t('earnings.taken')}
                   </Text>
                 </Stack>
-                <MonthBars earnings={earnings} onPick={setMonth} />
+                <MonthBars earnings={earnings} blank={blank} onPick={setMonth} />
                 <TakingsRows takings={earnings.total} blank={blank} currency={earnings.currency} />
               </Card>
               <Notice tone="confirmed" icon="account-balance" text={t('earnings.payouts')} />
