@@ -334,7 +334,7 @@ export const en = {
     no_spot: 'No similar spot is free here. The host has been told.',
     refund_offered: 'No similar spot is free, and the previous car is overdue. The host has been told.',
     withdraw: 'Cancel at no cost',
-    until: 'This offer ends: %{when}',
+    until: 'You can cancel until: %{when}',
     refund: 'Cancel with a full refund',
   },
   cancel: {

@@ -336,7 +336,7 @@ export const es: typeof en = {
     no_spot: 'No hay ninguna plaza similar libre. Hemos avisado al anfitrión.',
     refund_offered: 'No hay plazas similares y el vehículo anterior se ha pasado de hora. Hemos avisado al anfitrión.',
     withdraw: 'Cancelar sin coste',
-    until: 'Fin de esta oferta: %{when}',
+    until: 'Puedes cancelar hasta: %{when}',
     refund: 'Cancelar con reembolso total',
   },
   cancel: {

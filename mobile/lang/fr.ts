@@ -338,7 +338,7 @@ export const fr: typeof en = {
     refund_offered:
       'Aucune place équivalente n’est libre et le véhicule précédent a dépassé son heure. L’hôte est prévenu.',
     withdraw: 'Annuler sans frais',
-    until: 'Fin de cette offre : %{when}',
+    until: 'Annulation possible jusqu’à : %{when}',
     refund: 'Annuler et être remboursé',
   },
   cancel: {

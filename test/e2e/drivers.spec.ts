@@ -276,7 +276,7 @@ test('with no other spot free, an overdue car earns the driver a full refund', a
   await device.open({ path: `/bookings/${booking.id}`, user: driver })
 
   await tap(page, 'It is still there', 'Move me')
-  await sees(page, /This offer ends: .*1:30\sPM/)
+  await sees(page, /You can cancel until: .*1:30\sPM/)
   await tap(page, 'Cancel with a full refund')
 
   await sees(page, 'The spot was taken by another car.')
