@@ -62,19 +62,23 @@ export const opensAt = (booking: Timed, event: BookingEvent): number => {
   return opens ? timeOf(booking, opens) : -Infinity
 }
 
+const windowEnd = (booking: Timed, event: BookingEvent): number => {
+  const { closes } = LIFECYCLE[event]
+  return closes ? timeOf(booking, closes) : Infinity
+}
+
 export const eventRefusal = (
   booking: Timed,
   event: BookingEvent,
   now: number,
 ): 'wrong_status' | 'too_early' | 'too_late' | null => {
-  const { from, closes } = LIFECYCLE[event]
-  if (!from.includes(booking.status)) {
+  if (!LIFECYCLE[event].from.includes(booking.status)) {
     return 'wrong_status'
   }
   if (now < opensAt(booking, event)) {
     return 'too_early'
   }
-  return closes && now >= timeOf(booking, closes) ? 'too_late' : null
+  return now >= windowEnd(booking, event) ? 'too_late' : null
 }
 
 export const allows = (booking: Timed, event: BookingEvent, now: number): boolean => !eventRefusal(booking, event, now)
@@ -91,10 +95,8 @@ export const deadlineOf = (booking: Timed): { event: BookingEvent; time: number 
 }
 
 /** When an event that is possible now no longer will be: at the end of its window, or at the booking's deadline. */
-export const closesAt = (booking: Timed, event: BookingEvent): number => {
-  const { closes } = LIFECYCLE[event]
-  return Math.min(closes ? timeOf(booking, closes) : Infinity, deadlineOf(booking)?.time ?? -Infinity)
-}
+export const closesAt = (booking: Timed, event: BookingEvent): number =>
+  Math.min(windowEnd(booking, event), deadlineOf(booking)?.time ?? -Infinity)
 
 export const isOverdue = (booking: Pick<Booking, 'status' | 'endAt'>, now: number): boolean =>
   booking.status === 'checked_in' && now >= Date.parse(booking.endAt)
