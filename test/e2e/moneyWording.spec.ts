@@ -89,6 +89,16 @@ test('cash that was paid for a cancelled booking is asked back, and each side re
   await sees(page, /^You cancelled this booking/, 'You owe back')
 })
 
+test('a driver who has paid is told before leaving early that nothing comes back', async ({ world, device, page }) => {
+  const { driver, bookAndPay, checkIn } = await smallTown(world)
+  const { id } = await checkIn(driver, await bookAndPay(at('10:00')))
+  await device.open({ path: `/bookings/${id}`, user: driver })
+
+  await tap(page, 'Check-out')
+
+  await sees(page, /the unused time is not refunded/)
+})
+
 test('the form calls only a later stay free to cancel', async ({ world, device, page }) => {
   const { driver, spot } = await smallTown(world)
   await device.open({ path: `/spots/${spot.id}/book`, user: driver })

@@ -121,7 +121,7 @@ describe('a driver', () => {
     await seen(t('status.checked_in'))
     await press(t('booking.checkOut'))
     await seen(t('booking.earlyTitle'))
-    await seen(/and \$\d+\.00 is still due/)
+    await seen(/and \$2\.00 is still due/)
     await press(t('booking.checkOut'))
     await scan(content)
     await seen(t('status.completed'))
