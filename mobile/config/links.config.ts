@@ -4,5 +4,3 @@ export const LINKS = {
   terms: process.env.EXPO_PUBLIC_TERMS_URL,
   support: process.env.EXPO_PUBLIC_SUPPORT_URL,
 }
-
-export const LINK_PREFIX = 'baylet://'

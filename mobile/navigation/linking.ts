@@ -1,6 +1,6 @@
+import { LINK_PREFIX } from '@baylet/rules'
 import type { LinkingOptions } from '@react-navigation/native'
 import { Linking } from 'react-native'
-import { LINK_PREFIX } from '@/config/links.config'
 import type { StackParams } from '@/types/navigation'
 
 export const linking: LinkingOptions<StackParams> = {

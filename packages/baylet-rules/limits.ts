@@ -6,6 +6,8 @@ export const START_GRACE = 5 * MINUTE
 export const START_HORIZON = 60 * DAY
 export const END_HORIZON = 90 * DAY
 
+export const MAILED_CODE_MINUTES = 15
+
 export const startRefusal = (start: number, now: number): 'start_in_past' | 'start_too_far' | null => {
   if (start < now - START_GRACE) {
     return 'start_in_past'

@@ -1,3 +1,4 @@
+import { bookingLink } from '@baylet/rules'
 import type { BookingDetail, BookingStatus, Language } from '@baylet/types'
 import { ICalCalendar, ICalEventStatus } from 'ical-generator'
 import { translate } from '../lang/i18n'
@@ -25,7 +26,7 @@ export const calendarFile = (booking: BookingDetail, language: Language): string
         summary: translate(language, 'calendar.summary', { place: placeName(booking, language) }),
         description: translate(language, 'calendar.description', { plate: booking.plate }),
         location: booking.address,
-        url: `baylet://bookings/${booking.id}`,
+        url: bookingLink(booking.id),
         status: UNCONFIRMED[booking.status] ?? ICalEventStatus.CONFIRMED,
       },
     ],

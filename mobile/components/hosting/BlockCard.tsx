@@ -1,4 +1,4 @@
-import { END_HORIZON, localDate, occurrencesOf, rangeOf } from '@baylet/rules'
+import { END_HORIZON, isWeekly, localDate, occurrencesOf, rangeOf } from '@baylet/rules'
 import type { Block } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import MenuSheet from '@/components/overlay/MenuSheet'
@@ -29,7 +29,7 @@ const BlockCard = ({ block, now }: { block: Block; now: number }): ReactNode => 
       onConfirm: remove.run,
     })
 
-  const weekly = weekdays.length > 0
+  const weekly = isWeekly(block)
   const days = weekdays.map((day) => format.weekday(day, weekdays.length > 1 ? 'weekdayShort' : 'weekday')).join(', ')
   const skipped = block.skippedDates.filter((date) => date >= localDate(now, timeZone)).map((date) => format.date(date))
 

@@ -1,7 +1,7 @@
+import { LINK_PREFIX } from '@baylet/rules'
 import type { Zone } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import IconButton from '@/components/ui/IconButton'
-import { LINK_PREFIX } from '@/config/links.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useAuth } from '@/context/AuthContext'
 import { useAction } from '@/hooks/useAction'

@@ -20,6 +20,8 @@ export const weeklyStarts = (first: number, weekdays: number[], lastDate: string
 
 export type BlockPattern = Pick<Block, 'startAt' | 'endAt' | 'weekdays' | 'skippedDates' | 'timeZone'>
 
+export const isWeekly = ({ weekdays }: Pick<Block, 'weekdays'>): boolean => weekdays.length > 0
+
 export interface Occurrence extends Range {
   /** The local date on which it starts. */
   date: string
@@ -29,7 +31,7 @@ export interface Occurrence extends Range {
 export const occurrencesOf = (block: BlockPattern, within: Range): Occurrence[] => {
   const { timeZone, weekdays } = block
   const once = { ...rangeOf(block), date: localDate(Date.parse(block.startAt), timeZone) }
-  if (weekdays.length === 0) {
+  if (!isWeekly(block)) {
     return overlaps(once, within) ? [once] : []
   }
   const nights = (Date.parse(localDate(once.end, timeZone)) - Date.parse(once.date)) / DAY

@@ -1,4 +1,4 @@
-import { searchText } from '../../models/searchText'
+import { searchText } from '@baylet/rules'
 import { meaningsOf } from './abbreviations'
 
 /** Letters that Unicode does not take apart into a base and an accent. */

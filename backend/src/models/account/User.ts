@@ -1,7 +1,7 @@
+import { searchText } from '@baylet/rules'
 import type { User } from '@baylet/types'
 import { eq, sql } from 'drizzle-orm'
 import type { Db, Transaction } from '../database'
-import { searchText } from '../searchText'
 import { lookup, selectList } from '../statement'
 import { users } from '../tables/accounts'
 

@@ -1,4 +1,4 @@
-import { memoize } from '@baylet/rules'
+import { memoize, searchText } from '@baylet/rules'
 import {
   type Booking,
   bookingSchema,
@@ -11,7 +11,6 @@ import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Db } from '../database'
 import { encodePage, LOWEST_ID, readCursor, timeCursor, toPage } from '../paging'
-import { searchText } from '../searchText'
 import { encodedStatement, selectList, statement } from '../statement'
 import { users } from '../tables/accounts'
 import { bookings, LIVE } from '../tables/bookings'

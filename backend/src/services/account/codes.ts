@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto'
-import { MINUTE, toIso } from '@baylet/rules'
+import { MAILED_CODE_MINUTES, MINUTE, toIso } from '@baylet/rules'
 import { MAILED_CODE_LENGTH } from '@baylet/types'
 import { customAlphabet } from 'nanoid'
 import type { Visit } from '../../call'
@@ -9,7 +9,6 @@ import type { CodePurpose } from '../../models/tables/accounts'
 import { Refusal } from '../../refusal'
 import type { Runtime } from '../../runtime'
 
-const LIFETIME_MINUTES = 15
 /** Per network and in all, so that one stranger's guesses cannot use up the owner's. */
 const TRIES = { maxEach: 5, maxInAll: 10 }
 
@@ -33,11 +32,11 @@ export const requestCode = async (
 
 export const mailCode = async (runtime: Runtime, id: string): Promise<void> => {
   const code = randomCode()
-  const expiresAt = toIso(runtime.clock() + LIFETIME_MINUTES * MINUTE)
+  const expiresAt = toIso(runtime.clock() + MAILED_CODE_MINUTES * MINUTE)
   const armed = await MailedCode.arm(runtime.db, { id, codeHash: keyedHash(runtime, id, code), expiresAt })
   if (armed) {
     const subject = translate(armed.language, `codeSubject.${armed.purpose}`)
-    const text = translate(armed.language, 'mail.code', { subject, code, minutes: LIFETIME_MINUTES })
+    const text = translate(armed.language, 'mail.code', { subject, code, minutes: MAILED_CODE_MINUTES })
     await runtime.mailer.send({ to: armed.email, subject, text })
   }
 }
