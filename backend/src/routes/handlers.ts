@@ -13,7 +13,7 @@ import * as vehicleController from '../controllers/vehicleController'
 import * as zoneController from '../controllers/zoneController'
 import * as Deployment from '../models/Deployment'
 import { editMe } from '../services/account/profile'
-import { editVehicle, removeVehicle } from '../services/account/vehicles'
+import { addVehicle, editVehicle, removeVehicle } from '../services/account/vehicles'
 import { checkIn, checkOut } from '../services/booking/attend'
 import { cancel, cancelAsHost, cancelRest } from '../services/booking/cancel'
 import { changeVehicle } from '../services/booking/changeVehicle'
@@ -22,6 +22,7 @@ import { reserve } from '../services/booking/reserve'
 import { previewSeries, reserveSeries } from '../services/booking/series'
 import { acceptTakenRefund, reportSpotTaken } from '../services/booking/spotTaken'
 import { blockSpot, blockZone, removeBlock, removeBlockDate } from '../services/hosting/blocks'
+import { readTimeline } from '../services/hosting/timeline'
 import { removePhoto } from '../services/listing/photos'
 import { addSpot, addSpots, editSpot, editSpots, removeSpot } from '../services/listing/spots'
 import { addZone, editZone, removeZone } from '../services/listing/zones'
@@ -45,6 +46,7 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   acceptTakenRefund,
   addSpot,
   addSpots,
+  addVehicle,
   addZone,
   blockSpot,
   blockZone,
@@ -64,6 +66,7 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   markCash,
   previewSeries,
   readEarnings,
+  readTimeline,
   removeBlock,
   removeBlockDate,
   removePhoto,

@@ -143,6 +143,7 @@ export const accountRoutes = {
     access: 'user',
     summary: 'Add a vehicle',
     status: 201,
+    idempotent: true,
     body: vehicleInputSchema,
     reply: vehicleSchema,
   },

@@ -9,7 +9,14 @@ import {
 } from '../schemas/hosting'
 import type { RouteGroup } from './definition'
 
-const blocking = { method: 'post', access: 'host', status: 201, body: blockInputSchema, reply: blockSchema } as const
+const blocking = {
+  method: 'post',
+  access: 'host',
+  status: 201,
+  idempotent: true,
+  body: blockInputSchema,
+  reply: blockSchema,
+} as const
 
 export const hostingRoutes = {
   blockSpot: { ...blocking, path: '/spots/:id/blocks', summary: 'Keep a spot for myself, once or weekly' },

@@ -32,6 +32,10 @@ type Sent<Name extends RouteName, Part extends string> =
 type Parsed<Name extends RouteName, Part extends string> =
   Routes[Name] extends Record<Part, infer Schema> ? z.output<Schema> : undefined
 
+export type IdempotentRoute = {
+  [Name in RouteName]: Routes[Name] extends { idempotent: true } ? Name : never
+}[RouteName]
+
 export type Params<Name extends RouteName> = Record<ParamNames<Routes[Name]['path']>, string>
 export type QueryInput<Name extends RouteName> = Sent<Name, 'query'>
 export type BodyInput<Name extends RouteName> = Sent<Name, 'body'>

@@ -117,3 +117,11 @@ test('a driver who has changed their name is found by the new one alone', async 
   const find = async (q) => idsOf(await allPages(scene.host, 'listHostBookings', { query: { q } }))
   expect([await find('renomme'), await find('test driver')]).toEqual([[booking.id], []])
 })
+
+test('a stay that was checked out early is not on the timeline of its later days', async () => {
+  const stay = await scene.book('09:00', { unit: 'day', quantity: 3 })
+  await scene.scan('checkIn', stay)
+  await scene.scan('checkOut', stay)
+  const request = { id: scene.zone.id, query: { date: '2027-03-02' } }
+  expect((await scene.host.call('readTimeline', request)).items).toMatchObject([{ entries: [] }])
+})

@@ -7,11 +7,11 @@ import { vehicles } from '../tables/accounts'
 
 const columns = selectList(getTableColumns(vehicles))
 
-export const insert = async (db: Db, values: typeof vehicles.$inferInsert): Promise<Vehicle> =>
-  (await db.insert(vehicles).values(values).returning())[0]
+export const insert = async (tx: Transaction, values: typeof vehicles.$inferInsert): Promise<string> =>
+  (await tx.insert(vehicles).values(values).returning({ id: vehicles.id }))[0].id
 
-export const readOwn = lookup<{ id: string; userId: string }, Pick<Vehicle, 'id' | 'plate'>>(
-  (arg) => sql`select id, plate from vehicles where id = ${arg.id} and user_id = ${arg.userId}`,
+export const readOwn = lookup<{ id: string; userId: string }, Vehicle>(
+  (arg) => sql`select ${columns} from vehicles where id = ${arg.id} and user_id = ${arg.userId}`,
 )
 
 const listAfter = statement<

@@ -21,5 +21,5 @@ export const listBookings = statement<
       greatest(start_at, least(end_at, checked_out_at)) as "endAt"
     from bookings join users on users.id = driver_id
     where zone_id = ${arg.zoneId} and end_at > ${arg.startAt} and start_at < ${arg.endAt}
-      and status <> 'cancelled' and spot_id = any(${arg.spotIds})`,
+      and least(end_at, checked_out_at) > ${arg.startAt} and status <> 'cancelled' and spot_id = any(${arg.spotIds})`,
 )

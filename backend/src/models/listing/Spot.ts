@@ -36,6 +36,10 @@ const insertGiven = statement<{ json: string; labels: string[]; keys: string[]; 
 export const insert = (tx: Transaction, shared: Shared, labels: string[], secrets: string[]): Promise<Spot[]> =>
   insertGiven(tx, { json: JSON.stringify([shared]), labels, keys: labels.map(labelKey), secrets })
 
+export const listByIds = statement<{ ids: string[] }, Spot>(
+  (arg) => sql`select ${selectList(spotFields)} from spots where id = any(${arg.ids}) order by label_key`,
+)
+
 export const update = (tx: Transaction, ids: string[], values: Partial<typeof spots.$inferSelect>): Promise<Spot[]> =>
   tx
     .update(spots)

@@ -57,7 +57,8 @@ const perZone = (money: SQL): SQL =>
 
 export const listByZone = statement<Scope, Takings & { zoneId: string; zoneName: string }>(
   (arg) => sql`
-    select zone_id as "zoneId", max(zone_name) as "zoneName", ${TAKINGS} from ${moneyIn(arg, perZone)} group by zone_id`,
+    select zone_id as "zoneId", max(zone_name) as "zoneName", ${TAKINGS} from ${moneyIn(arg, perZone)}
+    group by zone_id order by lower(max(zone_name)), zone_id`,
 )
 
 const inAll = (money: SQL): SQL => sql`select sum(amount) as amount from ${money}`

@@ -1,3 +1,4 @@
+import { toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
 import * as Vehicle from '../../models/account/Vehicle'
@@ -7,6 +8,16 @@ import { transaction } from '../../models/transaction'
 import { found } from '../../refusal'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
+import { atMostOnce } from '../idempotency'
+
+export const addVehicle: Handler<'addVehicle'> = (call) => {
+  const { userId, body, now } = call
+  return atMostOnce(
+    call,
+    async (tx) => ({ resultIds: [await Vehicle.insert(tx, { ...body, userId, createdAt: toIso(now) })] }),
+    async (db, [id]) => found(await Vehicle.readOwn(db, { id, userId })),
+  )
+}
 
 export const editVehicle: Handler<'editVehicle'> = ({ db, userId, params: { id }, body }) =>
   transaction(db, async (tx) => {

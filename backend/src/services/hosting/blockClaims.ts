@@ -3,6 +3,7 @@ import {
   atLocal,
   DAY,
   END_HORIZON,
+  isWeekly,
   localClock,
   localDate,
   mergeRanges,
@@ -42,7 +43,7 @@ interface Survey {
 export const survey = async (tx: Transaction, block: Draft, now: number): Promise<Survey> => {
   const occurrences = occurrencesOf(block, {
     start: now,
-    end: block.weekdays.length > 0 ? now + CLAIM_AHEAD : Infinity,
+    end: isWeekly(block) ? now + CLAIM_AHEAD : Infinity,
   })
   const clashes = await Booking.listHolding(tx, block, occurrences)
   const booked = mergeRanges(clashes.map(rangeOf))
@@ -52,7 +53,7 @@ export const survey = async (tx: Transaction, block: Draft, now: number): Promis
 
 export const write = (tx: Transaction, block: Draft, free: Range[], now: number): Promise<unknown> =>
   Promise.all([
-    Block.save(tx, { ...block, claimedUntil: block.weekdays.length > 0 ? toIso(now + CLAIM_AHEAD) : null }),
+    Block.save(tx, { ...block, claimedUntil: isWeekly(block) ? toIso(now + CLAIM_AHEAD) : null }),
     Claim.replaceForBlock(tx, block, free),
   ])
 

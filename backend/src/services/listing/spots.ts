@@ -1,7 +1,7 @@
 import { labelRange, QR_ALPHABET, QR_SECRET_LENGTH, toIso } from '@baylet/rules'
 import { type Body, MAX_SPOTS_AT_ONCE, type Spot as SpotReply } from '@baylet/types'
 import { customAlphabet } from 'nanoid'
-import type { Handler, SignedIn } from '../../call'
+import type { Call, Handler, SignedIn } from '../../call'
 import * as CopiedFacts from '../../models/booking/CopiedFacts'
 import { databaseErrorOf, type Transaction } from '../../models/database'
 import * as Block from '../../models/hosting/Block'
@@ -13,6 +13,7 @@ import { found, invalidField, owned, Refusal } from '../../refusal'
 import { clearForRemoval } from '../booking/cancel'
 import { liveOnSpots } from '../booking/settle'
 import { keepBlocksLocal } from '../hosting/blockClaims'
+import { atMostOnce, type Work } from '../idempotency'
 
 export const randomQrSecret = customAlphabet(QR_ALPHABET, QR_SECRET_LENGTH)
 
@@ -23,12 +24,13 @@ const labelTaken = (field: string, labels: string[]): Refusal =>
   })
 
 const insertAll = (
-  { db, userId, now }: SignedIn,
+  call: Call<'addSpot' | 'addSpots'>,
   shared: Omit<Body<'addSpot'>, 'label'>,
   labels: string[],
   field: string,
-): Promise<SpotReply[]> =>
-  transaction(db, async (tx) => {
+): Promise<SpotReply[]> => {
+  const { userId, now } = call
+  const insert = async (tx: Transaction): Promise<Work<SpotReply[]>> => {
     owned(await Zone.lock(tx, { id: shared.zoneId }), userId)
     const alike = {
       ...shared,
@@ -50,11 +52,13 @@ const insertAll = (
         labels.filter((label) => !free.has(label)),
       )
     }
-    return added
-  })
+    return { resultIds: added.map(({ id }) => id), reply: added }
+  }
+  return atMostOnce(call, insert, (db, ids) => Spot.listByIds(db, { ids }))
+}
 
 export const addSpot: Handler<'addSpot'> = async (call) =>
-  (await insertAll(call, call.body, [call.body.label], 'label'))[0]
+  found((await insertAll(call, call.body, [call.body.label], 'label'))[0])
 
 export const addSpots: Handler<'addSpots'> = async (call) => {
   const { firstLabel, lastLabel, ...shared } = call.body

@@ -41,7 +41,7 @@ export const editZone: Handler<'editZone'> = ({ db, userId, params, body, now })
     const { lat = zone.lat, lng = zone.lng } = body
     const moved = lat !== zone.lat || lng !== zone.lng
     if (moved && (await liveInZone(tx, zone.id, now)).length > 0) {
-      throw new Refusal('cannot_move_booked')
+      throw new Refusal('cannot_move_booked', { field: 'lat' })
     }
     const timeZone = moved ? (await loadTimeZones()).at({ lat, lng }) : zone.timeZone
     await keepBlocksLocal(tx, zone.id, timeZone, now)
