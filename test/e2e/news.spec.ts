@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { at, button, comeBack, sees, smallTown, tap } from './support/steps'
+import { at, button, comeBack, hold, inboxReply, sees, smallTown, tap } from './support/steps'
 
 test("a reminder's offer leads back to the payment that was left open", async ({ world, device, page }) => {
   const { driver, checkIn, bookAndPay, bookings } = await smallTown(world)
@@ -17,9 +17,7 @@ test('a host who is booking elsewhere still hears of a booking on their own spot
   const { host, driver, spot } = await smallTown(world)
   const other = await world.newHost('Another host')
   const elsewhere = await other.addSpot(await other.addZone({ name: 'Elsewhere' }))
-  const inbox = page.waitForResponse(
-    (reply) => reply.request().method() === 'GET' && reply.url().includes('/notifications'),
-  )
+  const inbox = inboxReply(page)
   await device.open({ path: `/spots/${elsewhere.id}/book`, user: host })
   await inbox
   await sees(page, /^Free: now/)
@@ -28,4 +26,21 @@ test('a host who is booking elsewhere still hears of a booking on their own spot
   await comeBack(page)
   await expect(button(page.getByRole('alert'), /Lake Street Garage/)).toBeVisible()
   expect(await host.call('listNotifications')).toMatchObject({ unreadCount: 1 })
+})
+
+test("a host's cancellation is not hidden by its refund", async ({ world, device, page }) => {
+  const { host, driver, bookAndPay } = await smallTown(world)
+  const { id } = await bookAndPay(at('12:00'))
+  const loaded = inboxReply(page)
+  await device.open({ user: driver })
+  await loaded
+  await sees(page, '1 zone nearby')
+
+  const release = await hold(page, '**/notifications?*')
+  await host.call('cancelAsHost', { id, body: { reason: 'The ramp is closed' } })
+  await expect.poll(async () => (await driver.call('listNotifications')).items[0].kind).toBe('payment_refunded')
+  await release()
+  await comeBack(page)
+
+  await expect(button(page.getByRole('alert'), /^The host cancelled.*The ramp is closed/)).toBeVisible()
 })

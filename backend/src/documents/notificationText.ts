@@ -72,7 +72,8 @@ export const wordNotification = (
     end: () => zoned(formatTime(facts.endAt, 'time', timeZone, locale)),
     amount: () => formatMoney(facts.amount ?? rate, currency, locale),
   }
-  const body = translate(language, keyOf(facts), values)
+  // Some locales end a time with a full stop of its own.
+  const body = translate(language, keyOf(facts), values).replace(/\bm\.\.$/, 'm.')
   if (!room) {
     return { body, offer: null }
   }

@@ -1,4 +1,4 @@
-import { localeFor } from '@baylet/rules'
+import { bookingLink, localeFor } from '@baylet/rules'
 import { wordNotification } from '../documents/notificationText'
 import { type TextKey, translate } from '../lang/i18n'
 import * as Notification from '../models/inbox/Notification'
@@ -11,10 +11,13 @@ const BATCH = 1000
 export const queueMail = async ({ db }: Runtime): Promise<boolean> =>
   (await Outbox.queueMail(db, { limit: BATCH }))[0].taken === BATCH
 
-/** Null for a reminder that has gone stale while the mail waited. */
+/** Null for news that has gone stale while the mail waited. */
 const subjectOf = (facts: Notification.NotificationFacts, now: number): TextKey | null => {
   switch (facts.kind) {
     case 'booking_confirmed':
+      if (facts.status === 'cancelled') {
+        return null
+      }
       return facts.userId === facts.driverId ? 'mail.confirmed' : 'mail.newBooking'
     case 'start_reminder':
       return facts.status === 'confirmed' && now < Date.parse(facts.startAt) ? 'mail.starting' : null
@@ -35,7 +38,7 @@ export const mailNotification = async ({ db, mailer, clock }: Runtime, serials: 
   if (news.length > 0) {
     const { subject, language, email, address, bookingId } = news[0]
     const lines = news.map((facts) => wordNotification(facts, { language, locale: localeFor(language) }, now).body)
-    const footer = translate(language, 'mail.footer', { link: `baylet://bookings/${bookingId}` })
+    const footer = translate(language, 'mail.footer', { link: bookingLink(bookingId) })
     await mailer.send({
       to: email,
       subject: translate(language, subject),

@@ -1,4 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query'
 import { useEffect, useRef } from 'react'
 import { useInbox } from '@/hooks/useInbox'
 import * as InboxService from '@/services/InboxService'
@@ -12,20 +11,12 @@ const POLL_MS = 10_000
 const NewsBanner = (): null => {
   const { data } = useInbox({ pollMs: POLL_MS })
   const seen = useRef<Set<string> | null>(null)
-  // The news of an action can arrive before its reply.
-  const acting = useIsMutating() > 0
 
   useEffect(() => {
-    if (acting && data) {
-      return
-    }
     const arrived = data?.filter(({ id, read }) => !read && seen.current?.has(id) === false) ?? []
     seen.current = data ? new Set(data.map(({ id }) => id)) : null
-    const known = arrived.filter(InboxService.isOldNews)
-    if (known.length > 0) {
-      InboxService.markRead(known.map(({ id }) => id))
-    }
-    const news = arrived.find((each) => !known.includes(each))
+    // A refund comes on the heels of its cause, which matters more.
+    const news = arrived.find(({ kind }) => kind !== 'payment_refunded') ?? arrived.at(0)
     if (news) {
       void queryClient.invalidateQueries()
       ToastService.show('news', news.body, {
@@ -33,7 +24,7 @@ const NewsBanner = (): null => {
         onOpen: () => InboxService.open(news),
       })
     }
-  }, [data, acting])
+  }, [data])
 
   return null
 }

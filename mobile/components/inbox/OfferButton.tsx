@@ -11,7 +11,7 @@ import * as InboxService from '@/services/InboxService'
 /** Takes up the extension that a reminder offers, and goes on to its payment. */
 const OfferButton = ({ notification }: { notification: Notification }): ReactNode => {
   const { bookingId, offer } = notification
-  const extend = useExtend(bookingId ?? '', ({ walletDue }) =>
+  const extend = useExtend(bookingId, ({ walletDue }) =>
     InboxService.open(notification, walletDue > 0 ? 'payment' : undefined),
   )
   return (

@@ -7,7 +7,6 @@ import { useAction } from '@/hooks/useAction'
 import { useOnce } from '@/hooks/useOnce'
 import { type Loadable, useRead } from '@/hooks/useRead'
 import { serverNow } from '@/services/ClockService'
-import * as InboxService from '@/services/InboxService'
 import * as PaymentService from '@/services/PaymentService'
 import * as StayService from '@/services/StayService'
 import type { Order } from '@/types/stay'
@@ -62,7 +61,6 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
       prefer({ paymentMethod, vehicleId })
       if (repeat) {
         const series = await once(wish, 'reserveSeries', { body: { ...body, starts: freeStarts(preview.data) } })
-        InboxService.noteSeries(series.items)
         return PaymentService.payEach(wallet, series.items)
       }
       const { start } = StayService.toRange(order.stay, serverNow())

@@ -21,7 +21,7 @@ export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
 const notificationSchema = z.object({
   id,
   userId: id,
-  bookingId: id.nullable(),
+  bookingId: id,
   kind: z.enum(NOTIFICATION_KINDS),
   body: z.string(),
   read: z.boolean(),

@@ -112,11 +112,29 @@ describe('the inbox', () => {
 
   test("counts what is unread, and marks only the reader's own", async () => {
     await Promise.all(['10:00', '12:00', '14:00'].map((clock) => scene.book(clock)))
-    const body = { ids: [(await scene.inbox(scene.driver))[0].id] }
-    expect(await scene.host.call('readNotifications', { body })).toEqual({ unreadCount: 3 })
-    expect((await scene.driver.call('listNotifications')).unreadCount).toBe(3)
-    expect(await scene.driver.call('readNotifications', { body })).toEqual({ unreadCount: 2 })
-    expect(await scene.driver.call('readNotifications')).toEqual({ unreadCount: 0 })
+    const body = { ids: [(await scene.inbox(scene.host))[0].id] }
+    await scene.driver.call('readNotifications', { body })
+    expect((await scene.host.call('listNotifications')).unreadCount).toBe(3)
+    expect(await scene.host.call('readNotifications', { body })).toEqual({ unreadCount: 2 })
+    expect(await scene.host.call('readNotifications')).toEqual({ unreadCount: 0 })
+  })
+
+  test('has nothing unread of what the driver did, but has a confirmation that came later', async () => {
+    const unread = async () => (await scene.driver.call('listNotifications')).items.filter(({ read }) => !read)
+    await scene.driver.call('cancel', await scene.book('10:00'))
+    await scene.bookAndPay('12:00')
+    expect(await unread()).toEqual([])
+
+    const unreported = await scene.book('14:00', WALLET)
+    await scene.pay(unreported)
+    await scene.runJobs(at('09:11'))
+    expect(await unread()).toMatchObject([{ kind: 'booking_confirmed', bookingId: unreported.id }])
+  })
+
+  test('ends with one full stop where a time brings its own', async () => {
+    await scene.book('10:00')
+    const request = { query: { utcOffset: 0 }, headers: { 'accept-language': 'en-CA' } }
+    expect((await scene.driver.call('listNotifications', request)).items[0].body).toMatch(/12:00\sp\.m\.$/)
   })
 })
 

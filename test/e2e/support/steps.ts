@@ -79,6 +79,19 @@ export const passSeconds = async (world, page, seconds) => {
 export const refuse = (route) =>
   route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } })
 
+/** The server gets the next such write, and the app never hears back. */
+export const loseOneReply = (page, path) => {
+  const lose = async (route) => {
+    if (route.request().method() === 'GET') {
+      return route.fallback()
+    }
+    await route.fetch()
+    await route.abort('connectionreset')
+    await page.unroute(path, lose)
+  }
+  return page.route(path, lose)
+}
+
 /** Keeps such requests waiting, until the function that it gives is called. */
 export const hold = async (page, url) => {
   const held = []
@@ -88,6 +101,10 @@ export const hold = async (page, url) => {
     await page.unroute(url)
   }
 }
+
+/** Only what arrives after the first of these is news. */
+export const inboxReply = (page) =>
+  page.waitForResponse((reply) => reply.request().method() === 'GET' && reply.url().includes('/notifications'))
 
 /** What the phone has kept of the server's replies. */
 export const saved = (page) => page.evaluate(() => localStorage['baylet.cache'] ?? '')

@@ -14,6 +14,7 @@ export interface Notice {
   to: 'driver' | 'host'
   kind: NotificationKind
   amount?: number
+  read?: boolean
 }
 
 /** These also go out by e-mail. */
@@ -26,7 +27,7 @@ const MAILED: NotificationKind[] = [
 ]
 
 const { serial, id, userId, bookingId, kind, endAt, amount, read, createdAt } = notifications
-const written = { userId, bookingId, kind, endAt, amount, createdAt }
+const written = { userId, bookingId, kind, endAt, amount, read, createdAt }
 
 const insertGiven = statement<{ json: string }>(
   (arg) => sql`
@@ -50,6 +51,7 @@ export const insert = (
         userId: booking[`${notice.to}Id`],
         bookingId: booking.id,
         endAt: booking.endAt,
+        read: false,
         createdAt: now,
         ...notice,
       })),
@@ -72,7 +74,7 @@ export type NotificationFacts = typeof notifications.$inferSelect &
   }
 
 const facts = {
-  ...{ serial, id, read, ...written, ...about },
+  ...{ serial, id, ...written, ...about },
   driverName: sql`(select display_name from users where id = driver_id)`,
   room: sql`case when kind in ('end_reminder', 'extension_offer') and ${endAt} = bookings.end_at then ${roomToExtend} end`,
 }

@@ -3,9 +3,9 @@ import * as Job from '../Job'
 import { statement } from '../statement'
 import { LIVE } from '../tables/bookings'
 
-/** A wallet pays for a series date by date, and its confirmation waits for the last. A cancellation must not overtake it. */
+/** A wallet pays for a series date by date, and its confirmation waits for the last. */
 const SERIES_IS_BEING_PAID = sql`
-  kind not in ('start_reminder', 'end_reminder') and series_id is not null and (
+  kind = 'booking_confirmed' and series_id is not null and (
     select bool_or(status = 'pending_payment' and series_id = bookings.series_id)
     from bookings live where driver_id = bookings.driver_id and status in ${LIVE})`
 

@@ -11,7 +11,7 @@ import { onlyPage } from '../../models/paging'
 import { transaction } from '../../models/transaction'
 import { Refusal } from '../../refusal'
 import { changeBooking, findOwnBooking, lockOwnBooking } from './access'
-import { type Change, saveChanges, transition } from './changes'
+import { byDriver, type Change, saveChanges, transition } from './changes'
 import { liveOnSpots } from './settle'
 
 const TELL_DRIVER: Notice = { to: 'driver', kind: 'booking_cancelled' }
@@ -23,7 +23,10 @@ export const withdrawalNotices = async (
   now: number,
 ): Promise<Notice[]> => {
   const zone = allows(booking, 'read_access_notes', now) ? await Zone.read(tx, { id: booking.zoneId }) : undefined
-  return [TELL_DRIVER, { to: 'host', kind: zone?.accessNotes ? 'cancelled_after_access' : 'booking_cancelled' }]
+  return byDriver([
+    TELL_DRIVER,
+    { to: 'host', kind: zone?.accessNotes ? 'cancelled_after_access' : 'booking_cancelled' },
+  ])
 }
 
 const withdraw = async (tx: Transaction, booking: Booking.BookingRow, now: number): Promise<Change> =>

@@ -20,6 +20,10 @@ export const toBoth = (kind: Notification.Notice['kind']): Notification.Notice[]
   { to: 'host', kind },
 ]
 
+/** What drivers do themselves is no news to them. */
+export const byDriver = (notices: Notification.Notice[]): Notification.Notice[] =>
+  notices.map((notice) => ({ read: notice.to === 'driver', ...notice }))
+
 export const requireEvent = (booking: Booking.BookingRow, event: BookingEvent, now: number): void => {
   const refusal = eventRefusal(booking, event, now)
   if (refusal) {

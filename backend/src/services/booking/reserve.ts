@@ -10,7 +10,7 @@ import * as Notification from '../../models/inbox/Notification'
 import type { SpotTerms } from '../../models/listing/Spot'
 import { found, Refusal } from '../../refusal'
 import { atMostOnce, type Work } from '../idempotency'
-import { NO_EXTENSION, toBoth } from './changes'
+import { NO_EXTENSION, byDriver, toBoth } from './changes'
 import { settleSpots } from './settle'
 import { chargeStatus, checkUnpaid } from './unpaid'
 
@@ -103,7 +103,7 @@ export const placeOrder = async (
     ...spanOf(stay),
     ...UNTOUCHED,
   }))
-  const notices = status === 'confirmed' ? toBoth('booking_confirmed') : []
+  const notices = status === 'confirmed' ? byDriver(toBoth('booking_confirmed')) : []
   const writing = Promise.all([
     Booking.insert(tx, bookings),
     Notification.insert(

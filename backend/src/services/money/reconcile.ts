@@ -11,7 +11,7 @@ import type { ProviderPayment } from '../../payment/PaymentProvider'
 import { found, Refusal } from '../../refusal'
 import type { Runtime } from '../../runtime'
 import { changeBooking, findOwnBooking, lockBooking } from '../booking/access'
-import { type Change, NO_EXTENSION, saveChanges, toBoth, transition } from '../booking/changes'
+import { byDriver, type Change, NO_EXTENSION, saveChanges, toBoth, transition } from '../booking/changes'
 import { lengthenedTo } from '../booking/extend'
 
 const rowOf = (
@@ -137,7 +137,10 @@ export const reportPayment: Handler<'reportPayment'> = async (call) => {
     wrongAmount = !change && strays.includes(reported) && walletDueOf(booking) > 0
     const newlyFailed =
       reported.status === 'failed' && (await Payment.insert(tx, rowOf(booking.id, reported, 'failed'), now))
-    return change ?? (newlyFailed ? fail(booking, reported, now) : null)
+    if (change) {
+      return { ...change, notices: byDriver(change.notices) }
+    }
+    return newlyFailed ? fail(booking, reported, now) : null
   })
   // Refused only now, so that the refund has been committed.
   if (wrongAmount) {
