@@ -1,11 +1,13 @@
 import type { Session, User } from '@baylet/types'
+import { hashKey } from '@tanstack/react-query'
 import { createContext, type ReactNode, use, useEffect, useMemo, useRef, useState } from 'react'
-import { navigationRef } from '@/navigation/navigationRef'
+import { clearScreens, navigationRef } from '@/navigation/navigationRef'
 import { whenUnauthenticated } from '@/services/apiClient'
 import * as CacheService from '@/services/CacheService'
 import { queryClient } from '@/services/queryClient'
 import * as SessionService from '@/services/SessionService'
 import { useAdapters } from './AdaptersContext'
+import { usePreferences } from './PreferencesContext'
 
 interface AuthActions {
   enter(session: Session): void
@@ -26,6 +28,7 @@ export const useAuth = (): AuthActions & { user: User | null } =>
 
 export const AuthProvider = ({ restored, children }: { restored: Session | null; children: ReactNode }): ReactNode => {
   const { secureStore, outlets } = useAdapters()
+  const { prefer } = usePreferences()
   const [session, setSession] = useState(restored)
   const latest = useRef(restored)
   /** What the open prompt was opened with. */
@@ -36,6 +39,7 @@ export const AuthProvider = ({ restored, children }: { restored: Session | null;
       if (latest.current && latest.current.user.id !== next?.user.id) {
         CacheService.forgetPrivate()
         outlets.forgetShared?.()
+        prefer({ paymentMethod: undefined, vehicleId: undefined })
       }
       latest.current = next
       void SessionService.keep(secureStore, next)
@@ -44,7 +48,11 @@ export const AuthProvider = ({ restored, children }: { restored: Session | null;
     return {
       enter: adopt,
       leave: () => adopt(null),
-      refreshUser: (user) => (latest.current?.user.id === user.id ? adopt({ ...latest.current, user }) : undefined),
+      refreshUser: (user) => {
+        if (latest.current?.user.id === user.id && hashKey([user]) !== hashKey([latest.current.user])) {
+          adopt({ ...latest.current, user })
+        }
+      },
       requireUser: (action) => {
         if (latest.current) {
           return action?.()
@@ -60,11 +68,11 @@ export const AuthProvider = ({ restored, children }: { restored: Session | null;
         }
         if (token) {
           adopt(null)
-          navigationRef.reset({ routes: [{ name: 'Tabs' }] })
+          clearScreens()
         }
       },
     }
-  }, [secureStore, outlets])
+  }, [secureStore, outlets, prefer])
 
   // The user stays in place behind the prompt, so that the screen is as they left it when they are back.
   useEffect(() => {

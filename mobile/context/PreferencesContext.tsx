@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useMemo, useState } from 'react'
+import { createContext, type ReactNode, use, useCallback, useMemo, useState } from 'react'
 import * as PreferenceService from '@/services/PreferenceService'
 
 interface PreferencesValue extends PreferenceService.Preferences {
@@ -17,18 +17,10 @@ export const PreferencesProvider = ({
   children: ReactNode
 }): ReactNode => {
   const [preferences, setPreferences] = useState(restored)
-  const value = useMemo(
-    (): PreferencesValue => ({
-      ...preferences,
-      prefer: (changes) => {
-        const next = { ...preferences, ...changes }
-        if (JSON.stringify(next) !== JSON.stringify(preferences)) {
-          void PreferenceService.keep(next)
-          setPreferences(next)
-        }
-      },
-    }),
-    [preferences],
+  const prefer = useCallback(
+    (changes: PreferenceService.Preferences) => setPreferences(PreferenceService.change(changes)),
+    [],
   )
+  const value = useMemo(() => ({ ...preferences, prefer }), [preferences, prefer])
   return <PreferencesContext value={value}>{children}</PreferencesContext>
 }

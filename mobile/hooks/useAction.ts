@@ -23,12 +23,14 @@ interface Options<Input, Result, Values extends FieldValues> {
   toast?: string
   /** Gets the server's complaints beside its fields. */
   form?: Pick<UseFormReturn<Values>, 'setError' | 'getValues'>
+  /** The form's names for the fields that the server calls otherwise. */
+  renamed?: Record<string, Path<Values>>
 }
 
 /** Something that the user asks for. A failure is shown in a toast, and either way what is on screen is read again. */
 export const useAction = <Result, Input = void, Values extends FieldValues = FieldValues>(
   perform: (input: Input) => Promise<Result>,
-  { onDone, toast, form }: Options<Input, Result, Values> = {},
+  { onDone, toast, form, renamed }: Options<Input, Result, Values> = {},
 ): Action<Input> => {
   const running = useRef(false)
   const mutation = useMutation({
@@ -36,7 +38,8 @@ export const useAction = <Result, Input = void, Values extends FieldValues = Fie
     onSuccess: () => toast && ToastService.show('done', toast),
     onError: (error) => {
       const refusal = refusalOf(error)
-      for (const [field, message] of Object.entries(refusal?.fields ?? {})) {
+      for (const [name, message] of Object.entries(refusal?.fields ?? {})) {
+        const field = renamed?.[name] ?? name
         if (form && field in form.getValues()) {
           form.setError(field as Path<Values>, { message }, { shouldFocus: true })
         }

@@ -1,13 +1,9 @@
-import type { Reply } from '@baylet/types'
+import type { IdempotentRoute, Reply } from '@baylet/types'
 import { randomUUID } from 'expo-crypto'
 import { useRef } from 'react'
 import { call, isDefinite, type Request } from '@/services/apiClient'
 
-type Once = <Name extends 'addZone' | 'reserve' | 'reserveSeries' | 'extend'>(
-  wish: string,
-  name: Name,
-  request: Request<Name>,
-) => Promise<Reply<Name>>
+type Once = <Name extends IdempotentRoute>(wish: string, name: Name, request: Request<Name>) => Promise<Reply<Name>>
 
 /**
  * After a lost reply, the same wish sends the very same request again under the same Idempotency-Key, even though

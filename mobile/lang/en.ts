@@ -57,6 +57,11 @@ export const en = {
     endDate: 'End date',
     endTime: 'End time',
   },
+  choice: {
+    search: 'Search',
+    noMatch: 'Nothing matches',
+    more: { one: '%{count} more: type to find it', other: '%{count} more: type to find them' },
+  },
   stepDown: {
     length: 'Shorter',
     day: 'Previous day',
@@ -384,12 +389,12 @@ export const en = {
     colour: 'Colour (optional)',
     none: 'No vehicles yet',
     noneBody: 'Hosts know your car by its plate.',
-    deleteBody: 'Past bookings keep its plate.',
+    deleteBody: 'Its bookings that await payment are cancelled. Past bookings keep its plate.',
     deleted: 'Vehicle deleted',
   },
   inbox: {
     title: 'Notifications',
-    unread: { one: '%{count} unread', other: '%{count} unread' },
+    unread: { one: '%{shown} unread', other: '%{shown} unread' },
     new: 'New',
     ago: '%{time} ago',
     readAll: 'Mark all as read',
@@ -418,6 +423,7 @@ export const en = {
     map: 'Map for the zone’s pin',
     pin: 'The zone’s pin',
     pinHint: 'Tap the map to put the pin on the entrance.',
+    pinBack: 'Put the pin back',
     pinNeeded: 'Tap the map to drop a pin, or choose a suggested address',
     here: 'I am here',
     centre: 'Pin the centre',
@@ -477,6 +483,7 @@ export const en = {
     replacePhoto: 'Replace',
     removePhoto: 'Remove',
     unreadablePhoto: 'That file cannot be read as a photo',
+    photoUnsaved: 'The spot is saved, but its photo is not. Save to try the photo again.',
   },
   qr: {
     title: 'Spot QR',
@@ -514,6 +521,7 @@ export const en = {
     done: 'Time blocked',
     clashes: 'These bookings are in the way',
     skipClashes: 'Block all but these dates',
+    spotsMissing: 'Not all of the spots have loaded',
     every: 'Every %{days}',
     except: 'Except %{dates}',
     remove: 'Remove',
@@ -593,6 +601,7 @@ export const en = {
     send: 'Email me a code',
     again: 'Send a new code',
     sentTo: 'We have sent a code to %{email}.',
+    resent: 'A new code is on its way',
   },
   profile: {
     driving: 'Driving',
@@ -623,5 +632,6 @@ export const en = {
     deleteBody:
       'Your vehicles, zones, spots, bookings and notifications are deleted for good. Payment records are kept without your details.',
     deleted: 'Your account has been deleted',
+    deleteUnanswered: 'Baylet did not answer. If you are now signed out, your account has been deleted.',
   },
 }

@@ -59,6 +59,11 @@ export const es: typeof en = {
     endDate: 'Fecha de fin',
     endTime: 'Hora de fin',
   },
+  choice: {
+    search: 'Buscar',
+    noMatch: 'Sin resultados',
+    more: { one: '%{count} más: escribe para buscar', other: '%{count} más: escribe para buscar' },
+  },
   stepDown: {
     length: 'Menos tiempo',
     day: 'Día anterior',
@@ -385,12 +390,12 @@ export const es: typeof en = {
     colour: 'Color (opcional)',
     none: 'Aún no hay vehículos',
     noneBody: 'Los anfitriones reconocen tu vehículo por la matrícula.',
-    deleteBody: 'Las reservas pasadas conservan su matrícula.',
+    deleteBody: 'Sus reservas pendientes de pago se cancelan. Las reservas pasadas conservan su matrícula.',
     deleted: 'Vehículo eliminado',
   },
   inbox: {
     title: 'Notificaciones',
-    unread: { one: '%{count} sin leer', other: '%{count} sin leer' },
+    unread: { one: '%{shown} sin leer', other: '%{shown} sin leer' },
     new: 'Nueva',
     ago: 'hace %{time}',
     readAll: 'Marcar todo como leído',
@@ -420,6 +425,7 @@ export const es: typeof en = {
     map: 'Mapa para situar la zona',
     pin: 'Marcador de la zona',
     pinHint: 'Toca el mapa para poner el marcador en la entrada.',
+    pinBack: 'Devolver el marcador',
     pinNeeded: 'Toca el mapa o elige una dirección sugerida',
     here: 'Estoy aquí',
     centre: 'Marcar el centro',
@@ -479,6 +485,7 @@ export const es: typeof en = {
     replacePhoto: 'Cambiar',
     removePhoto: 'Quitar',
     unreadablePhoto: 'Ese archivo no se puede leer como foto',
+    photoUnsaved: 'La plaza se ha guardado, pero su foto no. Guarda para volver a intentarlo.',
   },
   qr: {
     title: 'QR de la plaza',
@@ -516,6 +523,7 @@ export const es: typeof en = {
     done: 'Horario bloqueado',
     clashes: 'Estas reservas lo impiden',
     skipClashes: 'Bloquear salvo estas fechas',
+    spotsMissing: 'No se han cargado todas las plazas',
     every: 'Cada %{days}',
     except: 'Salvo %{dates}',
     remove: 'Quitar',
@@ -595,6 +603,7 @@ export const es: typeof en = {
     send: 'Enviarme un código',
     again: 'Enviar otro código',
     sentTo: 'Hemos enviado un código a %{email}.',
+    resent: 'Hay un código nuevo en camino',
   },
   profile: {
     driving: 'Conductor',
@@ -625,5 +634,6 @@ export const es: typeof en = {
     deleteBody:
       'Tus vehículos, zonas, plazas, reservas y notificaciones se eliminan para siempre. Los pagos se conservan sin tus datos.',
     deleted: 'Tu cuenta se ha eliminado',
+    deleteUnanswered: 'Baylet no ha respondido. Si tu sesión se ha cerrado, tu cuenta se ha eliminado.',
   },
 }

@@ -126,3 +126,8 @@ export const stay = ({ startAt, unit, quantity }: Stay, timeZone: string, now: n
     startAt && Date.parse(startAt) > now ? moment(Date.parse(startAt), timeZone, now) : t('stay.now'),
     length(unit, quantity),
   )
+
+/** The server counts no further than 100. */
+export const badge = (count: number): string => (count > 99 ? '99+' : String(count))
+
+export const unread = (count: number): string => t('inbox.unread', { count, shown: badge(count) })

@@ -59,6 +59,11 @@ export const fr: typeof en = {
     endDate: 'Date de fin',
     endTime: 'Heure de fin',
   },
+  choice: {
+    search: 'Rechercher',
+    noMatch: 'Aucun résultat',
+    more: { one: 'Encore %{count}, à trouver par la recherche', other: 'Encore %{count}, à trouver par la recherche' },
+  },
   stepDown: {
     length: 'Plus court',
     day: 'Jour précédent',
@@ -389,12 +394,12 @@ export const fr: typeof en = {
     colour: 'Couleur (facultatif)',
     none: 'Pas encore de véhicule',
     noneBody: 'Les hôtes reconnaissent votre véhicule à sa plaque.',
-    deleteBody: 'Les réservations passées gardent sa plaque.',
+    deleteBody: 'Ses réservations en attente de paiement sont annulées. Les réservations passées gardent sa plaque.',
     deleted: 'Véhicule supprimé',
   },
   inbox: {
     title: 'Notifications',
-    unread: { one: '%{count} non lue', other: '%{count} non lues' },
+    unread: { one: '%{shown} non lue', other: '%{shown} non lues' },
     new: 'Nouveau',
     ago: 'il y a %{time}',
     readAll: 'Tout marquer comme lu',
@@ -424,6 +429,7 @@ export const fr: typeof en = {
     map: 'Carte pour placer la zone',
     pin: 'Repère de la zone',
     pinHint: 'Touchez la carte pour placer le repère à l’entrée.',
+    pinBack: 'Remettre le repère',
     pinNeeded: 'Touchez la carte ou choisissez une adresse proposée',
     here: 'Je suis ici',
     centre: 'Repère au centre',
@@ -483,6 +489,7 @@ export const fr: typeof en = {
     replacePhoto: 'Remplacer',
     removePhoto: 'Retirer',
     unreadablePhoto: 'Ce fichier n’est pas une photo lisible',
+    photoUnsaved: 'La place est enregistrée, mais pas sa photo. Enregistrez pour réessayer.',
   },
   qr: {
     title: 'QR de la place',
@@ -521,6 +528,7 @@ export const fr: typeof en = {
     done: 'Créneau bloqué',
     clashes: 'Ces réservations l’empêchent',
     skipClashes: 'Bloquer sauf ces dates',
+    spotsMissing: 'Les places ne sont pas toutes chargées',
     every: 'Chaque %{days}',
     except: 'Sauf %{dates}',
     remove: 'Retirer',
@@ -599,6 +607,7 @@ export const fr: typeof en = {
     send: 'Recevoir un code',
     again: 'Renvoyer un code',
     sentTo: 'Nous avons envoyé un code à %{email}.',
+    resent: 'Un nouveau code est en route',
   },
   profile: {
     driving: 'Conducteur',
@@ -629,5 +638,6 @@ export const fr: typeof en = {
     deleteBody:
       'Vos véhicules, zones, places, réservations et notifications sont supprimés définitivement. Les paiements sont conservés sans vos coordonnées.',
     deleted: 'Votre compte a été supprimé',
+    deleteUnanswered: 'Baylet n’a pas répondu. Si votre session est maintenant fermée, votre compte a été supprimé.',
   },
 }

@@ -1,5 +1,13 @@
-import { createNavigationContainerRef } from '@react-navigation/native'
+import { CommonActions, createNavigationContainerRef, type NavigationAction } from '@react-navigation/native'
 import type { StackParams } from '@/types/navigation'
 
 /** For navigating from outside any screen. */
 export const navigationRef = createNavigationContainerRef<StackParams>()
+
+const CLEARING = CommonActions.reset({ routes: [{ name: 'Tabs' }] })
+
+/** For when their user has gone. No screen may refuse. */
+export const clearScreens = (): void => navigationRef.dispatch(CLEARING)
+
+/** A browser's back button is a reset too. */
+export const isClearing = ({ payload }: NavigationAction): boolean => payload === CLEARING.payload

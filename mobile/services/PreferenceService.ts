@@ -12,13 +12,21 @@ export interface Preferences {
   vehicleId?: string
 }
 
+let preferences: Preferences = {}
+
 export const restore = async (): Promise<Preferences> => {
-  const preferences: Preferences = JSON.parse((await AsyncStorage.getItem(KEY).catch(() => null)) ?? '{}')
+  preferences = JSON.parse((await AsyncStorage.getItem(KEY).catch(() => null)) ?? '{}')
   speak(preferences.language)
   return preferences
 }
 
-export const keep = (preferences: Preferences): Promise<void> => {
-  speak(preferences.language)
-  return AsyncStorage.setItem(KEY, JSON.stringify(preferences))
+/** Gives the same object as before if nothing has changed. */
+export const change = (changes: Preferences): Preferences => {
+  const next = { ...preferences, ...changes }
+  if (JSON.stringify(next) !== JSON.stringify(preferences)) {
+    preferences = next
+    speak(next.language)
+    void AsyncStorage.setItem(KEY, JSON.stringify(next))
+  }
+  return preferences
 }

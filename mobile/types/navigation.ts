@@ -10,6 +10,9 @@ export type TabParams = {
   Profile: undefined
 }
 
+/** Empty for a whole zone. */
+export type BlockedSpot = { spotId?: string; spotLabel?: string }
+
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
   Zone: { id: string }
@@ -22,8 +25,8 @@ export type StackParams = {
   ZoneForm: { id?: string }
   SpotForm: { id?: string; zoneId?: string }
   SpotQr: { id: string }
-  Blocks: { zoneId: string; spotId?: string }
-  BlockForm: { zoneId: string; spotId?: string }
+  Blocks: { zoneId: string } & BlockedSpot
+  BlockForm: { zoneId: string } & BlockedSpot
   HostBookings: undefined
   Earnings: undefined
   SignIn: { expired?: boolean } | undefined

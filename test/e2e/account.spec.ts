@@ -45,7 +45,7 @@ test('name, address, mail switch, password and data are all in Profile', async (
   await fill(page, { Name: '  Renamed   driver ' })
   await tap(page, 'Save', 'Saved', /^Confirm your email/)
   await fill(page, { '8-digit code': await mailedCode(world) })
-  await tap(page, 'Confirm', 'Email confirmed')
+  await tap(page, 'Close', /^Confirm your email/, 'Confirm', 'Email confirmed')
   await page.getByRole('switch', { name: /^Email updates/ }).click()
 
   await tap(page, 'Change password')
@@ -87,8 +87,9 @@ test('a vehicle is added in the booking form, and cannot be deleted while it is 
 })
 
 test('the bell counts what is unread, and a notification opens its booking', async ({ world, device, page }) => {
-  const { driver, spot } = await smallTown(world)
-  await driver.book(spot, at('11:00'))
+  const { host, driver, spot } = await smallTown(world)
+  const { id } = await driver.book(spot, at('11:00'))
+  await host.call('markCash', { id, body: { amount: 400 } })
   await world.setClock(at('10:31'))
   await device.open({ user: driver })
 
@@ -119,6 +120,6 @@ test('the app follows the phone into French, and Profile switches it to Spanish 
   await expect.poll(async () => (await driver.call('readMe')).language).toBe('es')
 
   await page.reload()
-  await tap(page, /^Notificaciones, /)
+  await tap(page.getByRole('banner'), 'Notificaciones')
   await sees(page, /^Reservado: Lake Street Garage, plaza A1, lun, 3 mar, 10:00/)
 })

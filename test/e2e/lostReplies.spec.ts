@@ -1,9 +1,5 @@
 import { expect, test } from './support/fixtures'
-import { at, button, fill, repeatThisWeek, sees, smallTown, tap } from './support/steps'
-
-/** The server gets the next such request, and the app never hears back. */
-const loseOneReply = (page, path) =>
-  page.route(path, (route) => route.fetch().then(() => route.abort('connectionreset')), { times: 1 })
+import { at, button, choose, fill, loseOneReply, repeatThisWeek, sees, smallTown, tap } from './support/steps'
 
 test('a closed payment sheet is resumed, a lost reply does not charge twice, and cancelling refunds', async ({
   world,
@@ -107,4 +103,51 @@ test('creating a zone again after a lost reply makes one zone', async ({ world, 
   await loseOneReply(page, `${world.url}/zones`)
   await tap(page, 'Pin the centre', 'Create', /^Baylet did not answer/, 'Create', /^Zone created/)
   expect((await host.call('listOwnZones')).items).toHaveLength(1)
+})
+
+test('spots, a block or a vehicle that are sent again after a lost reply are made once', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { host, zone } = await smallTown(world)
+  const twice = async (path, label) => {
+    await loseOneReply(page, path)
+    await tap(page, label, /^Baylet did not answer/, label)
+  }
+
+  await device.open({ path: '/spot-form', user: host })
+  await choose(page, 'Many spots')
+  await fill(page, { 'First label': 'B1', 'Last label': 'B3', 'Per hour': '6', 'Per day': '42' })
+  await twice('**/spots/batch', 'Create 3 spots')
+  await sees(page, 'Saved')
+
+  await device.open({ path: `/zones/${zone.id}/blocks/new`, user: host })
+  await twice(`${world.url}/zones/*/blocks`, 'Block')
+  await sees(page, 'Time blocked')
+  expect((await host.call('listBlocks', zone)).items).toHaveLength(1)
+
+  await device.open({ path: '/vehicles', user: host })
+  await tap(page, 'Add vehicle')
+  await fill(page, { Plate: 'KL482' })
+  await twice('**/me/vehicles', 'Save vehicle')
+  await expect(page.getByRole('dialog')).toBeHidden()
+  expect((await host.call('listVehicles')).items).toHaveLength(1)
+})
+
+test('Profile shows what a change did, although its reply was lost', async ({ world, device, page }) => {
+  const user = await world.newDriver()
+  const synced = page.waitForResponse((reply) => reply.request().method() === 'PATCH')
+  await device.open({ path: '/profile', user })
+  await synced
+  const mail = page.getByRole('switch', { name: /^Email updates/ })
+
+  await loseOneReply(page, `${world.url}/me`)
+  await mail.click()
+  await tap(page, /^Baylet did not answer/)
+  await expect(mail).not.toBeChecked()
+
+  await loseOneReply(page, `${world.url}/me`)
+  await tap(page, 'Delete account', 'Delete')
+  await sees(page, /your account has been deleted/, /^You were signed out/)
 })

@@ -1,6 +1,6 @@
 import { LOOP } from '../support/world'
 import { expect, test } from './support/fixtures'
-import { at, button, comeBack, field, fill, saved, sees, smallTown, tap, text } from './support/steps'
+import { at, button, comeBack, field, fill, openTab, saved, sees, smallTown, tap, text } from './support/steps'
 
 test('three zones are still there after a failed refresh and two restarts, and the app recovers by itself', async ({
   world,
@@ -110,4 +110,31 @@ test('the phone never keeps a QR secret, and signing out clears what is private 
 
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Gate code|accessToken/)
   await expect.poll(async () => (await host.send('readMe')).status).toBe(401)
+})
+
+test("a host's bookings and timeline say how old they are, and Earnings can step back from a month that it lacks", async ({
+  world,
+  device,
+  page,
+}) => {
+  const { host, bookAndPay } = await smallTown(world)
+  await bookAndPay(at('12:00'))
+  await device.open({ path: '/profile', user: host })
+  await tap(page, 'Earnings')
+  await sees(page, '$4.00')
+  await tap(page, 'Back', 'Host Bookings')
+  await sees(page, /AB123CD/)
+  await openTab(page, 'Timeline')
+  await expect(button(page, /^Spot A1: /)).toBeVisible()
+
+  await device.disconnect()
+  await tap(page, 'Next day', 'Previous day')
+  await sees(page, 'Offline', /^Updated \d+ min ago/)
+  await openTab(page, 'List')
+  await sees(page, /AB123CD/, /^Updated \d+ min ago/)
+
+  await tap(page, 'Back', 'Earnings', 'Previous month')
+  await expect(text(page, '$4.00')).toBeHidden()
+  await tap(page, 'Next month')
+  await sees(page, '$4.00')
 })

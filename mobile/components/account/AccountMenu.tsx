@@ -8,11 +8,16 @@ import { useAuth } from '@/context/AuthContext'
 import { deletion, useConfirm } from '@/context/ConfirmContext'
 import { useAction } from '@/hooks/useAction'
 import { t } from '@/lang/i18n'
-import { call } from '@/services/apiClient'
+import { call, Explained, isDefinite } from '@/services/apiClient'
 import * as CacheService from '@/services/CacheService'
 import LanguageRow from './LanguageRow'
 import LegalLinks from './LegalLinks'
 import PasswordSheet from './PasswordSheet'
+
+/** If it went through, the sign-in prompt comes next, for an account that is gone. */
+const explainSilence = (error: unknown): never => {
+  throw isDefinite(error) ? error : new Explained(t('account.deleteUnanswered'))
+}
 
 const AccountMenu = ({ user }: { user: User }): ReactNode => {
   const { leave, refreshUser } = useAuth()
@@ -24,7 +29,7 @@ const AccountMenu = ({ user }: { user: User }): ReactNode => {
   const download = useAction(async () =>
     outlets.shareFile('baylet-data.json', 'application/json', JSON.stringify(await call('exportMe'), null, 2)),
   )
-  const remove = useAction(() => call('removeMe').then(leave).then(CacheService.forgetAll), {
+  const remove = useAction(() => call('removeMe').then(leave, explainSilence).then(CacheService.forgetAll), {
     toast: t('account.deleted'),
   })
 

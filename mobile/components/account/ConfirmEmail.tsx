@@ -1,3 +1,4 @@
+import { MAILED_CODE_MINUTES, MINUTE } from '@baylet/rules'
 import { type Body, emailConfirmationSchema } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import { MAILED_CODE_INPUT } from '@/components/form/inputs'
@@ -11,13 +12,24 @@ import { useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useAction } from '@/hooks/useAction'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
+import { serverNow } from '@/services/ClockService'
 
 /** The row that mails a code, and the sheet that takes it. */
 const ConfirmEmail = ({ email }: { email: string }): ReactNode => {
   const { refreshUser } = useAuth()
   const [open, setOpen] = useState(false)
   const form = useSchemaForm(emailConfirmationSchema, { code: '' })
-  const request = useAction(() => call('requestEmailCode'), { onDone: () => setOpen(true) })
+  const [sentAt, setSentAt] = useState(0)
+  const request = useAction(() => call('requestEmailCode'), {
+    toast: open ? t('code.resent') : undefined,
+    onDone: () => {
+      form.setValue('code', '')
+      setSentAt(serverNow())
+      setOpen(true)
+    },
+  })
+  // A new code would replace the one that the user has just looked up.
+  const show = (): void => (serverNow() - sentAt < MAILED_CODE_MINUTES * MINUTE ? setOpen(true) : request.run())
   const confirm = useAction((body: Body<'confirmAddress'>) => call('confirmAddress', { body }), {
     form,
     toast: t('account.confirmed'),
@@ -33,7 +45,7 @@ const ConfirmEmail = ({ email }: { email: string }): ReactNode => {
         label={t('account.confirm')}
         detail={t('account.confirmWhy')}
         busy={request.busy}
-        onPress={request.run}
+        onPress={show}
       />
       {open && (
         <FormSheet

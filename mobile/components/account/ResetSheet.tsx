@@ -22,7 +22,11 @@ const ResetSheet = ({ email, onDone, onClose }: ResetSheetProps): ReactNode => {
   const form = useSchemaForm(passwordResetSchema, { email, code: '', password: '' })
   const request = useAction(() => call('requestPasswordCode', { body: { email: form.getValues('email') } }), {
     form,
-    onDone: () => setSent(true),
+    toast: sent ? t('code.resent') : undefined,
+    onDone: () => {
+      form.setValue('code', '')
+      setSent(true)
+    },
   })
   const reset = useAction((body: Body<'recoverPassword'>) => call('recoverPassword', { body }), {
     form,

@@ -2,16 +2,13 @@ import { useEffect } from 'react'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useAuth } from '@/context/AuthContext'
 import { usePreferences } from '@/context/PreferencesContext'
-import { useBookingTab } from '@/hooks/booking/useBookingTab'
-import { useLiveBookings } from '@/hooks/booking/useLiveBookings'
+import { usePassesAhead } from '@/hooks/booking/usePassesAhead'
 import { useOnline } from '@/hooks/useOnline'
+import { useRead } from '@/hooks/useRead'
 import { voice } from '@/lang/i18n'
 import { navigationRef } from '@/navigation/navigationRef'
 import { call } from '@/services/apiClient'
-import { queryClient, read } from '@/services/queryClient'
-
-const PASSES_KEPT = 5
-const PASS_FRESH_MS = 120_000
+import { queryClient } from '@/services/queryClient'
 
 /** Keeps the phone and the server in step for a signed-in user, whichever screen is open. */
 const Upkeep = (): null => {
@@ -32,6 +29,10 @@ const Upkeep = (): null => {
     }
   }, [online, language, push, refreshUser])
 
+  // A change whose reply was lost, or that was made on another phone.
+  const me = useRead('readMe', {}).data
+  useEffect(() => me && refreshUser(me), [me, refreshUser])
+
   useEffect(
     () =>
       push?.onReceive(({ bookingId, opened }) => {
@@ -43,18 +44,7 @@ const Upkeep = (): null => {
     [push],
   )
 
-  // The next bookings' details, access notes included, are fetched ahead for where there is no signal.
-  const live = useLiveBookings()
-  const { updatedAt } = useBookingTab('upcoming')
-  useEffect(() => {
-    for (const { id } of live.slice(0, PASSES_KEPT)) {
-      void queryClient.prefetchQuery({
-        queryKey: ['readBooking', { id }],
-        queryFn: () => read('readBooking', { id }),
-        staleTime: PASS_FRESH_MS,
-      })
-    }
-  }, [live, updatedAt])
+  usePassesAhead()
 
   return null
 }

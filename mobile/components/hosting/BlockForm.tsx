@@ -1,9 +1,9 @@
 import { HOUR, localDate, rangeOf, toIso } from '@baylet/rules'
-import type { Spot, Zone } from '@baylet/types'
+import type { Body, Zone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
+import { useWatch } from 'react-hook-form'
 import Segments from '@/components/choice/Segments'
-import SelectField from '@/components/choice/SelectField'
 import WeekdayPicker from '@/components/choice/WeekdayPicker'
 import DateField from '@/components/form/DateField'
 import FieldNote from '@/components/form/FieldNote'
@@ -19,21 +19,22 @@ import Text from '@/components/ui/Text'
 import { useSave } from '@/hooks/form/useSave'
 import { useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useNow } from '@/hooks/useNow'
+import { useOnce } from '@/hooks/useOnce'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { call } from '@/services/apiClient'
 import * as StayService from '@/services/StayService'
 import type { Navigation } from '@/types/navigation'
 import { blockFormSchema } from './blockFormSchema'
 
 interface BlockFormProps {
   zone: Zone
-  spots: Spot[]
   /** Undefined for the whole zone. */
   spotId: string | undefined
+  /** The field that chooses between the two. */
+  children: ReactNode
 }
 
-const BlockForm = ({ zone: { id, name, timeZone }, spots, spotId }: BlockFormProps): ReactNode => {
+const BlockForm = ({ zone: { id, name, timeZone }, spotId, children }: BlockFormProps): ReactNode => {
   const navigation = useNavigation<Navigation>()
   const now = useNow()
   const [openedAt] = useState(now)
@@ -53,12 +54,16 @@ const BlockForm = ({ zone: { id, name, timeZone }, spots, spotId }: BlockFormPro
   const from = useField(control, 'from')
   const to = useField(control, 'to')
 
-  const save = useSave(
-    form,
-    (body) => (spotId ? call('blockSpot', { id: spotId, body }) : call('blockZone', { id, body })),
-    t('blocks.done'),
-  )
-  const clashes = save.refusal?.clashes
+  const once = useOnce()
+  const typed = JSON.stringify([spotId, useWatch({ control })])
+  const [sent, setSent] = useState<string>()
+  const store = (body: Body<'blockSpot'>): Promise<unknown> => {
+    setSent(typed)
+    return once(JSON.stringify([spotId, body]), spotId ? 'blockSpot' : 'blockZone', { id: spotId ?? id, body })
+  }
+  const save = useSave(form, store, { toast: t('blocks.done') })
+  // Other times have other clashes, which must not be skipped unseen.
+  const clashes = sent === typed ? save.refusal?.clashes : undefined
 
   const moveStart = (startAt: string): void => {
     end.onChange(toIso(Date.parse(end.value) + Date.parse(startAt) - Date.parse(start.value)))
@@ -69,15 +74,7 @@ const BlockForm = ({ zone: { id, name, timeZone }, spots, spotId }: BlockFormPro
     <Form>
       <Column>
         <Card title={name}>
-          <SelectField
-            label={t('blocks.what')}
-            options={[
-              { value: undefined, label: t('blocks.wholeZone') },
-              ...spots.map(({ id: value, label }) => ({ value, label: t('spot.named', { label }) })),
-            ]}
-            value={spotId}
-            onChange={(value) => navigation.setParams({ spotId: value })}
-          />
+          {children}
           <Segments
             label={t('blocks.howOften')}
             options={[false, true].map((value) => ({ value, label: t(value ? 'blocks.weekly' : 'blocks.once') }))}

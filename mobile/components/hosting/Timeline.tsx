@@ -1,5 +1,5 @@
-import { dayRange, localDate, rangeOf, shiftDate } from '@baylet/rules'
-import { MAX_PAGE_SIZE, type OwnZone, type TimelineRow } from '@baylet/types'
+import { dayRange, localDate, rangeOf } from '@baylet/rules'
+import type { OwnZone, TimelineRow } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -11,8 +11,7 @@ import Toolbar from '@/components/layout/Toolbar'
 import HourRuler from '@/components/listing/HourRuler'
 import MenuSheet from '@/components/overlay/MenuSheet'
 import { zoneOptions } from '@/components/ownListings/ZoneFilter'
-import { useNow } from '@/hooks/useNow'
-import { useList } from '@/hooks/useRead'
+import type { TimelineState } from '@/hooks/useTimeline'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
@@ -32,25 +31,25 @@ const Lanes = ({ date, timeZone, now, onOpen, ...list }: LanesProps): ReactNode 
   return <PagedList {...list} tight rowHeight={44} keyOf={keyOf} renderItem={renderLane} renderBrief={briefLane} />
 }
 
-const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): ReactNode => {
+const Timeline = ({
+  zones,
+  zone,
+  date,
+  now,
+  rows,
+  chooseZone,
+  stepDay,
+}: TimelineState & { zones: OwnZone[] }): ReactNode => {
   const navigation = useNavigation<Navigation>()
-  const now = useNow()
-  const [chosenId, setChosenId] = useState(
-    zones.reduce((largest, zone) => (zone.spotCount > largest.spotCount ? zone : largest)).id,
-  )
-  const [daysAhead, setDaysAhead] = useState(0)
   const [open, setOpen] = useState<TimelineRow | null>(null)
-
-  const { id: zoneId, timeZone } = zones.find((zone) => zone.id === chosenId) ?? zones[0]
-  const today = localDate(now, timeZone)
-  const date = shiftDate(today, daysAhead)
-  const rows = useList('readTimeline', { id: zoneId, query: { date, limit: MAX_PAGE_SIZE } }, { pollMs })
+  const { id: zoneId, timeZone } = zone
+  const place = { zoneId, spotId: open?.spotId, spotLabel: open?.label }
 
   return (
     <>
       <Toolbar>
-        <SelectField small label={t('zone.one')} options={zoneOptions(zones)} value={zoneId} onChange={setChosenId} />
-        <Stepper kind="day" text={format.date(date, today)} onStep={(step) => setDaysAhead(daysAhead + step)} />
+        <SelectField small label={t('zone.one')} options={zoneOptions(zones)} value={zoneId} onChange={chooseZone} />
+        <Stepper kind="day" text={format.date(date, localDate(now, timeZone))} onStep={stepDay} />
         <FieldNote hint={format.timeZoneNote(timeZone, now)} />
         <View style={styles.ruler}>
           <HourRuler date={date} timeZone={timeZone} />
@@ -80,13 +79,13 @@ const Timeline = ({ zones, pollMs }: { zones: OwnZone[]; pollMs: number }): Reac
               detail: lookOf(entry, now).label,
               onPress: () =>
                 entry.kind === 'block'
-                  ? navigation.navigate('Blocks', { zoneId, spotId: open.spotId })
+                  ? navigation.navigate('Blocks', place)
                   : navigation.navigate('Booking', { id: entry.id }),
             })),
             {
               icon: 'event-busy',
               label: t('blocks.add'),
-              onPress: () => navigation.navigate('BlockForm', { zoneId, spotId: open.spotId }),
+              onPress: () => navigation.navigate('BlockForm', place),
             },
           ]}
         />

@@ -7,6 +7,7 @@ import { FONTS } from '@/config/theme.config'
 import { useAuth } from '@/context/AuthContext'
 import { usePalette } from '@/context/PaletteContext'
 import { useInbox } from '@/hooks/useInbox'
+import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
 
@@ -15,7 +16,7 @@ const Bell = (): ReactNode => {
   const { requireUser } = useAuth()
   const { onBrand, brand } = usePalette()
   const count = useInbox().firstPage?.unreadCount ?? 0
-  const label = count > 0 ? `${t('inbox.title')}, ${t('inbox.unread', { count })}` : t('inbox.title')
+  const label = count > 0 ? `${t('inbox.title')}, ${format.unread(count)}` : t('inbox.title')
   return (
     <IconButton
       icon="notifications"
@@ -25,7 +26,7 @@ const Bell = (): ReactNode => {
     >
       {count > 0 && (
         <Badge size={18} allowFontScaling={false} style={[styles.badge, { backgroundColor: onBrand, color: brand }]}>
-          {count > 99 ? '99+' : count}
+          {format.badge(count)}
         </Badge>
       )}
     </IconButton>

@@ -60,7 +60,7 @@ const OwnZoneCard = ({ zone }: { zone: OwnZone }): ReactNode => {
       disabled: spotCount === 0,
       onPress: () => signs.run('share'),
     },
-    { icon: 'visibility', label: t('zones.preview'), onPress: () => open('Zone') },
+    { icon: 'visibility', label: t('zones.preview'), disabled: zone.hidden, onPress: () => open('Zone') },
     { icon: 'delete', label: t('common.delete'), danger: true, needsServer: true, onPress: askRemove },
   ]
 

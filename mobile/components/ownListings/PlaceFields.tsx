@@ -25,8 +25,14 @@ import type { ZoneFormState } from './zoneFormSchema'
 
 const CLOSE_UP_METRES = 500
 
+interface PlaceFieldsProps {
+  form: ZoneFormState
+  /** Where the zone is, if its pin has been put elsewhere. */
+  movedFrom?: Position
+}
+
 /** The address and the pin. Choosing either fills in the other, but an address that the host typed is left alone. */
-const PlaceFields = ({ form: { control, setValue, getValues } }: { form: ZoneFormState }): ReactNode => {
+const PlaceFields = ({ form: { control, setValue, getValues }, movedFrom }: PlaceFieldsProps): ReactNode => {
   const { MapView, locator } = useAdapters()
   const online = useOnline()
   const pin = useField(control, 'pin')
@@ -53,12 +59,16 @@ const PlaceFields = ({ form: { control, setValue, getValues } }: { form: ZoneFor
     }
   }
 
-  const pick = ({ label, ...position }: Place): void => {
+  const put = ({ lat, lng }: Position): void => {
+    pin.onChange({ lat, lng })
+    look({ lat, lng })
+  }
+
+  const pick = (place: Place): void => {
     Keyboard.dismiss()
     setOrigin('given')
-    fillAddress(label)
-    pin.onChange(position)
-    look(position)
+    fillAddress(place.label)
+    put(place)
   }
 
   const locate = useAction(async () => {
@@ -95,6 +105,9 @@ const PlaceFields = ({ form: { control, setValue, getValues } }: { form: ZoneFor
         />
       </View>
       <FieldNote error={pin.error} hint={t('zoneForm.pinHint')} />
+      {movedFrom && (
+        <Button small look="link" icon="undo" label={t('zoneForm.pinBack')} onPress={() => put(movedFrom)} />
+      )}
       <Row wrap gap={8}>
         <Button
           small

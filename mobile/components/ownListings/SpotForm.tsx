@@ -3,7 +3,6 @@ import type { Spot, Zone } from '@baylet/types'
 import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
 import { useWatch } from 'react-hook-form'
-
 import Segments from '@/components/choice/Segments'
 import SelectField from '@/components/choice/SelectField'
 import SwitchRow from '@/components/choice/SwitchRow'
@@ -17,6 +16,7 @@ import { sizeOptions, typeOptions } from '@/components/listing/spotKinds'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import MenuRow from '@/components/ui/MenuRow'
+import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import { useAdapters } from '@/context/AdaptersContext'
@@ -24,6 +24,7 @@ import { deletion, useConfirm } from '@/context/ConfirmContext'
 import { useSave } from '@/hooks/form/useSave'
 import { changedOnly, submitOrSay, useField, useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useAction } from '@/hooks/useAction'
+import { useOnce } from '@/hooks/useOnce'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 import * as PhotoService from '@/services/PhotoService'
@@ -41,6 +42,8 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
   const { currency } = zones[0]
   // Set once the spot exists, so that saving again after a failed upload does not create another.
   const [id, setId] = useState(spot?.id)
+  const [onlyPhotoLeft, setOnlyPhotoLeft] = useState(false)
+  const once = useOnce()
 
   const form = useSchemaForm(spotFormSchema(currency), {
     zoneId: zoneId ?? zones[0].id,
@@ -54,20 +57,27 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
   const { control } = form
   const { dirtyFields } = form.formState
 
+  const storePhoto = async (spotId: string, { picked, stored }: ParsedSpot['photo']): Promise<unknown> =>
+    picked
+      ? PhotoService.upload(spotId, await toFormPart(picked))
+      : dirtyFields.photo && !stored && call('removePhoto', { id: spotId })
+
   const store = async ({ several, lastLabel, photo, ...body }: ParsedSpot): Promise<unknown> => {
+    setOnlyPhotoLeft(false)
     if (several) {
-      return call('addSpots', { body: { ...body, firstLabel: body.label, lastLabel } })
+      const row = { ...body, firstLabel: body.label, lastLabel }
+      return once(JSON.stringify(row), 'addSpots', { body: row })
     }
     const stored = await (id
       ? call('editSpot', { id, body: spot ? changedOnly(body, dirtyFields) : body })
-      : call('addSpot', { body }))
+      : once(JSON.stringify(body), 'addSpot', { body }))
     setId(stored.id)
-    if (photo.picked) {
-      return PhotoService.upload(stored.id, await toFormPart(photo.picked))
-    }
-    return dirtyFields.photo && !photo.stored && call('removePhoto', { id: stored.id })
+    return storePhoto(stored.id, photo).catch((error) => {
+      setOnlyPhotoLeft(true)
+      throw error
+    })
   }
-  const save = useSave(form, store, t('common.saved'))
+  const save = useSave(form, store, { toast: t('common.saved'), renamed: { firstLabel: 'label' } })
   const remove = useAction((spotId: string) => call('removeSpot', { id: spotId }), {
     toast: t('spots.deleted'),
     onDone: save.leave,
@@ -99,7 +109,9 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
               look="second"
               icon="event-busy"
               label={t('blocks.keep')}
-              onPress={() => navigation.navigate('Blocks', { zoneId: spot.zoneId, spotId: spot.id })}
+              onPress={() =>
+                navigation.navigate('Blocks', { zoneId: spot.zoneId, spotId: spot.id, spotLabel: spot.label })
+              }
             />
           </Row>
         )}
@@ -133,10 +145,7 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
               />
             )}
           </Row>
-          <FieldNote
-            error={save.refusal?.fields?.firstLabel}
-            hint={t(several.value ? 'spotForm.rangeHint' : 'spotForm.labelHint')}
-          />
+          <FieldNote hint={t(several.value ? 'spotForm.rangeHint' : 'spotForm.labelHint')} />
           <SelectField label={t('spot.type')} options={typeOptions()} {...type} />
           <Text kind="label" ink="muted">
             {t('spot.size')}
@@ -164,6 +173,7 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
         )}
       </Column>
       <Footer>
+        {onlyPhotoLeft && <Notice tone="due" icon="no-photography" text={t('spotForm.photoUnsaved')} />}
         <Button label={id ? t('common.save') : createLabel} busy={save.busy} onPress={submitOrSay(form, save.run)} />
       </Footer>
     </Form>

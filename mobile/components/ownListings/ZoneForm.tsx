@@ -53,16 +53,19 @@ const ZoneForm = ({ zone }: { zone?: Zone }): ReactNode => {
       zone
         ? call('editZone', { id: zone.id, body: changedOnly(body, { ...dirty, lat: pin, lng: pin }) })
         : once(JSON.stringify(body), 'addZone', { body }),
-    t(zone ? 'common.saved' : 'zoneForm.created'),
+    { toast: t(zone ? 'common.saved' : 'zoneForm.created'), renamed: { lat: 'pin' } },
   )
 
   const opens = useField(control, 'openTime')
   const closes = useField(control, 'closeTime')
-  const [always, showAlways] = useState(isAlwaysOpen(zone ?? BLANK))
-  const setAlways = (on: boolean): void => {
-    showAlways(on)
-    opens.onChange(on ? '00:00' : '08:00')
-    closes.onChange(on ? '00:00' : '20:00')
+  // The hours that the switch stands in for, while it is on.
+  const [setAside, putAside] = useState(isAlwaysOpen(zone ?? BLANK) ? ['08:00', '20:00'] : null)
+  const always = setAside !== null
+  const toggleAlways = (): void => {
+    const [openTime, closeTime] = setAside ?? [BLANK.openTime, BLANK.closeTime]
+    putAside(always ? null : [opens.value, closes.value])
+    opens.onChange(openTime)
+    closes.onChange(closeTime)
   }
   const heights = [...new Set([...HEIGHTS, zone?.heightLimitCm ?? HEIGHTS[0]])].sort((a, b) => a - b)
 
@@ -77,10 +80,10 @@ const ZoneForm = ({ zone }: { zone?: Zone }): ReactNode => {
             autoCapitalize="words"
             autoComplete="off"
           />
-          <PlaceFields form={form} />
+          <PlaceFields form={form} movedFrom={pin ? zone : undefined} />
         </Card>
         <Card title={t('zoneForm.hours')}>
-          <SwitchRow icon="schedule" label={t('zone.alwaysOpen')} value={always} onChange={setAlways} />
+          <SwitchRow icon="schedule" label={t('zone.alwaysOpen')} value={always} onChange={toggleAlways} />
           {!always && (
             <>
               <Row top gap={8}>

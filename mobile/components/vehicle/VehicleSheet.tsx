@@ -5,6 +5,7 @@ import TextField from '@/components/form/TextField'
 import FormSheet from '@/components/overlay/FormSheet'
 import { useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useAction } from '@/hooks/useAction'
+import { useOnce } from '@/hooks/useOnce'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
 import { queryClient } from '@/services/queryClient'
@@ -22,8 +23,11 @@ const VehicleSheet = ({ vehicle, onSaved, onClose }: VehicleSheetProps): ReactNo
     make: vehicle?.make ?? '',
     colour: vehicle?.colour ?? '',
   })
+  const once = useOnce()
   const store = async (body: Body<'addVehicle'>): Promise<void> => {
-    const saved = await (vehicle ? call('editVehicle', { id: vehicle.id, body }) : call('addVehicle', { body }))
+    const saved = await (vehicle
+      ? call('editVehicle', { id: vehicle.id, body })
+      : once(JSON.stringify(body), 'addVehicle', { body }))
     // It has to be in the list before it can be the chosen one.
     await queryClient.refetchQueries({ queryKey: ['listVehicles'] })
     onSaved?.(saved)

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { FieldValues, UseFormReturn } from 'react-hook-form'
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
 import { type Action, useAction } from '@/hooks/useAction'
 import { useLeaveGuard } from './useLeaveGuard'
 
@@ -7,10 +7,10 @@ import { useLeaveGuard } from './useLeaveGuard'
 export const useSave = <Typed extends FieldValues, Parsed>(
   form: UseFormReturn<Typed, unknown, Parsed>,
   store: (values: Parsed) => Promise<unknown>,
-  toast: string,
+  options: { toast: string; renamed?: Record<string, Path<Typed>> },
 ): Action<Parsed> & { leave(): void } => {
   const navigation = useNavigation()
-  const save = useAction(store, { form, toast, onDone: (): void => leave() })
+  const save = useAction(store, { ...options, form, onDone: (): void => leave() })
   const saved = useLeaveGuard(form.formState.isDirty, save.busy)
   const leave = (): void => {
     saved()

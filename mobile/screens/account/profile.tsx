@@ -19,6 +19,7 @@ import { SIZES } from '@/config/theme.config'
 import { useAuth } from '@/context/AuthContext'
 import { usePalette } from '@/context/PaletteContext'
 import { useInbox } from '@/hooks/useInbox'
+import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { Navigation } from '@/types/navigation'
 
@@ -64,7 +65,7 @@ const ProfileScreen = (): ReactNode => {
             opens
             icon="notifications-none"
             label={t('inbox.title')}
-            detail={unread > 0 ? t('inbox.unread', { count: unread }) : undefined}
+            detail={unread > 0 ? format.unread(unread) : undefined}
             onPress={() => navigate('Notifications')}
           />
         </Card>

@@ -10,6 +10,7 @@ import Wordmark from '@/components/ui/Wordmark'
 import { useAuth } from '@/context/AuthContext'
 import { usePalette } from '@/context/PaletteContext'
 import { t } from '@/lang/i18n'
+import { clearScreens } from '@/navigation/navigationRef'
 import type { ScreenProps } from '@/types/navigation'
 
 const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>): ReactNode => {
@@ -22,7 +23,7 @@ const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>): ReactNode =
   const onDone = (session: Session): void => {
     enter(session)
     // The screens behind the prompt may be someone else's.
-    return user && user.id !== session.user.id ? navigation.reset({ routes: [{ name: 'Tabs' }] }) : navigation.goBack()
+    return user && user.id !== session.user.id ? clearScreens() : navigation.goBack()
   }
 
   return (

@@ -30,6 +30,9 @@ const EarningsScreen = (): ReactNode => {
   const [month, setMonth] = useState<string>()
   const [zoneId, setZoneId] = useState<string>()
   const source = useRead('readEarnings', { query: { month, zoneId } }, { keepPrevious: true })
+  // The present month is asked for without a name, and so has to be when the host comes back to it offline.
+  const present = useRead('readEarnings', { query: { zoneId } }, { enabled: false }).data?.month
+  const pick = (wanted: string): void => setMonth(wanted === present ? undefined : wanted)
   // Until another month or zone has loaded, the last one only keeps the layout.
   const blank = source.outdated ? '…' : undefined
   const download = useAction(async (shown: string) =>
@@ -39,11 +42,15 @@ const EarningsScreen = (): ReactNode => {
       marked(await call('exportEarnings', { query: { month: shown, zoneId } })),
     ),
   )
+  const stepperAt = (shown: string): ReactNode => (
+    <Stepper kind="month" text={format.month(shown, 'month')} onStep={(step) => pick(shiftMonth(shown, step))} />
+  )
 
   return (
     <Screen title={t('earnings.title')} updatedAt={source.updatedAt}>
       <Toolbar>
         <ZoneFilter value={zoneId} onChange={setZoneId} />
+        {month && !source.data && stepperAt(month)}
       </Toolbar>
       <Loaded source={source}>
         {(earnings) => (
@@ -51,11 +58,7 @@ const EarningsScreen = (): ReactNode => {
             <Column refreshes>
               <Card>
                 <Stack gap={0}>
-                  <Stepper
-                    kind="month"
-                    text={format.month(month ?? earnings.month, 'month')}
-                    onStep={(step) => setMonth(shiftMonth(month ?? earnings.month, step))}
-                  />
+                  {stepperAt(month ?? earnings.month)}
                   <Text kind="display" centred>
                     {blank ?? format.money(takenOf(earnings.total), earnings.currency)}
                   </Text>
@@ -63,7 +66,7 @@ const EarningsScreen = (): ReactNode => {
                     {t('earnings.taken')}
                   </Text>
                 </Stack>
-                <MonthBars earnings={earnings} blank={blank} onPick={setMonth} />
+                <MonthBars earnings={earnings} blank={blank} onPick={pick} />
                 <TakingsRows takings={earnings.total} blank={blank} currency={earnings.currency} />
               </Card>
               <Notice tone="confirmed" icon="account-balance" text={t('earnings.payouts')} />

@@ -8,6 +8,7 @@ import NeedsZone from '@/components/ownListings/NeedsZone'
 import { useHostBookings } from '@/hooks/booking/useHostBookings'
 import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useOwn } from '@/hooks/useRead'
+import { useTimeline } from '@/hooks/useTimeline'
 import { t } from '@/lang/i18n'
 
 const VIEWS = ['list', 'timeline'] as const
@@ -18,8 +19,9 @@ const HostBookingsScreen = (): ReactNode => {
   const shown = useAfterFrame(view) === view && view
   const list = useHostBookings(view === 'list', POLL_MS)
   const zones = useOwn('listOwnZones')
+  const timeline = useTimeline(zones.data, shown === 'timeline', POLL_MS)
   return (
-    <Screen title={t('hosting.title')}>
+    <Screen title={t('hosting.title')} updatedAt={(view === 'list' ? list.bookings : timeline?.rows)?.updatedAt}>
       <Toolbar>
         <Segments
           tabs
@@ -31,7 +33,7 @@ const HostBookingsScreen = (): ReactNode => {
       </Toolbar>
       {shown === 'list' && <HostBookingList {...list} />}
       {shown === 'timeline' && (
-        <NeedsZone zones={zones}>{(all) => <Timeline zones={all} pollMs={POLL_MS} />}</NeedsZone>
+        <NeedsZone zones={zones}>{(all) => timeline && <Timeline zones={all} {...timeline} />}</NeedsZone>
       )}
     </Screen>
   )
