@@ -5,9 +5,10 @@ import type { Database } from '../models/database'
 import { chordOf } from '../models/sphere'
 import type { Geocoder, Position } from './Geocoder'
 import { labelOf } from './labels'
-import { isStreetKind } from './matching/abbreviations'
-import { type Match, matchesOf, withHouse } from './matching/ranking'
+import { findHouses } from './matching/houses'
+import { byScore, type Match, matchesOf } from './matching/ranking'
 import { enoughNearby, exactQuery, looseQuery, readingsOf, type Term, termsOf } from './matching/readings'
+import { shortenings } from './matching/shortenings'
 import { withCorrections } from './matching/typos'
 
 const CLOSE_METRES = 150
@@ -26,12 +27,6 @@ const findMatches = async (db: Database, terms: Term[], near: Position | null, l
   })
   return entries.flatMap((entry) => matchesOf(entry, readings))
 }
-
-/** Without "Avenue" for what is a Street, then without more and more of an ending such as "Apt 4, IL, USA". */
-const shortenings = (terms: Term[]): Term[][] =>
-  [terms.filter((term) => !isStreetKind(term.typed)), ...terms.map((_term, at) => terms.slice(0, -1 - at))].filter(
-    (kept) => kept.length < terms.length && kept.some((term) => /\D/.test(term.typed)),
-  )
 
 /** Takes the words as typed, then with typos mended, then with some left out, until something matches. */
 const findLeniently = async (
@@ -56,22 +51,6 @@ const findLeniently = async (
   return matches
 }
 
-const findHouses = async (db: Database, matches: Match[]): Promise<Match[]> => {
-  if (!matches.some((match) => match.numberKey)) {
-    return matches
-  }
-  const houses = await Address.around(db, {
-    streetIds: matches.map((match) => match.entry.id),
-    numberKeys: matches.map((match) => match.numberKey),
-  })
-  return matches.map((match, place) =>
-    withHouse(
-      match,
-      houses.filter((house) => house.place === place),
-    ),
-  )
-}
-
 /** The same street as a better match, from rows that lacked its town or postcode. */
 const repeats = ({ entry, house }: Match, better: Match): boolean =>
   entry === better.entry ||
@@ -83,7 +62,7 @@ const repeats = ({ entry, house }: Match, better: Match): boolean =>
 
 const bestPlaces = (matches: Match[], limit: number): Place[] => {
   const byLabel = new Map<string, Match>()
-  for (const match of matches.toSorted((one, other) => other.score - one.score)) {
+  for (const match of matches.toSorted(byScore)) {
     if (byLabel.size === limit) {
       break
     }

@@ -41,6 +41,7 @@ const stored = async () => (await world.runtime.db.$client.query('select from ad
 test.each([
   ['OpenAddresses CSV', `${HEADER}\n${ROW}\n`, {}],
   ['a byte-order mark, a title, blank rows and CRLF', `\uFEFFOur addresses\r\n\r\n${HEADER}\r\n,,\r\n${ROW}`, {}],
+  ['a first column of GUIDs', `GlobalID,${HEADER}\n{8F2C61D0-1B7A-4E55-9C3D-0A6E7F124B98},${ROW}`, {}],
   ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t'), {}],
   ['line-delimited GeoJSON', `${feature()}\r\n\r\n`, {}],
   ['Windows-1252', Buffer.from(`${HEADER}\n${ROW}`.replace('œ', '\x9C'), 'latin1'), { encoding: 'windows-1252' }],

@@ -21,6 +21,8 @@ const ROWS = [
   [22, 'Mühlenstraße', 'Köln', '50667', 50.94, 6.95],
   ['22 A', 'Mühlenstraße', 'Köln', '50667', 50.9401, 6.9501],
   ['9b', 'Aachener Straße', 'Köln', '50674', 50.936, 6.93],
+  ['1234-1236', 'N WELLS ST', 'CHICAGO', '60610', 41.9046, -87.6347],
+  ['N123', 'BADGER RD', 'LODI', '', 43.31, -89.53],
   [1, 'Date Line Road', 'Waiyevo', '', -16.8, 179.9999],
 ].map(([number, street, city, postcode, lat, lng]) => ({ number, street, city, postcode, lat, lng }))
 
@@ -33,10 +35,20 @@ const NAMESAKES = Array.from({ length: 900 }, (_row, at) => ({
   lng: -99,
 }))
 
+/** Two houses to a postcode. */
+const CANAL = Array.from({ length: 200 }, (_row, at) => ({
+  number: at + 1,
+  street: 'Prinsengracht',
+  city: 'Amsterdam',
+  postcode: `${1100 + (at >> 1)} AB`,
+  lat: 52.38 - at / 10_000,
+  lng: 4.88,
+}))
+
 let world
 beforeAll(async () => {
   world = await startWorld({}, { jobs: false })
-  await loadAddresses(world.runtime.settings.DATABASE_URL, [...ROWS, ...NAMESAKES])
+  await loadAddresses(world.runtime.settings.DATABASE_URL, [...ROWS, ...NAMESAKES, ...CANAL])
 })
 afterAll(() => world.stop())
 
@@ -44,6 +56,16 @@ const find = async (query) => (await world.guest.call('findAddresses', { query }
 const labels = async (query) => (await find(query)).map((place) => place.label)
 
 describe('type-ahead', () => {
+  test('finds a house at the far end of a street of a hundred postcodes', async () => {
+    const [first] = await find({ q: 'Prinsengracht 199 Amsterdam', lat: 52.38, lng: 4.88 })
+    expect(first).toEqual({ label: 'Prinsengracht 199, 1199 AB Amsterdam', lat: CANAL[198].lat, lng: 4.88 })
+  })
+
+  test("a flat's number does not cost the town that follows it", async () => {
+    const [first] = await labels({ q: '20 Lake St, Apt 4, 60624', lat: 41.8858, lng: -87.6286 })
+    expect(first).toMatch(/60624$/)
+  })
+
   test('one letter finds the streets nearby, and a town wherever it is', async () => {
     expect((await labels({ q: '22 m', lat: 50.9, lng: 6.9 }))[0]).toBe('Mühlenstraße 22, 50667 Köln')
     expect(await labels({ q: '20 l' })).toContain('20 W Lake St, Chicago 60601')
@@ -61,7 +83,10 @@ describe('type-ahead', () => {
         '20 W Lake Blvd',
         ' 20  W. Lake St.,, Chicago 60601',
         '20 W Lake St, Apt 4, Chicago, IL, USA',
+        'Flat 2b, 20 W Lake St',
       ],
+      '1234-1236 N Wells St, Chicago 60610': ['1234-1236 N Wells St, Chicago 60610', '1234 n wells'],
+      'N123 Badger Rd, Lodi': ['N123 Badger Rd, Lodi'],
       '4000 W Lake St, Chicago 60624': ['4000 lake'],
       '100 W Lake St, Chicago 60601': ['100 w lake st chicago', '100 w lake'],
       '20 N Lakeview Avenue, Chicago 60614': ['20 north lakeview av', '20 n lakeview ave', '20 lakveie'],

@@ -7,7 +7,8 @@ import { geoJsonRows } from './geoJson'
 
 export type FileOptions = ColumnNames & { encoding: string }
 
-const JSON_LINE = /^[ \t[\x1E]*\{/m
+/** A CSV row can start with a {GUID}. */
+const JSON_LINE = /^[ \t[\x1E]*\{\s*"/m
 
 const causeOf = (error: NodeJS.ErrnoException, encoding: string): string =>
   ({

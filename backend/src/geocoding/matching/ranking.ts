@@ -15,6 +15,8 @@ export interface Match {
   house?: House
 }
 
+export const byScore = (one: Match, other: Match): number => other.score - one.score
+
 const FIT = { exact: 1, prefix: 0.8, corrected: 0.6 }
 
 const WEIGHT = {

@@ -18,7 +18,8 @@ export interface Reading {
 const MAX_TERMS = 14
 const MAX_NUMBERS = 3
 const SHOWN_BY_DEFAULT = 8
-const HOUSE_NUMBER = /^\d+([a-z]|bis|ter)?$/
+/** Wisconsin numbers houses like N123, which is too long for a postcode. */
+const HOUSE_NUMBER = /^(\d+([a-z]|bis|ter)?|[nsew]\d{3,})$/
 const NUMBER_SUFFIX = /^([a-z]|bis|ter|quater|\d{1,3})$/
 
 export const termsOf = (text: string): Term[] =>

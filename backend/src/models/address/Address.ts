@@ -12,6 +12,7 @@ export interface House {
 }
 
 const SAME_STREET_METRES = 1500
+const LONGEST_STREET_METRES = 60_000
 
 /**
  * For each street and number, the houses on either side of that number, its own included. `place` counts the pairs
@@ -40,6 +41,16 @@ export const around = statement<
         (select * from addresses where street_id = part.id and number_key < wanted.key order by number_key desc limit 1)
       ) house
     where wanted.key is not null`,
+)
+
+/** The house with that number, in any postcode of a street. `words` is a tsquery that leads the index to its rows. */
+export const along = lookup<{ streetId: string; words: string; numberKey: string }, House & Pick<Entry, 'postcode'>>(
+  (arg) => sql`
+    with parts as materialized (select id, name_key, city, postcode, point from streets where words @@ ${arg.words}::tsquery)
+    select postcode, house.number, house.number_key as "numberKey", house.lat, house.lng
+    from parts join (select name_key, city, point as known from streets where id = ${arg.streetId}) street using (name_key, city),
+      lateral (select * from addresses where street_id = parts.id and number_key = ${arg.numberKey} limit 1) house
+    where point <-> known < ${chordOf(LONGEST_STREET_METRES)} order by point <-> known limit 1`,
 )
 
 export const nearest = lookup<
