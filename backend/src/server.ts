@@ -12,7 +12,7 @@ import type { Mailer } from './mail/Mailer'
 import { migrateDatabase } from './migrate'
 import { createLimits } from './models/account/RateLimit'
 import { createSessionReader } from './models/account/Session'
-import { openDatabase } from './models/database'
+import { cutWhenSilent, openDatabase } from './models/database'
 import * as Deployment from './models/Deployment'
 import type { PaymentProvider } from './payment/PaymentProvider'
 import { withTimeouts } from './payment/withTimeouts'
@@ -48,6 +48,7 @@ export interface RunningServer {
 }
 
 const DRAIN_LIMIT_MS = 20_000
+const SILENCE_MARGIN_MS = 5000
 
 const drain = async (server: Server): Promise<void> => {
   server.prependListener('request', (_request, response) => response.setHeader('connection', 'close'))
@@ -65,6 +66,9 @@ export const startServer = async (options: ServerOptions): Promise<RunningServer
   const timeouts = { statement_timeout: settings.STATEMENT_TIMEOUT_MS, idle_in_transaction_session_timeout: 30_000 }
   const db = openDatabase(settings.DATABASE_URL, { max: settings.DATABASE_POOL_SIZE, ...timeouts })
   const copyDb = openDatabase(settings.DATABASE_URL, { max: 1, pipeline: false, ...timeouts })
+  for (const each of [db, copyDb]) {
+    cutWhenSilent(each, settings.STATEMENT_TIMEOUT_MS + SILENCE_MARGIN_MS)
+  }
   const runtime: Runtime = {
     settings,
     db,

@@ -6,6 +6,10 @@ const whole = (min: number, max: number, fallback: number): z.ZodDefault<z.ZodCo
 
 const required = z.string({ error: 'is required' })
 
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must list addresses like https://app.example.com' })
+  .transform((url) => new URL(url).origin)
+
 const settingsSchema = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
   BAYLET_SECRET: required.min(32, 'must have at least 32 characters; try `openssl rand -hex 32`'),
@@ -23,7 +27,8 @@ const settingsSchema = z.object({
   PROXY_HOPS: whole(0, 10, 0),
   CORS_ORIGINS: z
     .string()
-    .transform((list) => list.split(',').map((origin) => origin.trim()))
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(origin))
     .default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   DATABASE_POOL_SIZE: whole(1, 200, 10),

@@ -28,7 +28,7 @@ const taskOf =
   (runtime: Runtime, name: JobName): Task =>
   (payload, { job }) =>
     WORK[name](runtime, (payload as { id: never }).id).catch((error) => {
-      const details = { job: name, attempt: job.attempts, error: describeError(error) }
+      const details = { job: name, payload, attempt: job.attempts, error: describeError(error) }
       if (error instanceof MailRefused && (error.permanent || job.attempts >= TRIES_OF_DEFERRED_MAIL)) {
         runtime.logger.warn('Mail refused and dropped', details)
         return

@@ -41,6 +41,20 @@ export const openDatabase = (url: string, config: pg.PoolConfig = {}): Database 
     casing: 'snake_case',
   })
 
+/**
+ * Closes a connection that is in use and has been silent for so long, as after a failover; TCP would take minutes.
+ * The driver's own `query_timeout` costs a timer for each statement.
+ */
+export const cutWhenSilent = ({ $client: pool }: Database, milliseconds: number): void => {
+  const inUse = new WeakSet<pg.PoolClient>()
+  pool.on('acquire', (client) => inUse.add(client))
+  pool.on('release', (_error, client) => inUse.delete(client))
+  pool.on('connect', (client) => {
+    const socket = (client as unknown as pg.Client).connection.stream as Socket
+    socket.setTimeout(milliseconds).on('timeout', () => inUse.has(client) && socket.destroy())
+  })
+}
+
 /** PostgreSQL's own error, which Drizzle wraps. */
 export const databaseErrorOf = (error: unknown): pg.DatabaseError | undefined =>
   [error, Object(error).cause].find((each) => each instanceof pg.DatabaseError)

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { cutWhenSilent, isPassingTrouble, openDatabase } from '@baylet/backend/src/models/database'
 import { transaction } from '@baylet/backend/src/models/transaction'
 import { startWorld } from '../../support/world'
 
@@ -60,4 +62,17 @@ test('a commit that is sent with the last statements stores all of them or none'
   expect((await user.call('readMe')).displayName).toBe('Test user')
   await renameAnd('select 1')
   expect((await user.call('readMe')).displayName).toBe('Test renamed')
+})
+
+test('a connection that goes silent while in use is cut, and an idle one is kept', async () => {
+  const db = openDatabase(world.runtime.settings.DATABASE_URL, { max: 1 })
+  cutWhenSilent(db, 1000)
+  const backend = async () => (await db.$client.query('select pg_backend_pid() as pid')).rows[0].pid
+  const first = await backend()
+  await sleep(1300)
+  expect(await backend()).toBe(first)
+
+  expect(await db.$client.query('select pg_sleep(4)').catch(isPassingTrouble)).toBe(true)
+  expect(await backend()).not.toBe(first)
+  await db.$client.end()
 })

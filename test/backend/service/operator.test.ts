@@ -74,8 +74,11 @@ test('a refund cancels the booking and pays back once', async () => {
   const { id } = await driver.book(spot, Date.now() + DAY, { paymentMethod: 'wallet' })
   const payment = await world.wallet.pay(id, 400, 'paid')
   await driver.call('reportPayment', { id, body: payment })
+  const outage = jest.spyOn(world.runtime.wallet, 'refund').mockRejectedValue(new Error('Down'))
 
   expect((await operator('refund', id)).output).toBe('The booking is cancelled. A refund of $4.00 is queued.\n')
+  expect((await operator('refund', id)).output).toBe('The booking is cancelled. A refund of $4.00 is queued.\n')
+  outage.mockRestore()
   await runJobs(world)
   expect((await operator('refund', id)).output).toBe('The booking is cancelled. There is nothing more to refund.\n')
   expect(await driver.call('readBooking', { id })).toMatchObject({

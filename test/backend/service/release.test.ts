@@ -57,6 +57,7 @@ test('a fault in the set-up ends the process with a message and no stack', async
   for (const [values, message] of [
     [{ DATABASE_URL: database, BAYLET_SECRET: '' }, 'BAYLET_SECRET: is required'],
     [{ DATABASE_URL: line.url }, 'Cannot reach PostgreSQL'],
+    [{ DATABASE_URL: 'postgres://baylet:ab/cd@localhost/baylet' }, 'Percent-encode the password'],
   ]) {
     const { code, output } = await release.run('index', { ...release.settings, ...values })
     expect([code, output]).toEqual([1, expect.stringContaining(message)])

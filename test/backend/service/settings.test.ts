@@ -29,6 +29,7 @@ test.each([
   ['SMTP_URL', 'smtp://user:hunter2/@localhost:port'],
   ['MAIL_FROM', 'Baylet'],
   ['CURRENCY', 'EURO'],
+  ['CORS_ORIGINS', 'parking.example.org'],
   ['PORT', '80a'],
   ['PROXY_HOPS', 'true'],
 ])('a bad %s is named, and its value is not shown', (name, value) => {
@@ -40,7 +41,7 @@ test.each([
 describe('a server', () => {
   let world
   beforeAll(async () => {
-    world = await startWorld({ CURRENCY: 'eur', CORS_ORIGINS: 'https://app.example.com' }, { jobs: false })
+    world = await startWorld({ CURRENCY: 'eur', CORS_ORIGINS: 'https://App.example.com/, ' }, { jobs: false })
   })
   afterAll(() => world.stop())
 

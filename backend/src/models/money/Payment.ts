@@ -42,13 +42,18 @@ export const knownReferences = async (tx: Transaction, references: string[]): Pr
 }
 
 /** Queues a refund of every paid payment that is one of `ids`, or belongs to one of `bookingIds`. */
-export const queueRefunds = statement<{ ids: string[]; bookingIds: string[] }, { amount: number }>(
+export const queueRefunds = statement<{ ids: string[]; bookingIds: string[] }>(
   (arg) => sql`
     with due as (
       update payments set status = 'refund_due'
-      where status = 'paid' and (id = any(${arg.ids}) or booking_id = any(${arg.bookingIds})) returning id, amount
+      where status = 'paid' and (id = any(${arg.ids}) or booking_id = any(${arg.bookingIds})) returning id
     )
-    select amount, (select count(*) from ${Job.queued('refund', sql`due`)}) from due`,
+    select count(*) from ${Job.queued('refund', sql`due`)}`,
+)
+
+export const sumRefundsDue = statement<{ bookingId: string }, { amount: number }>(
+  (arg) => sql`
+    select coalesce(sum(amount), 0)::bigint as amount from payments where booking_id = ${arg.bookingId} and status = 'refund_due'`,
 )
 
 export const readRefundDue = async (db: Db, id: string): Promise<PaymentRow | undefined> =>

@@ -6,7 +6,10 @@ import { transaction } from '../../models/transaction'
 import { lockBooking } from '../booking/access'
 import { saveChanges, toBoth, transition } from '../booking/changes'
 
-/** The operator's refund. It also cancels a booking that has not been checked in. Undefined if there is no such booking. */
+/**
+ * The operator's refund. It also cancels a booking that has not been checked in. Gives what the provider has yet
+ * to pay back, or undefined if there is no such booking.
+ */
 export const refundBooking = (
   db: Database,
   id: string,
@@ -18,10 +21,11 @@ export const refundBooking = (
     if (!before) {
       return undefined
     }
-    const queued = await Payment.queueRefunds(tx, { ids: [], bookingIds: [id] })
+    await Payment.queueRefunds(tx, { ids: [], bookingIds: [id] })
     const changes = allows(before, 'host_cancel', now)
       ? [transition(before, 'host_cancel', now, { cancelCause: 'operator' }, toBoth('booking_cancelled'))]
       : []
     await saveChanges(tx, changes, now)
-    return { booking: changes[0]?.booking ?? before, amount: queued.reduce((sum, { amount }) => sum + amount, 0) }
+    const [{ amount }] = await Payment.sumRefundsDue(tx, { bookingId: id })
+    return { booking: changes[0]?.booking ?? before, amount }
   })
