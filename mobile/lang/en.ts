@@ -81,6 +81,7 @@ export const en = {
     you: 'Your position',
     cluster: '%{zones} zones. Zoom in',
     nearby: 'Nearby',
+    savedCount: { one: '%{count} zone seen earlier', other: '%{count} zones seen earlier' },
     nearbyCount: { one: '%{count} zone nearby', other: '%{count} zones nearby' },
     nearest: 'Nearest',
     cheapest: 'Cheapest',
@@ -287,7 +288,7 @@ export const en = {
     earlyBody: 'You still have %{time}. Checking out frees the spot for others, and the unused time is not refunded.',
     earlyBodyCash: 'You still have %{time}. Checking out frees the spot for others, and %{price} is still due.',
     directions: 'Directions',
-    calendar: 'Add to calendar',
+    calendar: 'Calendar file (.ics)',
     again: 'Book again',
     notesLater:
       'The host’s access notes appear here 30 minutes before the start. Open this page once before you lose signal.',

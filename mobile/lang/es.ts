@@ -83,6 +83,7 @@ export const es: typeof en = {
     you: 'Tu posición',
     cluster: '%{zones} zonas. Acercar',
     nearby: 'Cerca',
+    savedCount: { one: '%{count} zona vista antes', other: '%{count} zonas vistas antes' },
     nearbyCount: { one: '%{count} zona cerca', other: '%{count} zonas cerca' },
     nearest: 'Distancia',
     cheapest: 'Precio',
@@ -289,7 +290,7 @@ export const es: typeof en = {
     earlyBody: 'Aún te quedan %{time}. Al salir, la plaza queda libre y el tiempo sobrante no se reembolsa.',
     earlyBodyCash: 'Aún te quedan %{time}. Al salir, la plaza queda libre y sigues debiendo %{price}.',
     directions: 'Cómo llegar',
-    calendar: 'Añadir al calendario',
+    calendar: 'Archivo de calendario (.ics)',
     again: 'Reservar de nuevo',
     notesLater:
       'Las indicaciones de acceso aparecen aquí 30 minutos antes. Abre esta página antes de perder la cobertura.',

@@ -83,6 +83,7 @@ export const fr: typeof en = {
     you: 'Votre position',
     cluster: '%{zones} zones. Zoomer',
     nearby: 'À proximité',
+    savedCount: { one: '%{count} zone vue avant', other: '%{count} zones vues avant' },
     nearbyCount: { one: '%{count} zone proche', other: '%{count} zones proches' },
     nearest: 'Distance',
     cheapest: 'Prix',
@@ -290,7 +291,7 @@ export const fr: typeof en = {
     earlyBody: 'Il vous reste %{time}. Votre départ libère la place, et le temps restant n’est pas remboursé.',
     earlyBodyCash: 'Il vous reste %{time}. Votre départ libère la place, et vous devez toujours %{price}.',
     directions: 'Itinéraire',
-    calendar: 'Ajouter au calendrier',
+    calendar: 'Fichier d’agenda (.ics)',
     again: 'Réserver à nouveau',
     notesLater:
       'Les consignes d’accès s’affichent ici 30 minutes avant le début. Ouvrez cette page avant de perdre le réseau.',

@@ -23,6 +23,17 @@ const fromGoogle = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Goog
   lngDelta: longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
 })
 
+/** New keys go last: Android's map overwrites the marker that is in the place of one inserted among the others. */
+const useOrderOfArrival = (keys: string[]): string[] => {
+  const [last, setLast] = useState(keys)
+  const present = new Set(keys)
+  const order = [...new Set([...last.filter((key) => present.has(key)), ...keys])]
+  if (order.join() !== last.join()) {
+    setLast(order)
+  }
+  return order
+}
+
 const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPress }: MapViewProps): ReactElement => {
   const map = useRef<MapView>(null)
   const [loaded, setLoaded] = useState(false)
@@ -35,6 +46,9 @@ const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPres
       map.current?.animateToRegion(toGoogle(focus), MOVE_TIME)
     }
   }, [focus, ready])
+
+  const byKey = new Map(markers.map((marker) => [`${marker.key} ${marker.raised} ${dark}`, marker]))
+  const order = useOrderOfArrival([...byKey.keys()])
 
   const press = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void =>
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
@@ -63,8 +77,8 @@ const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPres
       // A landmark takes the press for itself.
       onPoiClick={press}
     >
-      {markers.map((marker) => (
-        <GoogleMarker key={`${marker.key} ${marker.raised} ${dark}`} marker={marker} />
+      {order.map((key) => (
+        <GoogleMarker key={key} marker={byKey.get(key)!} />
       ))}
     </MapView>
   )

@@ -5,6 +5,7 @@ import type { MapMarker } from '@/types/map'
 
 /** Milliseconds from a view's layout until it has surely been painted. */
 const PAINT_TIME = 500
+const CENTRE = { x: 0.5, y: 0.5 }
 const BOTTOM_CENTRE = { x: 0.5, y: 1 }
 
 /** The map copies a tracked view to a bitmap on every frame, so a marker is tracked only until it is painted. */
@@ -20,8 +21,8 @@ const GoogleMarker = ({ marker }: { marker: MapMarker }): ReactElement => {
   return (
     <Marker
       coordinate={{ latitude: marker.lat, longitude: marker.lng }}
-      anchor={BOTTOM_CENTRE}
-      zIndex={marker.raised ? 1 : 0}
+      anchor={marker.flat ? CENTRE : BOTTOM_CENTRE}
+      zIndex={marker.flat ? 0 : marker.raised ? 2 : 1}
       tracksViewChanges={painted !== layouts}
       accessibilityLabel={marker.label}
       stopPropagation

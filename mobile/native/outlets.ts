@@ -4,6 +4,9 @@ import * as Sharing from 'expo-sharing'
 import { Linking, Platform, Share } from 'react-native'
 import type { Outlets } from '@/types/adapters'
 
+/** In points. iOS takes its margins from here, and Android from the page's CSS. */
+const margins = { top: 40, right: 40, bottom: 40, left: 40 }
+
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared')
 
 /** Whatever means something in a path or a URL is taken out of the name. */
@@ -14,7 +17,7 @@ const cachedFile = (name: string): File => {
 
 export const outlets: Outlets = {
   print: (html) =>
-    Print.printAsync({ html }).catch((error: { code?: string }) => {
+    Print.printAsync({ html, margins }).catch((error: { code?: string }) => {
       // iOS rejects when its print sheet is closed.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') {
         throw error
@@ -22,7 +25,7 @@ export const outlets: Outlets = {
     }),
 
   sharePdf: async (fileName, html) => {
-    const { uri } = await Print.printToFileAsync({ html })
+    const { uri } = await Print.printToFileAsync({ html, margins })
     const file = cachedFile(fileName)
     await new File(uri).move(file, { overwrite: true })
     await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf' })

@@ -19,6 +19,8 @@ export interface MapMarker extends Position {
   label: string
   /** Drawn over the others. */
   raised?: boolean
+  /** It lies on the ground instead, centred on the position, and leaves taps to the pins. */
+  flat?: boolean
   onPress?(): void
 }
 

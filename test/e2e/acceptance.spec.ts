@@ -161,6 +161,7 @@ test('8. QR check-in', async ({ world, device, page, newDevice, camera }) => {
   await device.open({ user: driver })
   await tap(page, 'View booking', 'Check-in')
   await sees(page, 'This QR belongs to another spot')
+  await expect(page.getByRole('textbox')).not.toBeFocused()
   expect(await bookings()).toMatchObject([{ status: 'confirmed' }])
 
   await holdUpQr(hostPhone, camera, host, 'A1')

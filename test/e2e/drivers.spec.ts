@@ -328,7 +328,7 @@ test('the vehicle changes before check-in; the booking gives a receipt and a cal
 
   const receipt = await device.printed(() => tap(page, 'Receipt (PDF)'))
   expect(receipt).toMatch(/MÜAB123.*Bay &amp; &lt;Dock&gt;.*Paid.*2 hours × \$2\.00.*\$4\.00/s)
-  const calendar = await device.downloaded(() => tap(page, 'Add to calendar'))
+  const calendar = await device.downloaded(() => tap(page, 'Calendar file (.ics)'))
   expect(calendar.text).toMatch(/DTSTART:20310303T210000Z.*DTEND:20310303T230000Z/s)
 
   await tap(page, 'Book again')
@@ -474,4 +474,15 @@ test('the form opens with the vehicle that was booked last, not the one booked f
 
   await device.open(form)
   await expect(page.getByRole('radio', { name: 'SECOND2' })).toBeChecked()
+})
+
+test('a cheap zone that is closed comes after the open ones', async ({ world, device, page }) => {
+  const { host } = await smallTown(world)
+  const nights = await host.addZone({ name: 'Night lot', lat: LOOP.lat + 0.006, openTime: '20:00', closeTime: '06:00' })
+  const cheap = await host.addZone({ name: 'South lot', lat: LOOP.lat - 0.01 })
+  await Promise.all([host.addSpot(nights, { pricePerHour: 50 }), host.addSpot(cheap, { pricePerHour: 100 })])
+  await device.open()
+
+  await tap(page, 'Nearest')
+  await expect.poll(() => listedZones(page)).toEqual(['South lot', 'Lake Street Garage', 'Night lot'])
 })

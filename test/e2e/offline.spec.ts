@@ -138,3 +138,14 @@ test("a host's bookings and timeline say how old they are, and Earnings can step
   await tap(page, 'Next month')
   await sees(page, '$4.00')
 })
+
+test('offline somewhere else, the saved zones are not called nearby', async ({ world, device, page }) => {
+  await smallTown(world)
+  await device.open()
+  await expect.poll(() => saved(page)).toContain('Lake Street Garage')
+
+  await device.disconnect()
+  await page.context().setGeolocation({ latitude: LOOP.lat + 0.2, longitude: LOOP.lng })
+  await page.reload()
+  await sees(page, 'Offline', '1 zone seen earlier')
+})

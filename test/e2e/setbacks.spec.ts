@@ -182,3 +182,30 @@ test('a screen that fails to draw recovers without a restart', async ({ world, b
   await sees(page, 'AB123CD')
   await context.close()
 })
+
+test('a searched address outlasts a return to the app from elsewhere, until the map is taken back to the user', async ({
+  world,
+  device,
+  page,
+}) => {
+  await Promise.all([smallTown(world), addresses(world)])
+  const box = field(page, 'Search an address')
+  await device.open()
+  await sees(page, '1 zone nearby')
+  await box.fill('howard')
+  await expect(button(page, /Howard/)).toBeVisible()
+  await page.mouse.click(30, 480)
+  await expect(button(page, /Howard/)).toBeHidden()
+
+  await box.fill('20 w lake')
+  await tap(page, /^20 W Lake St/)
+  await page.context().setGeolocation({ latitude: LOOP.lat + 0.2, longitude: LOOP.lng })
+  await comeBack(page)
+  await expect(page.getByRole('img', { name: 'Your position' })).not.toBeInViewport()
+  await sees(page, '1 zone nearby')
+  await expect(box).toHaveValue(/^20 W Lake St/)
+
+  await tap(page, 'Go to my position')
+  await sees(page, 'No parking zones nearby')
+  await expect(box).toHaveValue('')
+})

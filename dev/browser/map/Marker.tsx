@@ -4,9 +4,9 @@ import type { MapMarker } from '@/types/map'
 import type { PinLayer } from './pinLayer'
 
 export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer; marker: MapMarker }): ReactElement {
-  const { lat, lng, view, label, raised, onPress } = marker
+  const { lat, lng, view, label, raised, flat, onPress } = marker
   const element = useRef<HTMLDivElement>(null)
-  const [seen, setSeen] = useState(raised)
+  const [seen, setSeen] = useState(raised ?? flat)
 
   useEffect(
     () => layer({ element: element.current!, point: latLng(lat, lng), raised, onSeen: () => setSeen(true) }),
@@ -31,7 +31,7 @@ export const Marker = memo(function Marker({ layer, marker }: { layer: PinLayer;
     </div>
   )
   return (
-    <div ref={element} hidden className="map-marker">
+    <div ref={element} hidden className={flat ? 'map-marker flat' : 'map-marker'}>
       {seen && content}
     </div>
   )

@@ -61,6 +61,9 @@
   height: 0;
   pointer-events: none;
 }
+.map-marker.flat {
+  align-items: center;
+}
 /* In step with the streets. */
 .leaflet-zoom-anim .map-marker {
   transition: inset 0.25s cubic-bezier(0, 0, 0.25, 1);

@@ -1,22 +1,17 @@
 import { type ReactNode, useState } from 'react'
-import { Keyboard } from 'react-native'
 import PickerField, { type PickerLook } from '@/components/form/PickerField'
 import type { Choice } from './choice'
 import ChoiceSheet from './ChoiceSheet'
 
 const SelectField = <Value,>({ options, value, onChange, ...look }: PickerLook & Choice<Value>): ReactNode => {
   const [open, setOpen] = useState(false)
-  const show = (): void => {
-    Keyboard.dismiss()
-    setOpen(true)
-  }
   return (
     <>
       <PickerField
         {...look}
         icon="arrow-drop-down"
         text={options.find((option) => option.value === value)?.label ?? ''}
-        onPress={show}
+        onPress={() => setOpen(true)}
       />
       {open && (
         <ChoiceSheet

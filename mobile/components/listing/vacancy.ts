@@ -22,6 +22,8 @@ export const vacancyOfSpot = (
   return status === 'free' ? { tone: 'free', label: t('spot.free') } : { tone: 'expired', label: takenLabel }
 }
 
+export const hasRoom = ({ closed, freeSpots }: NearbyZone): boolean => !closed && freeSpots > 0
+
 export const vacancyOfZone = (
   { totalSpots, freeSpots, closed }: NearbyZone,
   forStay: boolean,

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization'
 import { type ReactNode, startTransition, useCallback, useState } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native'
 import Button from '@/components/ui/Button'
 import Notice from '@/components/ui/Notice'
 import { FLOATING } from '@/config/theme.config'
@@ -35,14 +35,21 @@ const MapArea = ({ view, insets, onSelect }: MapAreaProps): ReactNode => {
   }
   const panned = shown.latDelta < MAX_SEARCHED_DEGREES && PositionService.isBeyond(PAN_METRES, centre ?? focus, shown)
 
+  const [typing, setTyping] = useState(false)
+  const onTyping = useCallback((on: boolean) => {
+    setTyping(on)
+    return on || Keyboard.dismiss()
+  }, [])
+
   const [selectedId, setSelectedId] = useState<string | null>(null)
   const select = useCallback(
     (id: string | null) => {
+      onTyping(false)
       // The pin grows without waiting for the list.
       setSelectedId(id)
       startTransition(() => onSelect(id))
     },
-    [onSelect],
+    [onSelect, onTyping],
   )
 
   return (
@@ -63,6 +70,8 @@ const MapArea = ({ view, insets, onSelect }: MapAreaProps): ReactNode => {
       <MapControls
         near={centre}
         timeZone={nearby.data?.[0]?.timeZone ?? getCalendars()[0].timeZone ?? 'UTC'}
+        typing={typing}
+        onTyping={onTyping}
         onPlace={(place) => searchAt(place, true)}
       >
         {typeof locating === 'string' && (

@@ -1,6 +1,6 @@
 import type { Place } from '@baylet/types'
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import SearchBox from '@/components/form/SearchBox'
 import Card from '@/components/ui/Card'
 import Stack from '@/components/ui/Stack'
@@ -9,6 +9,7 @@ import { COLUMN, FLOATING, SIZES } from '@/config/theme.config'
 import { useAddresses } from '@/hooks/map/useAddresses'
 import { t } from '@/lang/i18n'
 import { messageOf } from '@/services/apiClient'
+import * as PositionService from '@/services/PositionService'
 import type { Position } from '@/types/map'
 import SearchChips from './SearchChips'
 import Suggestions from './Suggestions'
@@ -18,19 +19,25 @@ interface MapControlsProps {
   timeZone: string
   /** Shown under the chips. */
   children: ReactNode
+  typing: boolean
+  onTyping(typing: boolean): void
   onPlace(place: Place): void
 }
 
+const SAME_PLACE_METRES = 20
+
 /** Where, when and what: the controls that float at the top of the map. */
-const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): ReactNode => {
-  const [{ text, typing }, setBox] = useState({ text: '', typing: false })
+const MapControls = ({ near, timeZone, children, typing, onTyping, onPlace }: MapControlsProps): ReactNode => {
+  const [text, setText] = useState('')
+  const [picked, setPicked] = useState<Place>()
+  const stillThere = picked && near && !PositionService.isBeyond(SAME_PLACE_METRES, picked, near)
   const { data: places, error, outdated } = useAddresses(typing ? text : '', near)
   const suggesting = typing && Boolean(places ?? error)
 
   const pick = (place?: Place): void => {
     if (place) {
-      Keyboard.dismiss()
-      setBox({ text: place.label, typing: false })
+      onTyping(false)
+      setPicked(place)
       onPlace(place)
     }
   }
@@ -45,14 +52,15 @@ const MapControls = ({ near, timeZone, children, onPlace }: MapControlsProps): R
   useEffect(() => void resubmit(), [outdated])
   const type = (typed: string): void => {
     submitted.current = false
-    setBox({ text: typed, typing: true })
+    setText(typed)
+    onTyping(true)
   }
 
   return (
     <Stack gap={8} style={[styles.controls, suggesting && styles.overSheet]}>
       <SearchBox
         label={t('map.search')}
-        value={text}
+        value={typing ? text : stillThere ? picked.label : ''}
         maxLength={200}
         style={FLOATING}
         onChange={type}

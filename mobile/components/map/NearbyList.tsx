@@ -3,6 +3,7 @@ import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bo
 import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import PassCard from '@/components/booking/PassCard'
+import { hasRoom } from '@/components/listing/vacancy'
 import Button from '@/components/ui/Button'
 import Row from '@/components/ui/Row'
 import Spinner from '@/components/ui/Spinner'
@@ -30,7 +31,7 @@ const Gap = memo(function Gap(): ReactNode {
   return <View style={styles.gap} />
 })
 
-const priceRank = (zone: NearbyZone): number => (zone.freeSpots > 0 ? Number(zone.lowestPrice) : Number.MAX_VALUE)
+const priceRank = (zone: NearbyZone): number => (hasRoom(zone) ? Number(zone.lowestPrice) : Number.MAX_VALUE)
 
 const NearbyList = ({
   nearby: { data, stay, outdated, doubt },
@@ -76,7 +77,9 @@ const NearbyList = ({
     <>
       <Row gap={0} style={styles.bar}>
         <Text kind="section" level={2} numberOfLines={1} grow>
-          {zones?.length ? t('map.nearbyCount', { count: zones.length }) : t('map.nearby')}
+          {zones?.length
+            ? t(outdated && !online ? 'map.savedCount' : 'map.nearbyCount', { count: zones.length })
+            : t('map.nearby')}
         </Text>
         {outdated && online && <Spinner />}
         {zones && zones.length > 1 && (

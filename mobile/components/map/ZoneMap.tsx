@@ -2,7 +2,7 @@ import type { NearbyZone } from '@baylet/types'
 import { memo, type ReactNode, useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import Supercluster from 'supercluster'
-import { vacancyOfZone } from '@/components/listing/vacancy'
+import { hasRoom, vacancyOfZone } from '@/components/listing/vacancy'
 import { useAdapters } from '@/context/AdaptersContext'
 import { useIsDark } from '@/context/PaletteContext'
 import type { Doubt } from '@/hooks/useDoubt'
@@ -31,7 +31,7 @@ export const zoomOf = ({ lngDelta }: Region, width: number): number =>
   Math.round(Math.log2((360 * width) / TILE / lngDelta))
 
 const priceOf = (zones: NearbyZone[]): string | undefined => {
-  const free = zones.filter((zone) => zone.freeSpots > 0)
+  const free = zones.filter(hasRoom)
   const prices = (free.length > 0 ? free : zones).flatMap((zone) => zone.lowestPrice ?? [])
   return prices.length > 0 ? format.moneyBriefly(Math.min(...prices), zones[0].currency) : undefined
 }
@@ -74,7 +74,7 @@ const ZoneMap = ({
               : [properties.zone]
           const text = priceOf(members)
           // They keep their colour for the moment of a check, or the whole map would blink.
-          const full = doubt === 'unknown' || members.every((zone) => zone.closed || zone.freeSpots === 0)
+          const full = doubt === 'unknown' || !members.some(hasRoom)
           const base = { lat, lng, key: [members[0].id, members.length, text, full].join() }
           if ('cluster' in properties) {
             const delta = (360 * tilesAcross) / 2 ** index.getClusterExpansionZoom(properties.cluster_id)
@@ -104,7 +104,7 @@ const ZoneMap = ({
       ...pins.map((pin) =>
         pin.zoneId === selectedId ? { ...pin, raised: true, view: <Pin selected text={pin.text} /> } : pin,
       ),
-      ...(position ? [{ ...position, key: 'position', raised: true, label: t('map.you'), view: <PositionDot /> }] : []),
+      ...(position ? [{ ...position, key: 'position', flat: true, label: t('map.you'), view: <PositionDot /> }] : []),
     ],
     [pins, selectedId, position],
   )

@@ -55,7 +55,13 @@ const Panel = ({
   const rising = !useReducedMotion() && bodyEnd !== null
   const arrived = useAfterFrame(open, false) || bodyEnd !== null
 
-  useEffect(() => (open ? () => Keyboard.dismiss() : undefined), [open])
+  // It makes room only for a keyboard that comes up after it.
+  useEffect(() => {
+    if (open) {
+      Keyboard.dismiss()
+      return () => Keyboard.dismiss()
+    }
+  }, [open])
   useBackButton(!covered, onClose)
 
   return (

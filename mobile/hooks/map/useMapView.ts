@@ -34,7 +34,7 @@ export const useMapView = (): MapView => {
   const [position, setPosition] = useState<Position | null>(null)
   const [locating, setLocating] = useState<MapView['locating']>(true)
   const nearby = useNearby(centre)
-  /** A position that arrives late must not pull the map away from a place that the user has chosen since. */
+  /** A new position must not pull the map away from a place that the user has chosen. */
   const following = useRef(true)
 
   // Once a new place's zones are in, the view widens if need be to take in the nearest.
@@ -47,8 +47,7 @@ export const useMapView = (): MapView => {
     }
   }
 
-  const searchAt = useCallback(({ lat, lng }: Position, move: boolean) => {
-    following.current = false
+  const centreOn = useCallback(({ lat, lng }: Position, move: boolean) => {
     setLocating(false)
     setCentre({ lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) })
     setFramed(!move)
@@ -57,16 +56,21 @@ export const useMapView = (): MapView => {
     }
   }, [])
 
+  const searchAt = (place: Position, move: boolean): void => {
+    following.current = false
+    centreOn(place, move)
+  }
+
   const locate = useCallback(
     () =>
       PositionService.locate(locator).then((found) => {
         setLocating(typeof found === 'string' && following.current && found)
         if (typeof found !== 'string') {
           setPosition(found)
-          return following.current && searchAt(found, true)
+          return following.current && centreOn(found, true)
         }
       }),
-    [locator, searchAt],
+    [locator, centreOn],
   )
   useEffect(() => void locate(), [locate])
 
@@ -76,12 +80,12 @@ export const useMapView = (): MapView => {
       const found = state === 'active' && locating !== true && (await PositionService.current(locator))
       if (found) {
         setPosition(found)
-        const moved = position ? PositionService.isBeyond(PAN_METRES, position, found) : following.current
-        return moved && searchAt(found, true)
+        const moved = !position || !centre || PositionService.isBeyond(PAN_METRES, centre, found)
+        return following.current && moved && centreOn(found, true)
       }
     })
     return () => subscription.remove()
-  }, [locator, locating, position, searchAt])
+  }, [locator, locating, position, centre, centreOn])
 
   const recentre = (): void => {
     following.current = true

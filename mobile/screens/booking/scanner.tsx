@@ -30,10 +30,11 @@ const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode
   const form = useSchemaForm(scanSchema, { code: '' })
   const lastRead = useRef<{ code: string; time: number } | null>(null)
 
-  const attend = useAction(
-    async (body: { code: string }) => remember('readBooking', await call(action, { id, body })),
-    { form },
-  )
+  const attend = async (body: { code: string }): Promise<void> =>
+    remember('readBooking', await call(action, { id, body }))
+  // A wrong sign must not focus the field, whose keyboard would cover the camera.
+  const scanned = useAction(attend)
+  const typed = useAction(attend, { form })
 
   // Told by the booking and not by the reply, which may have been lost.
   const done = Boolean(action === 'checkIn' ? booking?.checkedInAt : booking?.checkedOutAt)
@@ -46,13 +47,13 @@ const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode
 
   const onRead = (code: string): void => {
     const last = lastRead.current
-    if (online && !done && (last?.code !== code || Date.now() - last.time > SAME_CODE_MS)) {
+    if (online && !done && !typed.busy && (last?.code !== code || Date.now() - last.time > SAME_CODE_MS)) {
       lastRead.current = { code, time: Date.now() }
-      attend.run({ code })
+      scanned.run({ code })
     }
   }
 
-  const submit = form.handleSubmit(attend.run)
+  const submit = form.handleSubmit(typed.run)
   return (
     <Screen title={t(`booking.${action}`)}>
       <Column>
@@ -74,7 +75,7 @@ const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode
             onSubmitEditing={submit}
             {...UPPER_CASE_INPUT}
           />
-          <Button label={t(`booking.${action}`)} busy={attend.busy} onPress={submit} />
+          <Button label={t(`booking.${action}`)} busy={scanned.busy || typed.busy} onPress={submit} />
         </Footer>
       </Form>
     </Screen>

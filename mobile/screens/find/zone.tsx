@@ -42,7 +42,7 @@ const ZoneScreen = ({ navigation, route }: ScreenProps<'Zone'>): ReactNode => {
   )
 
   const filtered = filterCount({ ...search, zone: {} }) > 0
-  const closed = known && stay && isClosedFor(known, stay.unit, StayService.toRange(stay, now))
+  const closed = known && stay && isClosedFor(known, stay.unit, StayService.toRange(StayService.bookable(stay), now))
   const takenLabel = t(closed ? 'map.closed' : stay ? 'spot.taken' : 'spot.bookedNow')
 
   return (

@@ -74,3 +74,11 @@ test('a marker keeps its press from the map, and is redrawn only after a layout'
   expect(marker().props.tracksViewChanges).toBe(true)
   await waitFor(() => expect(marker().props.tracksViewChanges).toBe(false))
 })
+
+test('a marker that is new, or looks different, is added after all the others', () => {
+  const marker = (key, raised?) => ({ key, lat: 1, lng: 2, label: `Pin ${key}`, raised, view: <Text>{key}</Text> })
+  renderReady({ markers: [marker('b'), marker('c')] })
+  screen.rerender(map({ markers: [marker('a'), marker('b', true), marker('c')] }))
+
+  expect(screen.getAllByText(/^[abc]$/).map(({ props }) => props.children)).toEqual(['c', 'a', 'b'])
+})

@@ -15,7 +15,7 @@ const lastShared = async () => {
 test('closing the print sheet is no error, but a failed job is', async () => {
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' })
   await expect(outlets.print('<p>A1</p>')).resolves.toBeUndefined()
-  expect(printAsync).toHaveBeenCalledWith({ html: '<p>A1</p>' })
+  expect(printAsync).toHaveBeenCalledWith({ html: '<p>A1</p>', margins: expect.objectContaining({ top: 40 }) })
 
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' })
   await expect(outlets.print('<p>A1</p>')).rejects.toEqual({ code: 'ERR_PRINTING_JOB_FAILED' })

@@ -184,7 +184,9 @@ describe('a host', () => {
     await screen.findByLabelText(t('qr.of', spot))
     await press(t('signs.print'))
 
-    await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/A1.*<svg/s) }))
+    await waitFor(() =>
+      expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ html: expect.stringMatching(/A1.*<svg/s) })),
+    )
   })
 
   test('opens each of the other screens', async () => {
