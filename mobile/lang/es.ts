@@ -426,7 +426,7 @@ export const es: typeof en = {
     map: 'Mapa para situar la zona',
     pin: 'Marcador de la zona',
     pinHint: 'Toca el mapa para poner el marcador en la entrada.',
-    pinBack: 'Devolver el marcador',
+    pinBack: 'Restablecer el marcador',
     pinNeeded: 'Toca el mapa o elige una dirección sugerida',
     here: 'Estoy aquí',
     centre: 'Marcar el centro',

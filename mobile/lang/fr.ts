@@ -83,7 +83,7 @@ export const fr: typeof en = {
     you: 'Votre position',
     cluster: '%{zones} zones. Zoomer',
     nearby: 'À proximité',
-    savedCount: { one: '%{count} zone vue avant', other: '%{count} zones vues avant' },
+    savedCount: { one: '%{count} zone déjà vue', other: '%{count} zones déjà vues' },
     nearbyCount: { one: '%{count} zone proche', other: '%{count} zones proches' },
     nearest: 'Distance',
     cheapest: 'Prix',

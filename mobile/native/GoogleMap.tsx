@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import MapView, { type LatLng, PROVIDER_GOOGLE, type Region as GoogleRegion } from 'react-native-maps'
 import type { MapViewProps, Region } from '@/types/map'
-import GoogleMarker from './GoogleMarker'
+import GoogleMarkers from './GoogleMarkers'
 import { DARK_MAP, LIGHT_MAP } from './mapStyles'
 
 /** In milliseconds. */
@@ -23,17 +23,6 @@ const fromGoogle = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Goog
   lngDelta: longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
 })
 
-/** New keys go last: Android's map overwrites the marker that is in the place of one inserted among the others. */
-const useOrderOfArrival = (keys: string[]): string[] => {
-  const [last, setLast] = useState(keys)
-  const present = new Set(keys)
-  const order = [...new Set([...last.filter((key) => present.has(key)), ...keys])]
-  if (order.join() !== last.join()) {
-    setLast(order)
-  }
-  return order
-}
-
 const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPress }: MapViewProps): ReactElement => {
   const map = useRef<MapView>(null)
   const [loaded, setLoaded] = useState(false)
@@ -46,9 +35,6 @@ const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPres
       map.current?.animateToRegion(toGoogle(focus), MOVE_TIME)
     }
   }, [focus, ready])
-
-  const byKey = new Map(markers.map((marker) => [`${marker.key} ${marker.raised} ${dark}`, marker]))
-  const order = useOrderOfArrival([...byKey.keys()])
 
   const press = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void =>
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
@@ -77,9 +63,7 @@ const GoogleMap = ({ focus, markers, label, dark, insets, onRegionChange, onPres
       // A landmark takes the press for itself.
       onPoiClick={press}
     >
-      {order.map((key) => (
-        <GoogleMarker key={key} marker={byKey.get(key)!} />
-      ))}
+      <GoogleMarkers markers={markers} dark={dark} />
     </MapView>
   )
 }

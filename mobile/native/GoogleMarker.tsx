@@ -8,6 +8,8 @@ const PAINT_TIME = 500
 const CENTRE = { x: 0.5, y: 0.5 }
 const BOTTOM_CENTRE = { x: 0.5, y: 1 }
 
+export const levelOf = ({ flat, raised }: MapMarker): number => (flat ? 0 : raised ? 2 : 1)
+
 /** The map copies a tracked view to a bitmap on every frame, so a marker is tracked only until it is painted. */
 const GoogleMarker = ({ marker }: { marker: MapMarker }): ReactElement => {
   const [layouts, setLayouts] = useState(0)
@@ -22,7 +24,7 @@ const GoogleMarker = ({ marker }: { marker: MapMarker }): ReactElement => {
     <Marker
       coordinate={{ latitude: marker.lat, longitude: marker.lng }}
       anchor={marker.flat ? CENTRE : BOTTOM_CENTRE}
-      zIndex={marker.flat ? 0 : marker.raised ? 2 : 1}
+      zIndex={levelOf(marker)}
       tracksViewChanges={painted !== layouts}
       accessibilityLabel={marker.label}
       stopPropagation

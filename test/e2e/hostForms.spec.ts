@@ -1,6 +1,21 @@
+import { loadAddresses } from '@baylet/backend/src/geocoding/loadAddresses'
 import sharp from 'sharp'
 import { expect, test } from './support/fixtures'
-import { at, button, choose, field, fill, hold, pick, refuse, sees, smallTown, tap, text } from './support/steps'
+import {
+  at,
+  button,
+  choose,
+  field,
+  fill,
+  hold,
+  loseOneReply,
+  pick,
+  refuse,
+  sees,
+  smallTown,
+  tap,
+  text,
+} from './support/steps'
 
 test('a changed form goes with its user, and the next one never sees its gate code', async ({
   world,
@@ -28,18 +43,23 @@ test('a pin that may not move can be put back, and hours come back from behind t
 }) => {
   const { host, driver, zone, spot } = await smallTown(world, { openTime: '06:00', closeTime: '23:00' })
   await driver.book(spot, at('12:00'))
+  await loadAddresses(world.runtime.settings.DATABASE_URL, [
+    { number: '7', street: 'W Howard St', city: 'Chicago', lat: 42.019, lng: -87.67 },
+  ])
   await device.open({ path: `/zone-form/${zone.id}`, user: host })
   await fill(page, { Name: 'Lakeside Garage' })
   await page.getByRole('switch', { name: 'Open 24 hours' }).click({ clickCount: 2 })
-  await page.getByLabel('Map for the zone’s pin').click({ position: { x: 60, y: 60 } })
+  await fill(page, { Address: '7 howard' })
+  await tap(page, /^7 W Howard St/)
 
   await tap(page, 'Save')
   await sees(page.getByRole('main'), /^It cannot be moved/)
   await tap(page, /^It cannot be moved/, 'Put the pin back', 'Save', 'Saved')
 
-  const { lat, lng } = zone
+  const { lat, lng, address } = zone
   expect(await host.call('readZone', zone)).toMatchObject({
     name: 'Lakeside Garage',
+    address,
     lat,
     lng,
     openTime: '06:00',
@@ -77,7 +97,7 @@ test('a spot whose photo fails says that it is saved, and a taken label is forgi
   expect((await host.call('listOwnSpots')).items).toMatchObject([{}, { label: 'B7', photoUrl: expect.any(String) }])
 })
 
-test('only the clashes that the host has seen can be skipped', async ({ world, device, page }) => {
+test('only the clashes that the host has seen can be skipped, and only once', async ({ world, device, page }) => {
   const { host, driver, zone, spot } = await smallTown(world)
   await driver.book(spot, at('19:00', 3))
   const toggle = (name) => page.getByRole('checkbox', { name }).click()
@@ -90,7 +110,14 @@ test('only the clashes that the host has seen can be skipped', async ({ world, d
   await toggle('Friday')
   await expect(button(page, 'Block all but these dates')).toBeHidden()
 
-  await tap(page, 'Block', 'Block all but these dates')
+  await tap(page, 'Block')
+  await sees(page, 'These bookings are in the way')
+  await loseOneReply(page, `${world.url}/zones/*/blocks`)
+  await tap(page, 'Block all but these dates')
+  await expect(button(page, 'Block all but these dates')).toBeHidden()
+  await expect(button(page, 'Block')).toHaveAttribute('aria-busy', 'false')
+  await tap(page, 'Block')
+  await expect(button(page, 'Block')).toBeHidden()
   await expect
     .poll(async () => (await host.call('listBlocks', zone)).items)
     .toMatchObject([{ weekdays: [4, 5], skippedDates: ['2031-03-06'] }])

@@ -196,6 +196,7 @@ test('a searched address outlasts a return to the app from elsewhere, until the 
   await expect(button(page, /Howard/)).toBeVisible()
   await page.mouse.click(30, 480)
   await expect(button(page, /Howard/)).toBeHidden()
+  await expect(box).toHaveValue('howard')
 
   await box.fill('20 w lake')
   await tap(page, /^20 W Lake St/)

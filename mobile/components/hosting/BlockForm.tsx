@@ -65,6 +65,9 @@ const BlockForm = ({ zone: { id, name, timeZone }, spotId, children }: BlockForm
   // Other times have other clashes, which must not be skipped unseen.
   const clashes = sent === typed ? save.refusal?.clashes : undefined
 
+  // After a lost reply it goes again as it went, perhaps skipping clashes.
+  const submit = form.handleSubmit((body) => save.run((sent === typed && save.undecided && save.input) || body))
+
   const moveStart = (startAt: string): void => {
     end.onChange(toIso(Date.parse(end.value) + Date.parse(startAt) - Date.parse(start.value)))
     start.onChange(startAt)
@@ -127,7 +130,7 @@ const BlockForm = ({ zone: { id, name, timeZone }, spotId, children }: BlockForm
             onPress={form.handleSubmit((body) => save.run({ ...body, skipClashes: true }))}
           />
         )}
-        <Button label={t('blocks.submit')} busy={save.busy} onPress={form.handleSubmit(save.run)} />
+        <Button label={t('blocks.submit')} busy={save.busy} onPress={submit} />
       </Footer>
     </Form>
   )

@@ -53,7 +53,7 @@ const ScannerScreen = ({ navigation, route }: ScreenProps<'Scanner'>): ReactNode
     }
   }
 
-  const submit = form.handleSubmit(typed.run)
+  const submit = form.handleSubmit((body) => scanned.busy || typed.run(body))
   return (
     <Screen title={t(`booking.${action}`)}>
       <Column>

@@ -85,7 +85,11 @@ describe('type-ahead', () => {
         '20 W Lake St, Apt 4, Chicago, IL, USA',
         'Flat 2b, 20 W Lake St',
       ],
-      '1234-1236 N Wells St, Chicago 60610': ['1234-1236 N Wells St, Chicago 60610', '1234 n wells'],
+      '1234-1236 N Wells St, Chicago 60610': [
+        '1234-1236 N Wells St, Chicago 60610',
+        '1234-1236 N Wells St, Chicago, IL 60610',
+        '1234 n wells',
+      ],
       'N123 Badger Rd, Lodi': ['N123 Badger Rd, Lodi'],
       '4000 W Lake St, Chicago 60624': ['4000 lake'],
       '100 W Lake St, Chicago 60601': ['100 w lake st chicago', '100 w lake'],

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { Text } from 'react-native'
-import MapView from 'react-native-maps'
+import MapView, { Marker } from 'react-native-maps'
 import { PALETTES } from '@/config/theme.config'
 import GoogleMap from '@/native/GoogleMap'
 import { layOutMap, loadMap, nativeMap } from '../support/googleMap'
@@ -75,10 +75,19 @@ test('a marker keeps its press from the map, and is redrawn only after a layout'
   await waitFor(() => expect(marker().props.tracksViewChanges).toBe(false))
 })
 
-test('a marker that is new, or looks different, is added after all the others', () => {
-  const marker = (key, raised?) => ({ key, lat: 1, lng: 2, label: `Pin ${key}`, raised, view: <Text>{key}</Text> })
-  renderReady({ markers: [marker('b'), marker('c')] })
-  screen.rerender(map({ markers: [marker('a'), marker('b', true), marker('c')] }))
+test('markers are only ever appended, in the order of their levels', () => {
+  const pin = (key, look?) => ({ key, lat: 1, lng: 2, label: `Pin ${key}`, view: <Text>{key}</Text>, ...look })
+  const stacked = () => screen.UNSAFE_getAllByType(Marker).toSorted((a, b) => a.props.zIndex - b.props.zIndex)
+  const [raised, dot] = [pin('c', { raised: true }), pin('dot', { flat: true })]
+  renderReady({ markers: [pin('c'), pin('d')] })
 
-  expect(screen.getAllByText(/^[abc]$/).map(({ props }) => props.children)).toEqual(['c', 'a', 'b'])
+  for (const [markers, survivors] of [
+    [[pin('b'), raised, pin('d')], 1],
+    [[pin('a'), pin('b'), raised, pin('d')], 2],
+    [[pin('a'), pin('b'), raised, pin('d'), dot], 0],
+  ]) {
+    const before = new Set(stacked())
+    screen.rerender(map({ markers }))
+    expect(stacked().map((marker) => before.has(marker))).toEqual(markers.map((_marker, at) => at < survivors))
+  }
 })

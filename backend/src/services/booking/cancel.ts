@@ -72,9 +72,10 @@ export const clearForRemoval = async (
   if (firm.length > 0) {
     throw new Refusal(refusal, { values: { bookings: firm.length } })
   }
+  const notices = refusal === 'vehicle_has_bookings' ? byDriver([TELL_DRIVER]) : [TELL_DRIVER]
   await saveChanges(
     tx,
-    live.map((hold) => transition(hold, 'release', now, { cancelCause: 'removed' }, [TELL_DRIVER])),
+    live.map((hold) => transition(hold, 'release', now, { cancelCause: 'removed' }, notices)),
     now,
   )
 }
