@@ -1,7 +1,7 @@
-import type { KnownBooking } from '@/hooks/booking/useBooking'
+import { chargesOf } from '@/lang/charges'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { chargesOf } from './charges'
+import type { KnownBooking } from '@/types/booking'
 import { page, tag } from './page'
 
 const STYLE = `

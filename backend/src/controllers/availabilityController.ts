@@ -6,7 +6,7 @@ import * as Search from '../models/listing/Search'
 import * as Spot from '../models/listing/Spot'
 import * as Zone from '../models/listing/Zone'
 import { found, invalidField } from '../refusal'
-import { likeSpot, searchedStay, wishOf } from '../services/listing/wanted'
+import { likeSpot, searchedStay, wishOf } from '../services/search/wanted'
 
 export const readSpot: Handler<'readSpot'> = async (call) => {
   const [viewer, row] = await Promise.all([

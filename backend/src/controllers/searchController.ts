@@ -9,7 +9,7 @@ import * as ZoneCard from '../models/listing/ZoneCard'
 import { encodePage, LOWEST_ID, onlyPage, readCursor, toPage } from '../models/paging'
 import { chordOf, metresOf } from '../models/sphere'
 import { found } from '../refusal'
-import { emptyOnArrival, wishOf } from '../services/listing/wanted'
+import { emptyOnArrival, wishOf } from '../services/search/wanted'
 
 const nearbyCursor = z.tuple([z.number(), fields.id])
 

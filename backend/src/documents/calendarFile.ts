@@ -2,7 +2,7 @@ import { bookingLink } from '@baylet/rules'
 import type { BookingDetail, BookingStatus, Language } from '@baylet/types'
 import { ICalCalendar, ICalEventStatus } from 'ical-generator'
 import { translate } from '../lang/i18n'
-import { placeName } from './notificationText'
+import { placeName } from './placeName'
 
 const UNCONFIRMED: Partial<Record<BookingStatus, ICalEventStatus>> = {
   pending_payment: ICalEventStatus.TENTATIVE,

@@ -10,17 +10,10 @@ import {
   offsetAt,
   rangeOf,
 } from '@baylet/rules'
-import type { Booking, Language, Notification } from '@baylet/types'
+import type { Language, Notification } from '@baylet/types'
 import { type TextKey, translate, type Voice } from '../lang/i18n'
 import type { NotificationFacts } from '../models/inbox/Notification'
-
-export const placeName = (
-  { zoneName, spotLabel }: Pick<Booking, 'zoneName' | 'spotLabel'>,
-  language: Language,
-): string =>
-  zoneName && spotLabel
-    ? translate(language, 'common.place', { zoneName, spotLabel })
-    : translate(language, 'common.removedPlace')
+import { placeName } from './placeName'
 
 const zoneNote = memoize((language: Language, timeZone: string) =>
   translate(language, 'common.zoneTime', { city: cityOf(timeZone) }),

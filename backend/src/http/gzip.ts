@@ -1,14 +1,13 @@
 import { constants, createGzip, type Gzip, type ZlibReset } from 'node:zlib'
 import { Semaphore } from 'async-mutex'
 
-export const FASTEST = { level: 1 }
-
 type Compressor = (text: string) => Promise<Buffer>
 
 /** Each write gives a whole gzip file. Making a stream for each would cost the main thread more than the write does. */
 const createCompressor = (): Compressor => {
   const pieces: Buffer[] = []
-  const stream = createGzip({ ...FASTEST, flush: constants.Z_FINISH, chunkSize: 65_536 }) as Gzip & ZlibReset
+  const stream = createGzip({ level: constants.Z_BEST_SPEED, flush: constants.Z_FINISH, chunkSize: 65_536 }) as Gzip &
+    ZlibReset
   stream.on('data', (piece) => pieces.push(piece))
   return (text) =>
     new Promise((resolve, reject) =>

@@ -6,7 +6,7 @@ import * as PaymentWatch from '../models/money/PaymentWatch'
 import { transaction } from '../models/transaction'
 import type { Runtime } from '../runtime'
 import { settle } from '../services/booking/settle'
-import { checkProvider } from '../services/money/reconcile'
+import { checkProvider } from '../services/money/checkProvider'
 
 /** Small, so that a batch is done with before the garbage collector moves its rows to the old heap. */
 const BATCH = 100

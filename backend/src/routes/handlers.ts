@@ -5,13 +5,13 @@ import * as authController from '../controllers/authController'
 import * as availabilityController from '../controllers/availabilityController'
 import * as bookingController from '../controllers/bookingController'
 import * as deletionPageController from '../controllers/deletionPageController'
+import * as healthController from '../controllers/healthController'
 import * as hostingController from '../controllers/hostingController'
 import * as inboxController from '../controllers/inboxController'
 import * as searchController from '../controllers/searchController'
 import * as spotController from '../controllers/spotController'
 import * as vehicleController from '../controllers/vehicleController'
 import * as zoneController from '../controllers/zoneController'
-import * as Deployment from '../models/Deployment'
 import { editMe } from '../services/account/profile'
 import { addVehicle, editVehicle, removeVehicle } from '../services/account/vehicles'
 import { checkIn, checkOut } from '../services/booking/attend'
@@ -28,7 +28,7 @@ import { addSpot, addSpots, editSpot, editSpots, removeSpot } from '../services/
 import { addZone, editZone, removeZone } from '../services/listing/zones'
 import { markCash } from '../services/money/cash'
 import { readEarnings } from '../services/money/earnings'
-import { reportPayment } from '../services/money/reconcile'
+import { reportPayment } from '../services/money/reportPayment'
 
 /** By route name. A route that one service answers whole has no controller. */
 export const handlers: { [Name in RouteName]: Handler<Name> } = {
@@ -37,6 +37,7 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   ...availabilityController,
   ...bookingController,
   ...deletionPageController,
+  ...healthController,
   ...hostingController,
   ...inboxController,
   ...searchController,
@@ -77,8 +78,4 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   reportSpotTaken,
   reserve,
   reserveSeries,
-  health: async ({ db, settings }) => {
-    await Deployment.ping(db)
-    return { status: 'ok', currency: settings.CURRENCY }
-  },
 }

@@ -4,8 +4,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
-import { createGzip } from 'node:zlib'
-import { FASTEST } from '../http/gzip'
+import { constants, createGzip } from 'node:zlib'
 import type { Database, Transaction } from '../models/database'
 import { transaction } from '../models/transaction'
 
@@ -18,7 +17,9 @@ export const exportFile = async (
   const file = await open(name, 'wx+', 0o600)
   try {
     await unlink(name)
-    await transaction(db, (tx) => pipeline(piecesOf(tx), createGzip(FASTEST), (packed) => writeFile(file, packed)))
+    await transaction(db, (tx) =>
+      pipeline(piecesOf(tx), createGzip({ level: constants.Z_BEST_SPEED }), (packed) => writeFile(file, packed)),
+    )
     return file.createReadStream({ start: 0 })
   } catch (error) {
     await file.close()

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import Notice from '@/components/ui/Notice'
-import type { KnownBooking } from '@/hooks/booking/useBooking'
 import { t } from '@/lang/i18n'
+import type { KnownBooking } from '@/types/booking'
 
 interface CancelNoticeProps {
   booking: KnownBooking

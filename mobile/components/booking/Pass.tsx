@@ -8,9 +8,9 @@ import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
 import { SIZES } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
-import type { KnownBooking } from '@/hooks/booking/useBooking'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
+import type { KnownBooking } from '@/types/booking'
 import { countdownOf, placeOf, spotOf, statusOf } from './wording'
 
 const TIMES = ['startAt', 'endAt', 'checkedInAt', 'checkedOutAt'] as const

@@ -4,10 +4,10 @@ import Card from '@/components/ui/Card'
 import Pill from '@/components/ui/Pill'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
-import { chargesOf } from '@/documents/charges'
-import type { KnownBooking } from '@/hooks/booking/useBooking'
+import { chargesOf } from '@/lang/charges'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
+import type { KnownBooking } from '@/types/booking'
 import { paymentOf } from './wording'
 
 const rows = (lines: [string, string][]): ReactNode =>

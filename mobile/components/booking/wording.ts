@@ -1,9 +1,9 @@
 import { deadlineOf, isOverdue, rangeOf } from '@baylet/rules'
 import type { Booking, BookingStatus } from '@baylet/types'
 import type { Tone } from '@/config/theme.config'
-import type { KnownBooking } from '@/hooks/booking/useBooking'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
+import type { KnownBooking } from '@/types/booking'
 
 interface Worded {
   tone: Tone

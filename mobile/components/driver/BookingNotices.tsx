@@ -4,10 +4,11 @@ import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Notice from '@/components/ui/Notice'
 import Text from '@/components/ui/Text'
-import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
+import { useBookingAction } from '@/hooks/booking/useBooking'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
+import type { KnownBooking } from '@/types/booking'
 
 interface BookingNoticesProps {
   booking: KnownBooking

@@ -6,10 +6,10 @@ import MenuRow from '@/components/ui/MenuRow'
 import ChangeVehicleSheet from '@/components/vehicle/ChangeVehicleSheet'
 import { useAdapters } from '@/context/AdaptersContext'
 import { receiptHtml } from '@/documents/receipt'
-import type { KnownBooking } from '@/hooks/booking/useBooking'
 import { useAction } from '@/hooks/useAction'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
+import type { KnownBooking } from '@/types/booking'
 import { CancelRestRow, CancelRow } from './CancelRows'
 
 interface DriverMenuProps {

@@ -12,11 +12,12 @@ import FormSheet from '@/components/overlay/FormSheet'
 import Card from '@/components/ui/Card'
 import MenuRow from '@/components/ui/MenuRow'
 import Text from '@/components/ui/Text'
-import { type KnownBooking, useBookingAction } from '@/hooks/booking/useBooking'
+import { useBookingAction } from '@/hooks/booking/useBooking'
 import { useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
+import type { KnownBooking } from '@/types/booking'
 
 const HostBooking = ({ booking }: { booking: KnownBooking }): ReactNode => {
   const now = useNow()

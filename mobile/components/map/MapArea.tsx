@@ -7,7 +7,7 @@ import { FLOATING } from '@/config/theme.config'
 import { useAdapters } from '@/context/AdaptersContext'
 import { type MapView, PAN_METRES } from '@/hooks/map/useMapView'
 import { t } from '@/lang/i18n'
-import * as PositionService from '@/services/PositionService'
+import * as RegionService from '@/services/RegionService'
 import type { MapViewProps } from '@/types/map'
 import MapControls from './MapControls'
 import ZoneMap, { zoomOf } from './ZoneMap'
@@ -33,7 +33,7 @@ const MapArea = ({ view, insets, onSelect }: MapAreaProps): ReactNode => {
     setFollowed(focus)
     setShown(focus)
   }
-  const panned = shown.latDelta < MAX_SEARCHED_DEGREES && PositionService.isBeyond(PAN_METRES, centre ?? focus, shown)
+  const panned = shown.latDelta < MAX_SEARCHED_DEGREES && RegionService.isBeyond(PAN_METRES, centre ?? focus, shown)
 
   const [typing, setTyping] = useState(false)
   const onTyping = useCallback((on: boolean) => {

@@ -9,7 +9,7 @@ import { COLUMN, FLOATING, SIZES } from '@/config/theme.config'
 import { useAddresses } from '@/hooks/map/useAddresses'
 import { t } from '@/lang/i18n'
 import { messageOf } from '@/services/apiClient'
-import * as PositionService from '@/services/PositionService'
+import * as RegionService from '@/services/RegionService'
 import type { Position } from '@/types/map'
 import SearchChips from './SearchChips'
 import Suggestions from './Suggestions'
@@ -30,13 +30,14 @@ const SAME_PLACE_METRES = 20
 const MapControls = ({ near, timeZone, children, typing, onTyping, onPlace }: MapControlsProps): ReactNode => {
   const [text, setText] = useState('')
   const [picked, setPicked] = useState<Place>()
-  const stillThere = picked && near && !PositionService.isBeyond(SAME_PLACE_METRES, picked, near)
+  const stillThere = picked && near && !RegionService.isBeyond(SAME_PLACE_METRES, picked, near)
   const { data: places, error, outdated } = useAddresses(typing ? text : '', near)
   const suggesting = typing && Boolean(places ?? error)
 
   const pick = (place?: Place): void => {
     if (place) {
       onTyping(false)
+      setText('')
       setPicked(place)
       onPlace(place)
     }
@@ -53,6 +54,7 @@ const MapControls = ({ near, timeZone, children, typing, onTyping, onPlace }: Ma
   const type = (typed: string): void => {
     submitted.current = false
     setText(typed)
+    setPicked(undefined)
     onTyping(true)
   }
 
@@ -60,7 +62,7 @@ const MapControls = ({ near, timeZone, children, typing, onTyping, onPlace }: Ma
     <Stack gap={8} style={[styles.controls, suggesting && styles.overSheet]}>
       <SearchBox
         label={t('map.search')}
-        value={typing ? text : stillThere ? picked.label : ''}
+        value={stillThere ? picked.label : text}
         maxLength={200}
         style={FLOATING}
         onChange={type}

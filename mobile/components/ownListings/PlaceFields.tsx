@@ -1,4 +1,4 @@
-import type { Place } from '@baylet/types'
+import type { Place, Zone } from '@baylet/types'
 import { type ReactNode, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { Keyboard, StyleSheet, View } from 'react-native'
@@ -20,6 +20,7 @@ import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { call, Explained } from '@/services/apiClient'
 import * as PositionService from '@/services/PositionService'
+import * as RegionService from '@/services/RegionService'
 import type { Position } from '@/types/map'
 import type { ZoneFormState } from './zoneFormSchema'
 
@@ -27,8 +28,8 @@ const CLOSE_UP_METRES = 500
 
 interface PlaceFieldsProps {
   form: ZoneFormState
-  /** Where the zone is, if its pin has been put elsewhere. */
-  movedFrom?: Position
+  /** The zone as it is stored, if its pin has been put elsewhere. */
+  movedFrom?: Zone
 }
 
 /** The address and the pin. Choosing either fills in the other, but an address that the host typed is left alone. */
@@ -40,13 +41,13 @@ const PlaceFields = ({ form: { control, setValue, getValues }, movedFrom }: Plac
   const [origin, setOrigin] = useState<'given' | 'typing' | 'typed'>(address ? 'typed' : 'given')
   const near = pin.value ?? lastCentre()
   const [focus, setFocus] = useState(
-    near ? PositionService.regionAround(near, CLOSE_UP_METRES) : PositionService.WHOLE_WORLD,
+    near ? RegionService.regionAround(near, CLOSE_UP_METRES) : RegionService.WHOLE_WORLD,
   )
   const [shown, setShown] = useState(focus)
   const places = useAddresses(origin === 'typing' ? address : '', near).data
 
   const fillAddress = (label: string): void => setValue('address', label, { shouldDirty: true, shouldValidate: true })
-  const look = (position: Position): void => setFocus(PositionService.regionAround(position, CLOSE_UP_METRES))
+  const look = (position: Position): void => setFocus(RegionService.regionAround(position, CLOSE_UP_METRES))
 
   const drop = async ({ lat, lng }: Position): Promise<void> => {
     pin.onChange({ lat, lng })
@@ -69,6 +70,14 @@ const PlaceFields = ({ form: { control, setValue, getValues }, movedFrom }: Plac
     setOrigin('given')
     fillAddress(place.label)
     put(place)
+  }
+
+  const putBack = (zone: Zone): void => {
+    if (origin === 'given') {
+      setOrigin('typed')
+      fillAddress(zone.address)
+    }
+    put(zone)
   }
 
   const locate = useAction(async () => {
@@ -106,7 +115,7 @@ const PlaceFields = ({ form: { control, setValue, getValues }, movedFrom }: Plac
       </View>
       <FieldNote error={pin.error} hint={t('zoneForm.pinHint')} />
       {movedFrom && (
-        <Button small look="link" icon="undo" label={t('zoneForm.pinBack')} onPress={() => put(movedFrom)} />
+        <Button small look="link" icon="undo" label={t('zoneForm.pinBack')} onPress={() => putBack(movedFrom)} />
       )}
       <Row wrap gap={8}>
         <Button

@@ -1,13 +1,11 @@
-import type { Booking, BookingDetail } from '@baylet/types'
+import type { BookingDetail } from '@baylet/types'
 import { useMemo } from 'react'
 import { type Action, useAction } from '@/hooks/useAction'
 import { type Loadable, useRead } from '@/hooks/useRead'
 import { cachedLists, itemsOf, remember } from '@/services/queryClient'
+import type { KnownBooking } from '@/types/booking'
 
 const POLL_MS = 10_000
-
-/** Until its details have loaded, a booking is only what a list said of it. */
-export type KnownBooking = Booking & Partial<BookingDetail>
 
 export const useBooking = (id: string): Loadable<KnownBooking> => {
   const booking = useRead('readBooking', { id }, { pollMs: POLL_MS })

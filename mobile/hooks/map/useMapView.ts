@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import { AppState } from 'react-native'
 import { useAdapters } from '@/context/AdaptersContext'
 import * as PositionService from '@/services/PositionService'
+import * as RegionService from '@/services/RegionService'
 import type { Position, Region } from '@/types/map'
 import { lastCentre, type Nearby, useNearby } from './useNearby'
 
@@ -29,7 +30,7 @@ export const useMapView = (): MapView => {
   const { locator } = useAdapters()
   const [centre, setCentre] = useState(lastCentre)
   const [focus, setFocus] = useState(
-    centre ? PositionService.regionAround(centre, VIEW_METRES) : PositionService.WHOLE_WORLD,
+    centre ? RegionService.regionAround(centre, VIEW_METRES) : RegionService.WHOLE_WORLD,
   )
   const [position, setPosition] = useState<Position | null>(null)
   const [locating, setLocating] = useState<MapView['locating']>(true)
@@ -43,7 +44,7 @@ export const useMapView = (): MapView => {
     setFramed(true)
     const needed = 2.6 * (nearby.data[0]?.distance ?? 0)
     if (needed > VIEW_METRES) {
-      setFocus(PositionService.regionAround(centre, needed))
+      setFocus(RegionService.regionAround(centre, needed))
     }
   }
 
@@ -52,7 +53,7 @@ export const useMapView = (): MapView => {
     setCentre({ lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) })
     setFramed(!move)
     if (move) {
-      setFocus(PositionService.regionAround({ lat, lng }, VIEW_METRES))
+      setFocus(RegionService.regionAround({ lat, lng }, VIEW_METRES))
     }
   }, [])
 
@@ -80,7 +81,7 @@ export const useMapView = (): MapView => {
       const found = state === 'active' && locating !== true && (await PositionService.current(locator))
       if (found) {
         setPosition(found)
-        const moved = !position || !centre || PositionService.isBeyond(PAN_METRES, centre, found)
+        const moved = !position || !centre || RegionService.isBeyond(PAN_METRES, centre, found)
         return following.current && moved && centreOn(found, true)
       }
     })

@@ -1,6 +1,6 @@
-import type { KnownBooking } from '@/hooks/booking/useBooking'
-import * as format from '@/lang/format'
-import { t } from '@/lang/i18n'
+import type { KnownBooking } from '@/types/booking'
+import * as format from './format'
+import { t } from './i18n'
 
 /** What the total is made of, and what has become of the money since. For the screen and the receipt alike. */
 export const chargesOf = (
