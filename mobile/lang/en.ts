@@ -332,9 +332,12 @@ export const en = {
   taken: {
     action: 'My spot is taken',
     title: 'Is your spot taken?',
-    body: 'We will tell the host and, if a similar spot in this zone is free, move you there at no extra cost. This works once.',
+    body: 'We will tell the host and, if a similar spot in this zone is free, move you there at no extra cost. You can be moved once.',
     confirm: 'Move me',
     previousCar: 'The previous car has not checked out of your spot yet.',
+    askAgain:
+      'If the previous car is still there when its time is up, tell us again. We then move you even to a dearer spot, or let you cancel, at no cost to you.',
+    stillNone: 'There is still no similar spot free',
     findAnother: 'It is still there',
     moved: 'You have been moved to spot %{label}, at no extra cost.',
     no_spot: 'No similar spot is free here. The host has been told.',

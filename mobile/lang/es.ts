@@ -334,9 +334,12 @@ export const es: typeof en = {
   taken: {
     action: 'Mi plaza está ocupada',
     title: '¿Tu plaza está ocupada?',
-    body: 'Avisaremos al anfitrión y, si hay una plaza similar libre en la zona, te cambiaremos sin coste. Solo una vez.',
+    body: 'Avisaremos al anfitrión y, si hay una plaza similar libre en la zona, te cambiaremos sin coste. Solo podemos cambiarte una vez.',
     confirm: 'Cambiarme',
     previousCar: 'El vehículo anterior aún no ha registrado su salida.',
+    askAgain:
+      'Si el vehículo anterior sigue ahí cuando acabe su tiempo, avísanos otra vez. Te daremos otra plaza, aunque sea más cara, o podrás cancelar, sin coste.',
+    stillNone: 'Sigue sin haber una plaza similar libre',
     findAnother: 'Sigue ahí',
     moved: 'Te hemos cambiado a la plaza %{label}, sin coste adicional.',
     no_spot: 'No hay ninguna plaza similar libre. Hemos avisado al anfitrión.',

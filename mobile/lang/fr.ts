@@ -335,9 +335,12 @@ export const fr: typeof en = {
   taken: {
     action: 'Ma place est occupée',
     title: 'Votre place est occupée ?',
-    body: 'Nous prévenons l’hôte et, si une place équivalente est libre dans la zone, elle est à vous sans supplément. Une seule fois.',
+    body: 'Nous prévenons l’hôte et, si une place équivalente est libre dans la zone, elle est à vous sans supplément. Un seul changement est possible.',
     confirm: 'Changer de place',
     previousCar: 'Le véhicule précédent n’a pas encore signalé son départ.',
+    askAgain:
+      'Si le véhicule précédent est encore là après son heure, signalez-le de nouveau. Vous aurez alors une autre place, même plus chère, ou pourrez annuler, sans frais.',
+    stillNone: 'Toujours aucune place équivalente de libre',
     findAnother: 'Il est toujours là',
     moved: 'Vous avez maintenant la place %{label}, sans supplément.',
     no_spot: 'Aucune place équivalente n’est libre. L’hôte est prévenu.',

@@ -37,19 +37,24 @@ export type SeriesOutcome = { booking: Booking; state: 'booked' | 'released' | '
 
 /** Pays for each booking in turn. At the first that fails it stops, keeps those before it, and releases the rest. */
 export const payEach = async (wallet: Wallet | undefined, bookings: Booking[]): Promise<SeriesOutcome> => {
+  // A reply that is repeated can hold dates that have been cancelled since.
+  const asGiven = (booking: Booking): 'booked' | 'released' => (booking.status === 'cancelled' ? 'released' : 'booked')
   for (const [index, booking] of bookings.entries()) {
+    if (booking.status !== 'pending_payment') {
+      continue
+    }
     // After a lost reply the booking itself says whether the payment counted.
     const reread = (): Promise<BookingDetail | null> => call('readBooking', { id: booking.id }).catch(() => null)
-    const result = wallet && booking.status === 'pending_payment' ? await pay(wallet, booking).catch(reread) : booking
+    const result = wallet ? await pay(wallet, booking).catch(reread) : booking
     if (result?.status !== 'confirmed') {
       // If this gets no answer either, the unpaid holds lapse by themselves.
       const released = await call('cancelRest', { id: booking.id }).catch(() => null)
       const failed = released || result?.status === 'cancelled' ? 'released' : 'unknown'
       return bookings.map((each, at) => ({
         booking: each,
-        state: at < index ? 'booked' : at === index ? failed : 'released',
+        state: at < index ? asGiven(each) : at === index ? failed : 'released',
       }))
     }
   }
-  return bookings.map((booking) => ({ booking, state: 'booked' }))
+  return bookings.map((booking) => ({ booking, state: asGiven(booking) }))
 }

@@ -151,3 +151,50 @@ test('Profile shows what a change did, although its reply was lost', async ({ wo
   await tap(page, 'Delete account', 'Delete')
   await sees(page, /your account has been deleted/, /^You were signed out/)
 })
+
+test('a booking whose reply is lost opens by itself, before another spot can be offered', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { driver, spot, bookings } = await smallTown(world)
+  await device.open({ path: `/spots/${spot.id}/book?paymentMethod=cash`, user: driver })
+  await tap(page, 'Longer')
+
+  await loseOneReply(page, `${world.url}/bookings`)
+  await tap(page, 'Confirm')
+
+  await sees(page, 'Confirmed', 'Cash due')
+  expect(await bookings()).toMatchObject([{ quantity: 2 }])
+})
+
+test('"Now" is still now when it is sent again after an outage', async ({ world, device, page }) => {
+  const { driver, spot, bookings } = await smallTown(world)
+  await device.open({ path: `/spots/${spot.id}/book?paymentMethod=cash`, user: driver })
+  await page.route(`${world.url}/bookings`, (route) => route.abort('connectionreset'), { times: 1 })
+  await tap(page, 'Confirm', /^Baylet did not answer/)
+
+  await world.setClock(at('10:20'))
+  await tap(page, 'Confirm')
+
+  await expect.poll(bookings).toMatchObject([{ startAt: at('10:20') }])
+})
+
+test("a date that the host cancelled meanwhile does not cost a repeated booking's others", async ({
+  world,
+  device,
+  page,
+}) => {
+  const town = await smallTown(world)
+  await repeatThisWeek(device, town)
+  await choose(page, /^Pay the host in cash/)
+  await sees(page, '5 bookings')
+  await loseOneReply(page, '**/bookings/series')
+  await tap(page, 'Confirm', /^Baylet did not answer/)
+
+  const [, { id }] = (await town.driver.call('listBookings', { query: { tab: 'upcoming' } })).items
+  await town.host.call('cancelAsHost', { id, body: { reason: 'The ramp is closed' } })
+  await tap(page, 'Confirm')
+
+  await sees(page, '4 of 5 booked')
+})

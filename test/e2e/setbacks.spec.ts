@@ -2,7 +2,7 @@ import { loadAddresses } from '@baylet/backend/src/geocoding/loadAddresses'
 import { LOOP } from '../support/world'
 import { deviceOf } from './support/device'
 import { expect, test } from './support/fixtures'
-import { at, button, choose, comeBack, field, fill, pick, sees, smallTown, tap } from './support/steps'
+import { at, button, choose, comeBack, field, fill, pick, repeatThisWeek, sees, smallTown, tap } from './support/steps'
 
 const addresses = (world) =>
   loadAddresses(world.runtime.settings.DATABASE_URL, [
@@ -209,4 +209,40 @@ test('a searched address outlasts a return to the app from elsewhere, until the 
   await tap(page, 'Go to my position')
   await sees(page, 'No parking zones nearby')
   await expect(box).toHaveValue('')
+})
+
+test('a driver who finds the spot taken too early for a refund is told to ask again', async ({
+  world,
+  device,
+  page,
+}) => {
+  const { driver, spot, checkIn, bookAndPay } = await smallTown(world)
+  const other = await world.newDriver('Other driver', 'XY987ZW')
+  await checkIn(other, await other.book(spot, at('10:00')))
+  const { id } = await bookAndPay(at('12:00'))
+  await world.setClock(at('11:50'))
+  await device.open({ path: `/bookings/${id}`, user: driver })
+
+  await tap(page, 'It is still there', 'Move me')
+  await sees(page, /^No similar spot is free here/, /when its time is up, tell us again/)
+  await tap(page, 'It is still there', 'Move me', 'There is still no similar spot free')
+
+  await world.setClock(at('12:01'))
+  await tap(page, 'It is still there', 'Move me')
+  await expect(button(page, 'Cancel with a full refund')).toBeVisible()
+})
+
+test('after a failed payment, a repeated stay is tried again as it was filled in', async ({ world, device, page }) => {
+  await page.route(
+    '**/dev/wallet/payments',
+    (route) => route.continue({ postData: { ...route.request().postDataJSON(), outcome: 'failed' } }),
+    { times: 1 },
+  )
+  await repeatThisWeek(device, await smallTown(world))
+  await sees(page, '5 bookings')
+  await tap(page, 'Confirm')
+  await sees(page, '0 of 5 booked')
+
+  await tap(page, 'Try again', 'Confirm')
+  await sees(page, '5 of 5 booked')
 })

@@ -35,11 +35,6 @@ const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNotic
           <Button small needsServer look="plain" label={t('pay.resume')} onPress={onPay} />
         </Notice>
       )}
-      {booking.previousCarPresent && !takenOutcome && (
-        <Notice tone="due" icon="car-crash" text={t('taken.previousCar')}>
-          <Button small needsServer look="plain" label={t('taken.findAnother')} onPress={onTaken} />
-        </Notice>
-      )}
       {takenOutcome === 'moved' && isLive(booking) && (
         <Notice tone="free" icon="swap-horiz" text={t('taken.moved', { label: booking.spotLabel ?? '' })} />
       )}
@@ -59,6 +54,11 @@ const BookingNotices = ({ booking, now, children, onPay, onTaken }: BookingNotic
               onPress={refund.run}
             />
           )}
+        </Notice>
+      )}
+      {booking.previousCarPresent && (!takenOutcome || stranded === 'no_spot') && (
+        <Notice tone="due" icon="car-crash" text={t(takenOutcome ? 'taken.askAgain' : 'taken.previousCar')}>
+          <Button small needsServer look="plain" label={t('taken.findAnother')} onPress={onTaken} />
         </Notice>
       )}
       {accessNotes && (

@@ -21,6 +21,7 @@ import { useRead } from '@/hooks/useRead'
 import * as format from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/apiClient'
+import * as ToastService from '@/services/ToastService'
 import type { KnownBooking } from '@/types/booking'
 import type { Position } from '@/types/map'
 import type { Navigation, StackParams } from '@/types/navigation'
@@ -48,7 +49,13 @@ const DriverBooking = ({ booking, open }: DriverBookingProps): ReactNode => {
   useEffect(() => column.current?.scrollTo({ y: 0 }), [status, takenOutcome])
 
   const directions = useAction((position: Position) => outlets.openDirections(position, placeOf(booking)))
-  const taken = useBookingAction(() => call('reportSpotTaken', { id }))
+  const taken = useBookingAction(async () => {
+    const after = await call('reportSpotTaken', { id })
+    if (after.takenOutcome === takenOutcome) {
+      ToastService.show('failed', t('taken.stillNone'))
+    }
+    return after
+  })
   const askTaken = (): void =>
     confirm({ title: t('taken.title'), body: t('taken.body'), action: t('taken.confirm'), onConfirm: taken.run })
 

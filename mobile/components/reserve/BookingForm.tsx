@@ -24,6 +24,7 @@ import * as StayService from '@/services/StayService'
 import type { Navigation } from '@/types/navigation'
 import type { Order } from '@/types/stay'
 import Alternatives from './Alternatives'
+import LateBooking from './LateBooking'
 import OrderFields from './OrderFields'
 import SeriesSheet from './SeriesSheet'
 
@@ -49,17 +50,22 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
   const range = StayService.toRange(stay.value, now)
 
   const order = { stay: stay.value, repeat, vehicleId, paymentMethod }
-  const { preview, count, total, busy, refusal, confirm } = useReserve(spot, order)
+  const { preview, count, total, busy, refusal, unanswered, confirm } = useReserve(spot, order)
   const saved = useLeaveGuard(formState.isDirty, busy)
 
   const onPlaced: OnPlaced = (result) => {
-    saved()
     if (Array.isArray(result)) {
       return setOutcome(result)
     }
+    saved()
     remember('readBooking', result)
     navigation.popToTop()
     navigation.navigate('Booking', { id: result.id, open: result.walletDue > 0 ? 'payment' : undefined })
+  }
+
+  const showBookings = (): void => {
+    saved()
+    navigation.replace('MyBookings', { tab: 'upcoming' })
   }
 
   const switchSpot = (other: Spot): void => {
@@ -112,9 +118,8 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
       {addingVehicle && (
         <VehicleSheet onSaved={({ id }) => vehicle.onChange(id)} onClose={() => setAddingVehicle(false)} />
       )}
-      {outcome && (
-        <SeriesSheet outcome={outcome} onClose={() => navigation.replace('MyBookings', { tab: 'upcoming' })} />
-      )}
+      {outcome && <SeriesSheet outcome={outcome} onRetry={() => setOutcome(undefined)} onClose={showBookings} />}
+      {unanswered.length > 0 && !busy && <LateBooking stays={unanswered} onFound={onPlaced} />}
     </>
   )
 }

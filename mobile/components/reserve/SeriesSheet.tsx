@@ -12,16 +12,29 @@ import type { SeriesOutcome } from '@/services/PaymentService'
 
 const TONES = { booked: 'confirmed', released: 'cancelled', unknown: 'due' } as const
 
+interface SeriesSheetProps {
+  outcome: SeriesOutcome
+  /** Goes back to the form, for the dates that are missing. */
+  onRetry(): void
+  onClose(): void
+}
+
 /** Says what became of each date of a repeated booking. */
-const SeriesSheet = ({ outcome, onClose }: { outcome: SeriesOutcome; onClose(): void }): ReactNode => {
+const SeriesSheet = ({ outcome, onRetry, onClose }: SeriesSheetProps): ReactNode => {
   const booked = outcome.filter(({ state }) => state === 'booked').length
+  const unpaid = outcome.some(({ booking, state }) => booking.status === 'pending_payment' && state !== 'booked')
   return (
     <Sheet
       title={t('repeat.result', { booked, all: outcome.length })}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
+      footer={
+        <>
+          {booked < outcome.length && <Button small look="second" label={t('common.retry')} onPress={onRetry} />}
+          <Button label={t('common.done')} onPress={onClose} />
+        </>
+      }
       onClose={onClose}
     >
-      {booked < outcome.length && <Notice tone="cancelled" icon="error" text={t('repeat.stopped')} />}
+      {unpaid && <Notice tone="cancelled" icon="error" text={t('repeat.stopped')} />}
       {outcome.map(({ booking, state }) => (
         <Row key={booking.id}>
           <Text kind="detail" grow>

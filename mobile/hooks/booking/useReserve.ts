@@ -1,17 +1,20 @@
 import { priceOf, toIso, weeklyStarts } from '@baylet/rules'
-import type { BookingDetail, RefusalBody, SeriesPreview, SpotDetail } from '@baylet/types'
-import { useMemo } from 'react'
+import type { BodyInput, Booking, BookingDetail, RefusalBody, SeriesPreview, SpotDetail } from '@baylet/types'
+import { useMemo, useState } from 'react'
 import { useAdapters } from '@/context/AdaptersContext'
 import { usePreferences } from '@/context/PreferencesContext'
 import { useAction } from '@/hooks/useAction'
 import { useOnce } from '@/hooks/useOnce'
 import { type Loadable, useRead } from '@/hooks/useRead'
+import { isDefinite, refusalOf } from '@/services/apiClient'
 import { serverNow } from '@/services/ClockService'
 import * as PaymentService from '@/services/PaymentService'
 import * as StayService from '@/services/StayService'
 import type { Order } from '@/types/stay'
 
 export type OnPlaced = (result: BookingDetail | PaymentService.SeriesOutcome) => void
+
+export type SentStay = Pick<Booking, 'spotId' | 'startAt'>
 
 interface Reservation {
   /** Of a repeated stay; null while that has no dates. */
@@ -22,6 +25,8 @@ interface Reservation {
   busy: boolean
   /** Why the order, as it now stands, was refused. */
   refusal: RefusalBody | undefined
+  /** The single stays that were sent and got no answer. Any of them may have been booked. */
+  unanswered: SentStay[]
   confirm(vehicleId: string, onPlaced: OnPlaced): void
 }
 
@@ -47,6 +52,17 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
   const totalOf = (dates?: SeriesPreview): number => (repeat ? (dates?.totalPrice ?? 0) : priceOf(spot, unit, quantity))
 
   const wish = JSON.stringify([spot.id, order])
+  const [unanswered, setUnanswered] = useState<SentStay[]>([])
+  const reserve = (terms: Omit<BodyInput<'reserve'>, 'startAt'>): Promise<BookingDetail> => {
+    const body = { ...terms, startAt: toIso(StayService.toRange(order.stay, serverNow()).start) }
+    return once(wish, 'reserve', { body }).catch((error) => {
+      if (!isDefinite(error)) {
+        setUnanswered([...unanswered, body])
+      }
+      throw error
+    })
+  }
+
   const place = useAction(
     async ({
       vehicleId,
@@ -63,8 +79,10 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
         const series = await once(wish, 'reserveSeries', { body: { ...body, starts: freeStarts(preview.data) } })
         return PaymentService.payEach(wallet, series.items)
       }
-      const { start } = StayService.toRange(order.stay, serverNow())
-      return once(wish, 'reserve', { body: { ...body, startAt: toIso(start) } })
+      // After an outage, the "Now" that is sent again can be too old. Its refusal shows that nothing was booked.
+      return reserve(body).catch((error) =>
+        startAt === null && refusalOf(error)?.code === 'start_in_past' ? reserve(body) : Promise.reject(error),
+      )
     },
     { onDone: (result, { onPlaced }) => onPlaced(result) },
   )
@@ -78,6 +96,7 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
     total: totalOf(preview.data),
     busy: place.busy,
     refusal: sent && place.refusal,
+    unanswered,
     confirm: (vehicleId, onPlaced) => place.run({ wish, vehicleId, preview, onPlaced }),
   }
 }

@@ -41,7 +41,7 @@ test('moves once, in the check-in window, to the cheapest free spot of the same 
 
 test('the old bay is blocked for an hour, and notifications say which bay was taken', async () => {
   await scene.addSpot('B7')
-  await reportAt(await bookBehindParkedCar(), '11:00')
+  await reportAt(await bookBehindParkedCar(), '11:00:37')
   expect(await scene.otherTries(at('11:59'))).toBe('409 spot_unavailable')
   expect(await scene.otherTries(at('12:00'))).toBe('201')
   const bodyOf = async (user, kind) => (await scene.inbox(user)).find((each) => each.kind === kind).body

@@ -1,4 +1,4 @@
-import { HOUR, rateOf, subtractRanges, toIso } from '@baylet/rules'
+import { HOUR, MINUTE, rateOf, subtractRanges, toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
 import * as Booking from '../../models/booking/Booking'
@@ -60,7 +60,8 @@ export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
       takenOutcome: 'moved',
     } as const
     await saveChanges(tx, [transition(booking, 'report_taken', now, moved, toBoth('booking_moved'))], now)
-    const nextHour = { start: now, end: now + HOUR }
+    // To a whole minute, since no screen shows seconds.
+    const nextHour = { start: now, end: now - (now % MINUTE) + HOUR }
     for (const gap of subtractRanges(nextHour, await Claim.takenRanges(tx, taken, nextHour))) {
       await blockOnce(tx, taken, gap, now)
     }
