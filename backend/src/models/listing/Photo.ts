@@ -39,14 +39,14 @@ export const put = async (tx: Transaction, key: Key, path: string): Promise<void
   await pipeline(csvRowOf(key, path), tx.$client.query(copy))
 }
 
-const listPieces = statement<Key, { lines: string }>(
+const listPieces = statement<Key, { piece: string }>(
   (arg) => sql`
-    select encode(substr(jpeg, start, ${PIECE_BYTES}), 'base64') as lines
+    select replace(encode(substr(jpeg, start, ${PIECE_BYTES}), 'base64'), chr(10), '') as piece
     from photos, generate_series(1, length(jpeg), ${PIECE_BYTES}) start
     where spot_id = ${arg.spotId} and version = ${arg.version} order by start`,
 )
 
 export const readBase64 = async (db: Db, key: Key): Promise<string[] | undefined> => {
   const pieces = await listPieces(db, key)
-  return pieces[0] && pieces.map(({ lines }) => lines.replace(/\n/g, ''))
+  return pieces[0] && pieces.map(({ piece }) => piece)
 }
