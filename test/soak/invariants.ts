@@ -72,9 +72,12 @@ const findUnacknowledged = async (cluster, { acknowledged, extensionCounts }) =>
 
 const SUBJECTS = { booking_confirmed: /booked/, booking_cancelled: /cancelled/ }
 
+/** A confirmation that its cancellation has overtaken is rightly dropped. */
 const findLostMail = async ({ query, smtp }) => {
   const due = await query(
-    'select email, kind, booking_id as id from notifications join users on users.id = user_id where email_confirmed and kind = any($1)',
+    `select email, kind, booking_id as id
+     from notifications join users on users.id = user_id join bookings on bookings.id = booking_id
+     where email_confirmed and kind = any($1) and (kind, status) <> ('booking_confirmed', 'cancelled')`,
     Object.keys(SUBJECTS),
   )
   return due.filter(
