@@ -108,6 +108,8 @@ test('mail for an account that is deleted first leaves the outbox unsent', async
   smtp.refuse.connection = 421
   await driver.call('cancel', await book())
   await driver.call('removeMe')
+  // A try that began before the deletion has to meet the outage.
+  await runJobs(world)
   await recover()
   expect(subjectsOf(driver)).toEqual([])
   expect((await world.runtime.db.$client.query('select * from outbox')).rows).toEqual([])
