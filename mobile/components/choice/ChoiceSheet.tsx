@@ -17,7 +17,8 @@ const ChoiceSheet = <Value,>({
   ...choice
 }: Choice<Value> & { onClose(): void }): ReactNode => {
   const [text, setText] = useState('')
-  const matches = options.filter(({ label }) => searchText(label).includes(searchText(text.trim())))
+  const wanted = searchText(text.trim())
+  const matches = options.filter(({ label }) => searchText(label).includes(wanted))
   const more = matches.length - MOST_SHOWN
   // Below the options, it stays in place as they thin out.
   const search = options.length > MOST_SHOWN && (

@@ -59,7 +59,7 @@ const BlockForm = ({ zone: { id, name, timeZone }, spotId, children }: BlockForm
   const [sent, setSent] = useState<string>()
   const store = (body: Body<'blockSpot'>): Promise<unknown> => {
     setSent(typed)
-    return once(JSON.stringify([spotId, body]), spotId ? 'blockSpot' : 'blockZone', { id: spotId ?? id, body })
+    return once(spotId ? 'blockSpot' : 'blockZone', { id: spotId ?? id, body })
   }
   const save = useSave(form, store, { toast: t('blocks.done') })
   // Other times have other clashes, which must not be skipped unseen.

@@ -65,12 +65,11 @@ const SpotForm = ({ zones, zoneId, spot }: { zones: Zone[]; zoneId?: string; spo
   const store = async ({ several, lastLabel, photo, ...body }: ParsedSpot): Promise<unknown> => {
     setOnlyPhotoLeft(false)
     if (several) {
-      const row = { ...body, firstLabel: body.label, lastLabel }
-      return once(JSON.stringify(row), 'addSpots', { body: row })
+      return once('addSpots', { body: { ...body, firstLabel: body.label, lastLabel } })
     }
     const stored = await (id
       ? call('editSpot', { id, body: spot ? changedOnly(body, dirtyFields) : body })
-      : once(JSON.stringify(body), 'addSpot', { body }))
+      : once('addSpot', { body }))
     setId(stored.id)
     return storePhoto(stored.id, photo).catch((error) => {
       setOnlyPhotoLeft(true)

@@ -52,7 +52,7 @@ const ZoneForm = ({ zone }: { zone?: Zone }): ReactNode => {
     (body) =>
       zone
         ? call('editZone', { id: zone.id, body: changedOnly(body, { ...dirty, lat: pin, lng: pin }) })
-        : once(JSON.stringify(body), 'addZone', { body }),
+        : once('addZone', { body }),
     { toast: t(zone ? 'common.saved' : 'zoneForm.created'), renamed: { lat: 'pin' } },
   )
 

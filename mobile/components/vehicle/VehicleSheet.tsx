@@ -25,9 +25,7 @@ const VehicleSheet = ({ vehicle, onSaved, onClose }: VehicleSheetProps): ReactNo
   })
   const once = useOnce()
   const store = async (body: Body<'addVehicle'>): Promise<void> => {
-    const saved = await (vehicle
-      ? call('editVehicle', { id: vehicle.id, body })
-      : once(JSON.stringify(body), 'addVehicle', { body }))
+    const saved = await (vehicle ? call('editVehicle', { id: vehicle.id, body }) : once('addVehicle', { body }))
     // It has to be in the list before it can be the chosen one.
     await queryClient.refetchQueries({ queryKey: ['listVehicles'] })
     onSaved?.(saved)

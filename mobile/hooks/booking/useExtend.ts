@@ -17,7 +17,7 @@ export const useExtend = (id: string, onExtended: (booking: BookingDetail) => vo
     onExtended(booking)
   }
   return useAction((quantity: number) =>
-    once(`${id} ${quantity}`, 'extend', { id, body: { quantity } }).then(
+    once('extend', { id, body: { quantity } }).then(
       (booking) => {
         show(booking)
         if (booking.walletDue === 0) {

@@ -55,7 +55,7 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
   const [unanswered, setUnanswered] = useState<SentStay[]>([])
   const reserve = (terms: Omit<BodyInput<'reserve'>, 'startAt'>): Promise<BookingDetail> => {
     const body = { ...terms, startAt: toIso(StayService.toRange(order.stay, serverNow()).start) }
-    return once(wish, 'reserve', { body }).catch((error) => {
+    return once('reserve', { body }, wish).catch((error) => {
       if (!isDefinite(error)) {
         setUnanswered([...unanswered, body])
       }
@@ -76,7 +76,7 @@ export const useReserve = (spot: SpotDetail, order: Order): Reservation => {
       const body = { ...what, vehicleId, paymentMethod, expectedPrice: totalOf(preview.data) }
       prefer({ paymentMethod, vehicleId })
       if (repeat) {
-        const series = await once(wish, 'reserveSeries', { body: { ...body, starts: freeStarts(preview.data) } })
+        const series = await once('reserveSeries', { body: { ...body, starts: freeStarts(preview.data) } }, wish)
         return PaymentService.payEach(wallet, series.items)
       }
       // After an outage, the "Now" that is sent again can be too old. Its refusal shows that nothing was booked.
