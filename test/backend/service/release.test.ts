@@ -3,10 +3,11 @@ import { clientOf } from '@baylet/dev/backend/client'
 import { DAY, MINUTE } from '@baylet/rules'
 import pg from 'pg'
 import supertest from 'supertest'
+import { openLineTo } from '../../support/databaseLine'
 import { eventually } from '../../support/instance'
 import { codeIn } from '../../support/smtp'
 import { LOOP } from '../../support/world'
-import { buildRelease, openLineTo, succeed } from './release'
+import { buildRelease, succeed } from './release'
 import { photoForm, smallJpeg } from './scene'
 
 jest.setTimeout(120_000)
