@@ -10,7 +10,7 @@ import {
 } from '@baylet/backend/src/server'
 import express from 'express'
 import { mountDevRoutes } from './devRoutes'
-import { databaseUrlFor, ensureDatabase } from './localDatabase'
+import { devDatabaseUrl, ensureDatabase } from './localDatabase'
 import { type LocalWallet, openLocalWallet } from './localWallet'
 
 export interface DevBackend extends RunningServer {
@@ -53,7 +53,7 @@ export const startDevBackend = async (
   environment: Environment,
   options: Partial<ServerOptions> = {},
 ): Promise<DevBackend> => {
-  const DATABASE_URL = environment.DATABASE_URL || databaseUrlFor('baylet_dev')
+  const DATABASE_URL = devDatabaseUrl(environment)
   const settings = readSettings({ ...DEV_SETTINGS, ...environment, DATABASE_URL, HOST: '127.0.0.1' })
   await ensureDatabase(DATABASE_URL)
 

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
+import type { Environment } from '@baylet/backend/src/config/settings.config'
 import { SetupError } from '@baylet/backend/src/setupError'
 import pg from 'pg'
 
@@ -16,17 +17,19 @@ export const databaseUrlFor = (name: string, server = process.env.DATABASE_URL):
   return Object.assign(new URL(server || local), { pathname: name }).href
 }
 
-const runOn = async (url: string, text: string): Promise<void> => {
+export const devDatabaseUrl = ({ DATABASE_URL }: Environment): string => DATABASE_URL || databaseUrlFor('baylet_dev')
+
+export const runOn = async (url: string, text: string): Promise<pg.QueryResult> => {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 })
   try {
     await client.connect()
-    await client.query(text)
+    return await client.query(text)
   } finally {
     await client.end()
   }
 }
 
-const administer = (url: string, command: (name: string) => string): Promise<void> =>
+const administer = (url: string, command: (name: string) => string): Promise<unknown> =>
   runOn(
     databaseUrlFor('postgres', url),
     command(pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)))),
@@ -64,7 +67,7 @@ export const ensureDatabase = async (url: string): Promise<void> => {
   }
 }
 
-export const dropDatabase = (url: string): Promise<void> =>
+export const dropDatabase = (url: string): Promise<unknown> =>
   administer(url, (name) => `drop database if exists ${name} with (force)`).catch((error) =>
     // Only a superuser may force autovacuum out, but a plain drop stops it.
     error.code === NOT_ALLOWED ? administer(url, (name) => `drop database ${name}`) : Promise.reject(error),

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises'
 import { clientOf } from '@baylet/dev/backend/client'
+import { refuseRealDatabase } from '@baylet/dev/town/realDatabase'
 import { DAY, MINUTE } from '@baylet/rules'
 import pg from 'pg'
 import supertest from 'supertest'
@@ -45,6 +46,14 @@ test('the build has no dev code, dev route or wallet', async () => {
   expect((await driver.tryToBook(spot, Date.now() + DAY, { paymentMethod: 'wallet' })).body.code).toBe(
     'wallet_unavailable',
   )
+})
+
+test('the sample town is not built in a database that a release has given accounts', async () => {
+  await expect(refuseRealDatabase(database)).resolves.toBeUndefined()
+  const server = await release.start(database)
+  await expect(refuseRealDatabase(database)).resolves.toBeUndefined()
+  await server.signUp()
+  await expect(refuseRealDatabase(database)).rejects.toThrow('has real accounts')
 })
 
 test('the compiled server is Latin-1, which V8 holds in half the memory', async () => {
