@@ -1,4 +1,3 @@
-import { fixedGeocoder } from '../../support/fixedGeocoder'
 import { LOOP, startWorld } from '../../support/world'
 
 let world
@@ -11,8 +10,8 @@ test('a Geocoder that is handed in takes the place of the address table', async 
     { label: 'First place', lat: 1, lng: 2 },
     { label: 'Second place', lat: 3, lng: 4 },
   ]
-  const geocoder = fixedGeocoder(places)
-  const search = jest.spyOn(geocoder, 'search')
+  const search = jest.fn(async () => places)
+  const geocoder = { search, reverse: async () => places[0] }
   world = await startWorld({}, { geocoder, jobs: false })
 
   expect(await find({ q: 'lake', ...LOOP, limit: 5 })).toEqual(places)

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { startServer } from '@baylet/backend/src/server'
-import { at, setScene, WALLET } from './scene'
+import { at, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene({ MAX_UNPAID_AT_ONCE: '100' })
 

@@ -1,5 +1,5 @@
 import { DAY } from '@baylet/rules'
-import { at, expectRefusal, setScene, WALLET } from './scene'
+import { at, expectRefusal, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene()
 

@@ -1,4 +1,4 @@
-import { allPages, at, expectRefusal, idsOf, setScene, WALLET } from './scene'
+import { allPages, at, expectRefusal, idsOf, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene()
 

@@ -1,5 +1,5 @@
 import { DAY, HOUR, spanOf } from '@baylet/rules'
-import { allPages, at, outcomeOf, setScene } from './scene'
+import { allPages, at, outcomeOf, setScene } from '../../support/bookingScene'
 
 const scene = setScene()
 

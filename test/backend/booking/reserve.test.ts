@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@baylet/rules'
-import { allPages, at, expectRefusal, idsOf, outcomeOf, setScene, WALLET } from './scene'
+import { allPages, at, expectRefusal, idsOf, outcomeOf, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene({ MAX_UNPAID_BOOKINGS: '8' })
 

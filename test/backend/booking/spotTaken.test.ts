@@ -1,4 +1,4 @@
-import { at, expectRefusal, setScene } from './scene'
+import { at, expectRefusal, setScene } from '../../support/bookingScene'
 
 const scene = setScene()
 

@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { at, expectRefusal, setScene, WALLET } from '../booking/scene'
+import { at, expectRefusal, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene()
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { HOUR } from '@baylet/rules'
-import { at, expectRefusal, outcomeOf, setScene, WALLET } from '../booking/scene'
+import { at, expectRefusal, outcomeOf, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene()
 

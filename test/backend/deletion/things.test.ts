@@ -1,4 +1,4 @@
-import { at, expectRefusal, setScene, WALLET } from '../booking/scene'
+import { at, expectRefusal, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene()
 

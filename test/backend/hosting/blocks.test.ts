@@ -1,6 +1,6 @@
 import { DAY, toIso } from '@baylet/rules'
+import { allPages, at, expectRefusal, idsOf, LONDON, setScene, WALLET } from '../../support/bookingScene'
 import { LOOP } from '../../support/world'
-import { allPages, at, expectRefusal, idsOf, LONDON, setScene, WALLET } from '../booking/scene'
 
 const scene = setScene()
 

@@ -1,6 +1,6 @@
 import { HOUR, toIso } from '@baylet/rules'
 import fc from 'fast-check'
-import { allPages, idsOf, setScene } from '../booking/scene'
+import { allPages, idsOf, setScene } from '../../support/bookingScene'
 
 const scene = setScene()
 

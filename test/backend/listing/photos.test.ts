@@ -6,8 +6,8 @@ import path from 'node:path'
 import { transaction } from '@baylet/backend/src/models/transaction'
 import { storePhoto } from '@baylet/backend/src/services/listing/photos'
 import sharp from 'sharp'
+import { expectRefusal, setScene } from '../../support/bookingScene'
 import { eventually } from '../../support/instance'
-import { expectRefusal, setScene } from '../booking/scene'
 
 const scene = setScene()
 

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, spanOf, stayOf, toIso } from '@baylet/rules'
 import fc from 'fast-check'
-import { allPages, at, expectRefusal, outcomeOf, setScene } from '../booking/scene'
+import { allPages, at, expectRefusal, outcomeOf, setScene } from '../../support/bookingScene'
 
 const scene = setScene({ MAX_UNPAID_BOOKINGS: '10000', MAX_UNPAID_AT_ONCE: '10000' })
 

@@ -1,5 +1,5 @@
+import { allPages, at, expectRefusal, idsOf, setScene, WALLET } from '../../support/bookingScene'
 import { LOOP } from '../../support/world'
-import { allPages, at, expectRefusal, idsOf, setScene, WALLET } from '../booking/scene'
 
 const scene = setScene()
 

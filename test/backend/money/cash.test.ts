@@ -1,6 +1,6 @@
 import { startServer } from '@baylet/backend/src/server'
 import { clientOf } from '@baylet/dev/backend/client'
-import { at, expectRefusal, outcomeOf, setScene, WALLET } from '../booking/scene'
+import { at, expectRefusal, outcomeOf, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene()
 

@@ -1,6 +1,6 @@
 import { startServer } from '@baylet/backend/src/server'
 import { formatMoney } from '@baylet/rules'
-import { setScene } from '../booking/scene'
+import { setScene } from '../../support/bookingScene'
 
 const scene = setScene({ CURRENCY: 'JPY' })
 

@@ -1,4 +1,4 @@
-import { at, setScene } from '../booking/scene'
+import { at, setScene } from '../../support/bookingScene'
 
 const scene = setScene()
 

@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@baylet/rules'
-import { at, expectRefusal, setScene, WALLET } from '../booking/scene'
+import { at, expectRefusal, setScene, WALLET } from '../../support/bookingScene'
 
 const scene = setScene({ LOG_LEVEL: 'silent' })
 

@@ -1,4 +1,4 @@
-import { setScene } from '../booking/scene'
+import { setScene } from '../../support/bookingScene'
 
 const scene = setScene()
 

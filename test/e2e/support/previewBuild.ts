@@ -5,8 +5,7 @@ import path from 'node:path'
 import { expoCommand } from '@baylet/dev/expoCommand'
 import express from 'express'
 
-/** E2E_OUTPUT names another folder, so that two runs can go on at once. */
-export const OUTPUT = path.resolve(__dirname, '../../output', process.env.E2E_OUTPUT || 'e2e')
+export const OUTPUT = path.resolve(__dirname, '../../output/e2e')
 
 const BUILD = path.join(OUTPUT, 'web')
 

@@ -76,8 +76,7 @@ export const passSeconds = async (world, page, seconds) => {
 }
 
 /** Answers a request with a refusal, which the app does not retry by itself. */
-export const refuse = (route) =>
-  route.fulfill({ status: 429, json: { code: 'too_many_requests', message: 'Wait a little' } })
+export const refuse = (route) => route.fulfill({ status: 429, json: { code: 'too_often', message: 'Wait a little' } })
 
 /** The server gets the next such write, and the app never hears back. */
 export const loseOneReply = (page, path) => {

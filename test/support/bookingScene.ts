@@ -1,4 +1,4 @@
-import { startWorld } from '../../support/world'
+import { startWorld } from './world'
 
 export const LONDON = { lat: 51.5074, lng: -0.1278 }
 
