@@ -34,7 +34,7 @@ const Stack = createNativeStackNavigator<StackParams>()
 const SCREENS = (
   <Stack.Navigator screenOptions={{ headerShown: false }}>
     <Stack.Screen name="Tabs" component={Tabs} />
-    <Stack.Group screenLayout={({ children }) => <Scene>{children}</Scene>}>
+    <Stack.Group screenLayout={({ children }) => <Scene place="stack">{children}</Scene>}>
       <Stack.Screen name="Zone" component={ZoneScreen} />
       <Stack.Screen name="Spot" component={SpotScreen} />
       <Stack.Screen name="SavedZones" component={SavedZonesScreen} />

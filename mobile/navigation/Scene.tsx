@@ -6,9 +6,11 @@ import { usePreferences } from '@/context/PreferencesContext'
 import { useAfterFrame } from '@/hooks/useAfterFrame'
 
 /** Surrounds every screen: a fault stays inside it, and a new language draws it afresh. */
-const Scene = ({ children }: { children: ReactNode }): ReactElement => (
+const Scene = ({ place, children }: { place: 'tab' | 'stack'; children: ReactNode }): ReactElement => (
   <FocusContext value={useAfterFrame(useIsFocused(), false)}>
-    <ErrorBoundary key={usePreferences().language}>{children}</ErrorBoundary>
+    <ErrorBoundary key={usePreferences().language} place={place}>
+      {children}
+    </ErrorBoundary>
   </FocusContext>
 )
 

@@ -27,8 +27,10 @@ interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
 const TabButton = memo(function TabButton({ name, current, navigation }: TabButtonProps): ReactNode {
   const { card, tint } = usePalette()
   const ink = current ? 'accent' : 'muted'
+  // Merged, so that the tab keeps its filter.
+  const open = (): void => navigation.navigate(name, undefined, { merge: true })
   return (
-    <Touchable role="tab" aria-selected={current} style={styles.tab} onPress={() => navigation.navigate(name)}>
+    <Touchable role="tab" aria-selected={current} style={styles.tab} onPress={open}>
       <View style={[styles.icon, filled(current ? tint : card)]}>
         <Icon name={ICONS[name]} ink={ink} />
       </View>

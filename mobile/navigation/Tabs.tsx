@@ -17,7 +17,7 @@ const Tab = createBottomTabNavigator<TabParams>()
 const Tabs = (): ReactNode => (
   <Tab.Navigator
     screenOptions={{ headerShown: false }}
-    screenLayout={({ children }) => <Scene>{children}</Scene>}
+    screenLayout={({ children }) => <Scene place="tab">{children}</Scene>}
     tabBar={(props) => <TabBar {...props} />}
   >
     <Tab.Screen name="Map" component={MapScreen} />

@@ -5,7 +5,7 @@ import PasswordField from '@/components/form/PasswordField'
 import TextField from '@/components/form/TextField'
 import FormSheet from '@/components/overlay/FormSheet'
 import Button from '@/components/ui/Button'
-import Text from '@/components/ui/Text'
+import LiveText from '@/components/ui/LiveText'
 import { useSchemaForm } from '@/hooks/form/useSchemaForm'
 import { useAction } from '@/hooks/useAction'
 import { t } from '@/lang/i18n'
@@ -43,7 +43,7 @@ const ResetSheet = ({ email, onDone, onClose }: ResetSheetProps): ReactNode => {
     : { label: t('code.send'), ...sendCode }
   return (
     <FormSheet title={t('auth.resetTitle')} changed={sent} submit={submit} onClose={onClose}>
-      <Text aria-live="polite">{t(sent ? 'auth.resetSent' : 'auth.resetIntro')}</Text>
+      <LiveText>{t(sent ? 'auth.resetSent' : 'auth.resetIntro')}</LiveText>
       <TextField control={form.control} name="email" label={t('auth.email')} {...EMAIL_INPUT} />
       {sent && (
         <>

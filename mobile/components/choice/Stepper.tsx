@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import IconButton from '@/components/ui/IconButton'
+import LiveText from '@/components/ui/LiveText'
 import Row from '@/components/ui/Row'
-import Text from '@/components/ui/Text'
 import { RADII } from '@/config/theme.config'
 import { usePalette } from '@/context/PaletteContext'
 import { t } from '@/lang/i18n'
@@ -32,9 +32,9 @@ const Stepper = ({ kind, text, atStart, atEnd, onStep }: StepperProps): ReactNod
         disabled={atStart}
         onPress={() => onStep(-1)}
       />
-      <Text kind="strong" aria-live="polite" centred style={styles.text}>
+      <LiveText kind="strong" centred style={styles.text}>
         {text}
-      </Text>
+      </LiveText>
       <IconButton
         icon={KINDS[kind].up}
         ink="accent"

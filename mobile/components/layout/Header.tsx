@@ -35,7 +35,7 @@ const Header = ({ title, place = 'stack', actions, bare }: HeaderProps & { bare:
             onPress={navigation.goBack}
           />
         )}
-        <View role="heading" style={styles.title}>
+        <View accessible role="heading" style={styles.title}>
           {title ? (
             <Text kind="section" ink="onBrand" numberOfLines={1} style={styles.text}>
               {title}

@@ -1,7 +1,7 @@
 import type { ListedSpot } from '@baylet/types'
 import { type ReactNode, useCallback } from 'react'
 import { useWindowDimensions } from 'react-native'
-import PagedList, { type PagedListProps } from '@/components/layout/PagedList'
+import PagedList, { type PagedListProps } from '@/components/list/PagedList'
 import SpotTile, { briefSpotTile, type SpotTileProps } from './SpotTile'
 
 type SpotGridProps = Pick<PagedListProps<ListedSpot>, 'source' | 'empty' | 'header'> &

@@ -6,6 +6,7 @@ import { SIZES } from '@/config/theme.config'
 import { ConfirmContext, type Question } from '@/context/ConfirmContext'
 import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useAnySheetOpen } from '@/hooks/useSheetStack'
+import { onScreenChange } from '@/navigation/navigationRef'
 import * as ToastService from '@/services/ToastService'
 import ConfirmSheet from './ConfirmSheet'
 import Layer from './Layer'
@@ -24,6 +25,8 @@ const OverlayHost = ({ children }: { children: ReactNode }): ReactNode => {
   const { top } = useSafeAreaInsets()
   // A toast that went with an earlier host, as after a crash, never reported that it hid.
   useEffect(() => ToastService.advance(), [])
+  // Its answer would act on whichever screen has come over the one that asked.
+  useEffect(() => (question ? onScreenChange(() => setQuestion(null)) : undefined), [question])
   return (
     <ConfirmContext value={setQuestion}>
       <PortalProvider>

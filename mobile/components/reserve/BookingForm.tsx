@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import Form from '@/components/form/Form'
 import Footer from '@/components/layout/Footer'
 import Button from '@/components/ui/Button'
+import LiveText from '@/components/ui/LiveText'
 import Row from '@/components/ui/Row'
 import Stack from '@/components/ui/Stack'
 import Text from '@/components/ui/Text'
@@ -99,8 +100,8 @@ const BookingForm = ({ spot, vehicles, defaultValues }: BookingFormProps): React
             />
           )}
           <Row spread wrap gap={8}>
-            <Stack gap={0} aria-live="polite" style={styles.summary}>
-              <Text kind="price">{t('reserve.total', { price: format.money(total, zone.currency) })}</Text>
+            <Stack gap={0} style={styles.summary}>
+              <LiveText kind="price">{t('reserve.total', { price: format.money(total, zone.currency) })}</LiveText>
               <Text kind="detail" ink="muted">
                 {repeat ? t('repeat.count', { count }) : ends.filter(Boolean).join('\n')}
               </Text>

@@ -6,9 +6,9 @@ import Screen from '@/components/layout/Screen'
 import Toolbar from '@/components/layout/Toolbar'
 import NeedsZone from '@/components/ownListings/NeedsZone'
 import { useHostBookings } from '@/hooks/booking/useHostBookings'
+import { useTimeline } from '@/hooks/hosting/useTimeline'
 import { useAfterFrame } from '@/hooks/useAfterFrame'
 import { useOwn } from '@/hooks/useRead'
-import { useTimeline } from '@/hooks/useTimeline'
 import { t } from '@/lang/i18n'
 
 const VIEWS = ['list', 'timeline'] as const

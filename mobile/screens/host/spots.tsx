@@ -1,15 +1,17 @@
 import { MAX_PAGE_SIZE, type OwnSpot, type SpotType } from '@baylet/types'
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactNode, useCallback, useState } from 'react'
+import { type ReactNode, use, useCallback, useState } from 'react'
 import GuestInvite from '@/components/account/GuestInvite'
 import type { EmptyStateProps } from '@/components/layout/EmptyState'
-import PagedList from '@/components/layout/PagedList'
 import Screen from '@/components/layout/Screen'
+import PagedList from '@/components/list/PagedList'
 import OwnSpotRow, { briefOwnSpotRow } from '@/components/ownListings/OwnSpotRow'
 import SpotFilters from '@/components/ownListings/SpotFilters'
 import SpotSelection from '@/components/ownListings/SpotSelection'
 import IconButton from '@/components/ui/IconButton'
+import { FocusContext } from '@/context/FocusContext'
+import { useBackButton } from '@/hooks/useBackButton'
 import { useList, useOwn } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { rememberSpot } from '@/services/queryClient'
@@ -35,13 +37,14 @@ const SpotsScreen = ({ route, navigation: tab }: BottomTabScreenProps<TabParams,
     [zones, navigation],
   )
   const renderRow = useCallback(({ item }: { item: OwnSpot }) => <OwnSpotRow spot={item} onEdit={edit} />, [edit])
+  const stopSelecting = (): void => setSelecting(false)
+  useBackButton(selecting && use(FocusContext), stopSelecting)
 
   if (spots.needsUser) {
     return <GuestInvite tab="Spots" />
   }
 
   const add = (): void => navigation.navigate('SpotForm', { zoneId })
-  const stopSelecting = (): void => setSelecting(false)
   const empty: Omit<EmptyStateProps, 'icon'> =
     zones?.length === 0
       ? {

@@ -5,7 +5,7 @@ import NetInfo from '@react-native-community/netinfo'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { CameraView } from 'expo-camera'
 import { printAsync } from 'expo-print'
-import { Linking, Platform, RefreshControl } from 'react-native'
+import { AccessibilityInfo, Linking, Platform, RefreshControl } from 'react-native'
 import { t } from '@/lang/i18n'
 import { createNotifeeChannel } from '../../../dev/phone/notifeeChannel'
 import { ReminderFeed } from '../../../dev/phone/ReminderFeed'
@@ -127,6 +127,15 @@ describe('a driver', () => {
     await seen(t('status.completed'))
   })
 
+  test('hears the new length and total of a longer stay', async () => {
+    await openApp({ user: await world.newDriver() })
+    goTo('BookingForm', { spotId: spot.id, unit: 'hour', quantity: 1 })
+    await press(t('stepUp.length'))
+
+    const heard = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text)
+    await waitFor(() => expect(heard()).toEqual([expect.stringMatching(/^2\s/), expect.stringContaining('$4')]))
+  })
+
   test('who has blocked the camera types the code, in a booking opened from a link', async () => {
     const [driver, own] = [await world.newDriver(), await newSpot()]
     const booking = await driver.book(own, Date.now())
@@ -215,7 +224,43 @@ describe('a host', () => {
     }
   })
 
+  test("keeps the Spots tab's zone while looking at another tab", async () => {
+    await openApp({ user: host })
+    goTo('Tabs', { screen: 'Spots', params: { zoneId: zone.id } })
+    await seen(/A1/)
+    await press(t('tabs.Profile'), 'tab')
+    await seen(host.email)
+    await press(t('tabs.Spots'), 'tab')
+
+    await seen(/A1/)
+    expect(screen.queryByText(t('zones.all'))).toBeNull()
+  })
+
+  test('is no longer asked about a changed form once another screen has come over it', async () => {
+    await openApp({ user: host })
+    goTo('ZoneForm', {})
+    fireEvent.changeText(await screen.findByLabelText(t('zoneForm.name')), 'Rear yard')
+    await press(t('common.back'))
+    await seen(t('leave.title'))
+    goTo('Vehicles')
+
+    await waitFor(() => expect(screen.queryByText(t('leave.title'))).toBeNull())
+    await seen(t('vehicle.none'))
+    await press(t('common.back'))
+    expect(await screen.findByDisplayValue('Rear yard')).toBeOnTheScreen()
+  })
+
   if (Platform.OS === 'android') {
+    test('stops selecting spots with the back button, and stays in the tab', async () => {
+      await openApp({ user: host })
+      await press(t('tabs.Spots'), 'tab')
+      await press(t('spots.select'))
+      await screen.findByRole('button', { name: t('spots.stopSelecting') })
+
+      pressAndroidBack()
+      expect(await screen.findByRole('button', { name: t('spots.select') })).toBeOnTheScreen()
+    })
+
     test('is asked before the back button drops a changed form, and a second press closes only the question', async () => {
       await openApp({ user: host })
       goTo('ZoneForm', {})

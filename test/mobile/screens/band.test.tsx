@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native'
 import { Text } from 'react-native'
-import Band, { Waves } from '@/components/layout/Band'
+import Band, { Waves } from '@/components/list/Band'
 
 const look = {
   columns: 1,

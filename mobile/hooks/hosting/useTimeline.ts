@@ -1,8 +1,8 @@
 import { localDate, shiftDate } from '@baylet/rules'
 import { MAX_PAGE_SIZE, type OwnZone, type TimelineRow } from '@baylet/types'
 import { useState } from 'react'
-import { useNow } from './useNow'
-import { type Listing, useList } from './useRead'
+import { useNow } from '@/hooks/useNow'
+import { type Listing, useList } from '@/hooks/useRead'
 
 export interface TimelineState {
   zone: OwnZone

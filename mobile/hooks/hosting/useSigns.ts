@@ -1,7 +1,7 @@
 import type { SpotQr } from '@baylet/types'
 import { useAdapters } from '@/context/AdaptersContext'
 import { signsHtml } from '@/documents/signs'
-import { type Action, useAction } from './useAction'
+import { type Action, useAction } from '@/hooks/useAction'
 
 export const useSigns = (load: () => Promise<SpotQr[]>): Action<'print' | 'share'> => {
   const { outlets } = useAdapters()
