@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, type Range, startRefusal, stayOf, toIso } from '@baylet/rules'
+import { HOUR, type Range, startOfMinute, startRefusal, stayOf, toIso } from '@baylet/rules'
 import { MAX_QUANTITY, type Unit } from '@baylet/types'
 import { t } from '@/lang/i18n'
 import type { Stay } from '@/types/stay'
@@ -11,7 +11,7 @@ export const nextFullHour = (now: number): string => toIso(Math.ceil(now / HOUR)
 
 /** "Now" is the start of this minute, since no screen shows seconds. */
 export const toRange = ({ startAt, unit, quantity }: Stay, now: number): Range =>
-  stayOf(startAt ? Date.parse(startAt) : now - (now % MINUTE), unit, quantity)
+  stayOf(startAt ? Date.parse(startAt) : startOfMinute(now), unit, quantity)
 
 export const startProblem = (stay: Stay, now: number): string | undefined => {
   const refusal = startRefusal(toRange(stay, now).start, now)

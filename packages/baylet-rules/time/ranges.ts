@@ -10,6 +10,8 @@ export interface Range {
 
 export const toIso = (time: number): string => new Date(time).toISOString()
 
+export const startOfMinute = (time: number): number => time - (time % MINUTE)
+
 export const rangeOf = ({ startAt, endAt }: { startAt: string; endAt: string }): Range => ({
   start: Date.parse(startAt),
   end: Date.parse(endAt),

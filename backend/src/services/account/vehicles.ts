@@ -35,6 +35,6 @@ export const removeVehicle: Handler<'removeVehicle'> = ({ db, userId, params: { 
     found(await Vehicle.readOwn(tx, { id, userId }))
     const withIt = (booking: Booking.BookingKeys): boolean => booking.vehicleId === id
     const spotIds = (await Booking.listLiveOf(tx, { driverId: userId })).filter(withIt).map((booking) => booking.spotId)
-    await clearForRemoval(tx, (await liveOnSpots(tx, spotIds, now)).filter(withIt), 'vehicle_has_bookings', now)
+    await clearForRemoval(tx, (await liveOnSpots(tx, spotIds, now)).filter(withIt), 'vehicle', now)
     await Vehicle.remove(tx, id)
   })

@@ -1,5 +1,4 @@
 import { allows, driverMayCancel, isInRestOf } from '@baylet/rules'
-import type { RefusalCode } from '@baylet/types'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
 import * as Booking from '../../models/booking/Booking'
@@ -65,14 +64,14 @@ export const cancelAsHost: Handler<'cancelAsHost'> = (call) =>
 export const clearForRemoval = async (
   tx: Transaction,
   live: Booking.BookingRow[],
-  refusal: RefusalCode,
+  removed: 'zone' | 'spot' | 'vehicle',
   now: number,
 ): Promise<void> => {
   const firm = live.filter((booking) => booking.status !== 'pending_payment')
   if (firm.length > 0) {
-    throw new Refusal(refusal, { values: { bookings: firm.length } })
+    throw new Refusal(`${removed}_has_bookings`, { values: { bookings: firm.length } })
   }
-  const notices = refusal === 'vehicle_has_bookings' ? byDriver([TELL_DRIVER]) : [TELL_DRIVER]
+  const notices = removed === 'vehicle' ? byDriver([TELL_DRIVER]) : [TELL_DRIVER]
   await saveChanges(
     tx,
     live.map((hold) => transition(hold, 'release', now, { cancelCause: 'removed' }, notices)),

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, rateOf, subtractRanges, toIso } from '@baylet/rules'
+import { HOUR, rateOf, startOfMinute, subtractRanges, toIso } from '@baylet/rules'
 import type { Handler } from '../../call'
 import * as User from '../../models/account/User'
 import * as Booking from '../../models/booking/Booking'
@@ -61,7 +61,7 @@ export const reportSpotTaken: Handler<'reportSpotTaken'> = (call) =>
     } as const
     await saveChanges(tx, [transition(booking, 'report_taken', now, moved, toBoth('booking_moved'))], now)
     // To a whole minute, since no screen shows seconds.
-    const nextHour = { start: now, end: now - (now % MINUTE) + HOUR }
+    const nextHour = { start: now, end: startOfMinute(now) + HOUR }
     for (const gap of subtractRanges(nextHour, await Claim.takenRanges(tx, taken, nextHour))) {
       await blockOnce(tx, taken, gap, now)
     }

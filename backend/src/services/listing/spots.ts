@@ -120,6 +120,6 @@ export const editSpots: Handler<'editSpots'> = ({ db, userId, body: { ids, ...va
 
 export const removeSpot: Handler<'removeSpot'> = (call) =>
   withOwnSpot(call, async (tx, spot) => {
-    await clearForRemoval(tx, await liveOnSpots(tx, [spot.id], call.now), 'spot_has_bookings', call.now)
+    await clearForRemoval(tx, await liveOnSpots(tx, [spot.id], call.now), 'spot', call.now)
     await Spot.remove(tx, spot)
   })

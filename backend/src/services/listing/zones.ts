@@ -61,6 +61,6 @@ export const copyZonePlace = ({ db }: Runtime, id: string): Promise<void> =>
 export const removeZone: Handler<'removeZone'> = ({ db, userId, params, now }) =>
   transaction(db, async (tx) => {
     const { id } = owned(await Zone.lock(tx, params), userId)
-    await clearForRemoval(tx, await liveInZone(tx, id, now), 'zone_has_bookings', now)
+    await clearForRemoval(tx, await liveInZone(tx, id, now), 'zone', now)
     await Zone.remove(tx, [id])
   })
