@@ -16,7 +16,7 @@ const LANES = 4
 const PROVIDER_BATCH = 25
 
 /** Looks again under the locks, since another instance may have settled them meanwhile. */
-const settleAll = async ({ db }: Runtime, due: Booking.BookingKeys[], now: number): Promise<number> => {
+const settleAll = async ({ db }: Runtime, due: Booking.Due[], now: number): Promise<number> => {
   if (due.length > 0) {
     const ids = due.map((booking) => booking.spotId)
     await transaction(db, (tx) => Promise.all([Spot.lock(tx, { ids }), settle(tx, due, now)]))

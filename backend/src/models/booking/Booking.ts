@@ -98,10 +98,13 @@ export const listLiveOf = statement<{ driverId: string }, BookingKeys>(
   (arg) => sql`${KEYS} where driver_id = ${arg.driverId} and status in ${LIVE}`,
 )
 
+export type Due = Pick<BookingRow, 'id' | 'spotId'>
+
 /** `holding` picks the bookings that await a wallet payment, or the others. */
-export const listDue = statement<{ now: string; holding: boolean; limit: number }, BookingKeys>(
+export const listDue = statement<{ now: string; holding: boolean; limit: number }, Due>(
   (arg) => sql`
-    ${KEYS} where due_at <= ${arg.now} and (status = 'pending_payment' or extension_end_at is not null) = ${arg.holding}
+    select ${selectList({ id, spotId })} from bookings
+    where due_at <= ${arg.now} and (status = 'pending_payment' or extension_end_at is not null) = ${arg.holding}
     order by due_at limit ${arg.limit}`,
 )
 
