@@ -1,8 +1,8 @@
 import type { Environment } from '@baylet/backend/src/config/settings.config'
 import { type DevBackend, startDevBackend } from '../backend/devBackend'
 import { devDatabaseUrl } from '../backend/localDatabase'
+import { refuseRealDatabase } from '../backend/realDatabase'
 import { mountPreviewRoutes } from './previewRoutes'
-import { refuseRealDatabase } from './realDatabase'
 import { hasTown, seedTown } from './seedTown'
 
 /** The dev backend, on a database that is created, migrated and given the sample town where need be. */

@@ -1,10 +1,9 @@
-import { type ReactNode, use, useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import { SIZES } from '@/config/theme.config'
-import { FocusContext } from '@/context/FocusContext'
 import { usePalette } from '@/context/PaletteContext'
 import { useNow } from '@/hooks/useNow'
 import * as format from '@/lang/format'
@@ -13,14 +12,8 @@ import * as ClockService from '@/services/ClockService'
 
 const OfflineBanner = ({ updatedAt }: { updatedAt?: number }): ReactNode => {
   const now = useNow()
-  const inSight = use(FocusContext)
-  useEffect(() => {
-    if (inSight) {
-      AccessibilityInfo.announceForAccessibility(t('offline.title'))
-    }
-  }, [inSight])
   return (
-    <Row role="status" gap={8} style={[styles.banner, { backgroundColor: usePalette().inverse }]}>
+    <Row role="status" aria-live="polite" gap={8} style={[styles.banner, { backgroundColor: usePalette().inverse }]}>
       <Icon name="cloud-off" size={18} ink="onInverse" />
       <Text kind="label" ink="onInverse">
         {t('offline.title')}

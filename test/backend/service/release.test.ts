@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises'
 import { clientOf } from '@baylet/dev/backend/client'
-import { refuseRealDatabase } from '@baylet/dev/town/realDatabase'
+import { refuseRealDatabase } from '@baylet/dev/backend/realDatabase'
 import { DAY, MINUTE } from '@baylet/rules'
 import pg from 'pg'
 import supertest from 'supertest'
@@ -48,7 +48,7 @@ test('the build has no dev code, dev route or wallet', async () => {
   )
 })
 
-test('the sample town is not built in a database that a release has given accounts', async () => {
+test('the dev commands refuse a database once a release has given it accounts', async () => {
   await expect(refuseRealDatabase(database)).resolves.toBeUndefined()
   const server = await release.start(database)
   await expect(refuseRealDatabase(database)).resolves.toBeUndefined()
