@@ -1,9 +1,12 @@
 import { routes } from '@baylet/types'
 import NetInfo from '@react-native-community/netinfo'
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { AppState } from 'react-native'
+import { AccessibilityInfo, AppState } from 'react-native'
+import { t } from '@/lang/i18n'
 
 export const recheck = (): void => void NetInfo.refresh()
+
+onlineManager.subscribe((online) => online || AccessibilityInfo.announceForAccessibility(t('offline.title')))
 
 const inForeground = (): boolean => AppState.currentState !== 'background'
 

@@ -13,7 +13,7 @@ import * as ClockService from '@/services/ClockService'
 const OfflineBanner = ({ updatedAt }: { updatedAt?: number }): ReactNode => {
   const now = useNow()
   return (
-    <Row role="status" aria-live="polite" gap={8} style={[styles.banner, { backgroundColor: usePalette().inverse }]}>
+    <Row role="status" gap={8} style={[styles.banner, { backgroundColor: usePalette().inverse }]}>
       <Icon name="cloud-off" size={18} ink="onInverse" />
       <Text kind="label" ink="onInverse">
         {t('offline.title')}

@@ -103,6 +103,7 @@ describe('a guest', () => {
     await act(NetInfo.refresh)
 
     expect(screen.getByText(new RegExp(t('offline.title')))).toBeOnTheScreen()
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[t('offline.title')]])
   })
 })
 
