@@ -4,11 +4,10 @@ import type { StackParams } from '@/types/navigation'
 /** For navigating from outside any screen. */
 export const navigationRef = createNavigationContainerRef<StackParams>()
 
-/** Calls `listener` when a screen other than the present one is in sight. Gives the function that removes it. */
-export const onScreenChange = (listener: () => void): (() => void) => {
-  const present = navigationRef.getCurrentRoute()?.key
-  return navigationRef.addListener('state', () => navigationRef.getCurrentRoute()?.key !== present && listener())
-}
+/** The key of the screen that is in sight. */
+export const currentScreen = (): string | undefined => navigationRef.getCurrentRoute()?.key
+
+export const onNavigation = (listener: () => void): (() => void) => navigationRef.addListener('state', listener)
 
 const CLEARING = CommonActions.reset({ routes: [{ name: 'Tabs' }] })
 

@@ -237,7 +237,7 @@ describe('a host', () => {
     expect(screen.queryByText(t('zones.all'))).toBeNull()
   })
 
-  test('is no longer asked about a changed form once another screen has come over it', async () => {
+  test('is asked about a changed form only while that form is in sight', async () => {
     await openApp({ user: host })
     goTo('ZoneForm', {})
     fireEvent.changeText(await screen.findByLabelText(t('zoneForm.name')), 'Rear yard')
@@ -248,6 +248,7 @@ describe('a host', () => {
     await waitFor(() => expect(screen.queryByText(t('leave.title'))).toBeNull())
     await seen(t('vehicle.none'))
     await press(t('common.back'))
+    await press(t('leave.keep'))
     expect(await screen.findByDisplayValue('Rear yard')).toBeOnTheScreen()
   })
 
