@@ -10,8 +10,9 @@ import {
 } from '@baylet/backend/src/server'
 import express from 'express'
 import { mountDevRoutes } from './devRoutes'
-import { devDatabaseUrl, ensureDatabase } from './localDatabase'
+import { databaseUrlFor, ensureDatabase } from './localDatabase'
 import { type LocalWallet, openLocalWallet } from './localWallet'
+import { refuseRealDatabase } from './realDatabase'
 
 export interface DevBackend extends RunningServer {
   url: string
@@ -53,9 +54,10 @@ export const startDevBackend = async (
   environment: Environment,
   options: Partial<ServerOptions> = {},
 ): Promise<DevBackend> => {
-  const DATABASE_URL = devDatabaseUrl(environment)
+  const DATABASE_URL = environment.DATABASE_URL || databaseUrlFor('baylet_dev')
   const settings = readSettings({ ...DEV_SETTINGS, ...environment, DATABASE_URL, HOST: '127.0.0.1' })
   await ensureDatabase(DATABASE_URL)
+  await refuseRealDatabase(DATABASE_URL)
 
   let offset = 0
   const clock = (): number => Date.now() + offset

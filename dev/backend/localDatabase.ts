@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs'
 import { userInfo } from 'node:os'
-import type { Environment } from '@baylet/backend/src/config/settings.config'
 import { SetupError } from '@baylet/backend/src/setupError'
 import pg from 'pg'
 
@@ -16,8 +15,6 @@ export const databaseUrlFor = (name: string, server = process.env.DATABASE_URL):
   const local = `postgres://${encodeURIComponent(userInfo().username)}@localhost/${socket ? `?host=${socket}` : ''}`
   return Object.assign(new URL(server || local), { pathname: name }).href
 }
-
-export const devDatabaseUrl = ({ DATABASE_URL }: Environment): string => DATABASE_URL || databaseUrlFor('baylet_dev')
 
 export const runOn = async (url: string, text: string): Promise<pg.QueryResult> => {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 })

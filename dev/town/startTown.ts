@@ -1,13 +1,10 @@
 import type { Environment } from '@baylet/backend/src/config/settings.config'
 import { type DevBackend, startDevBackend } from '../backend/devBackend'
-import { devDatabaseUrl } from '../backend/localDatabase'
-import { refuseRealDatabase } from '../backend/realDatabase'
 import { mountPreviewRoutes } from './previewRoutes'
 import { hasTown, seedTown } from './seedTown'
 
 /** The dev backend, on a database that is created, migrated and given the sample town where need be. */
 export const startTown = async (environment: Environment): Promise<DevBackend> => {
-  await refuseRealDatabase(devDatabaseUrl(environment))
   const backend = await startDevBackend(environment)
   mountPreviewRoutes(backend)
   try {

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises'
 import { clientOf } from '@baylet/dev/backend/client'
+import { runOn } from '@baylet/dev/backend/localDatabase'
 import { refuseRealDatabase } from '@baylet/dev/backend/realDatabase'
 import { DAY, MINUTE } from '@baylet/rules'
 import pg from 'pg'
@@ -23,11 +24,7 @@ beforeEach(async () => {
 afterEach(() => release.clear())
 afterAll(() => release.remove())
 
-const query = async (text) => {
-  const client = new pg.Client({ connectionString: database })
-  await client.connect()
-  return (await client.query(text).finally(() => client.end())).rows
-}
+const query = async (text) => (await runOn(database, text)).rows
 const askForCode = (user) => user.call('requestEmailCode')
 const codeFor = async (user) => codeIn(await eventually(() => release.smtp.mailTo(user).at(-1)))
 
